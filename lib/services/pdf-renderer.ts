@@ -1,0 +1,34 @@
+import type { Rect, Size } from '@/lib/geometry/types';
+
+import type { RenderedImage } from './images';
+
+/** `locked`: the password is missing or wrong. `damaged`: the file is missing or is not a readable PDF. */
+export type PdfFailure = 'locked' | 'damaged';
+
+export class PdfError extends Error {
+  constructor(
+    readonly failure: PdfFailure,
+    options?: ErrorOptions,
+  ) {
+    super(`the PDF is ${failure}`, options);
+    this.name = 'PdfError';
+  }
+}
+
+export interface PdfRegionRequest {
+  uri: string;
+  pageIndex: number;
+  /** In points from the top-left corner of the page, after its rotation and crop box. */
+  region: Rect;
+  /** Reduced, with the height, when a side would exceed MAX_BITMAP_SIDE_PX. */
+  widthPx: number;
+  password?: string;
+}
+
+/** Calls run one at a time, and reject with a PdfError when the file cannot be opened. */
+export interface PdfRenderer {
+  /** In points, after each page's rotation and crop box. */
+  getPageSizes(uri: string, password?: string): Promise<Size[]>;
+  /** Renders on white, with the PDF's own annotations and filled form fields. */
+  renderRegion(request: PdfRegionRequest): Promise<RenderedImage>;
+}

@@ -1,0 +1,58 @@
+import { ignoreFailure } from '@/lib/errors/ignore-failure';
+import { summarizeJob } from '@/lib/jobs/job-summary';
+import type { Services } from '@/lib/services/services';
+
+import { getJobKey } from './keys';
+import { parseStoredValue, type ParseResult } from './parse-stored-value';
+import { getJobDirectory, getRecoveryCopyPath } from './paths';
+import { jobRecordSchema, type JobRecord } from './schemas/job-record';
+
+export type StorageServices = Pick<Services, 'keyValueStorage' | 'files'>;
+
+export type JobReadResult = ParseResult<JobRecord> | { status: 'missing' };
+
+export async function readJobRecord(storage: StorageServices, jobId: string): Promise<JobReadResult> {
+  const json = await storage.keyValueStorage.getItem(getJobKey('record', jobId));
+  return json === undefined ? { status: 'missing' } : parseStoredValue(json, jobRecordSchema);
+}
+
+/**
+ * The record's key is the commit point. The summary is removed before it and written last, so a job with a
+ * summary has a current summary and recovery copy, and a job without one gets both at the next launch.
+ */
+export async function writeJobRecord(
+  storage: StorageServices,
+  record: JobRecord,
+  json: string,
+): Promise<void> {
+  await storage.keyValueStorage.removeItem(getJobKey('summary', record.job.id));
+  await storage.keyValueStorage.setItem(getJobKey('record', record.job.id), json);
+  await ignoreFailure(writeDerivedData(storage, record, json));
+}
+
+export async function writeDerivedData(
+  { files, keyValueStorage }: StorageServices,
+  record: JobRecord,
+  json: string,
+): Promise<void> {
+  await files.writeFile(files.getUri(getRecoveryCopyPath(record.job.id)), json);
+  await keyValueStorage.setItem(getJobKey('summary', record.job.id), JSON.stringify(summarizeJob(record)));
+}
+
+/** The tombstone is the commit point. The next launch finishes a deletion that stops after it. */
+export async function deleteStoredJob(storage: StorageServices, jobId: string): Promise<void> {
+  const { files, keyValueStorage } = storage;
+  await keyValueStorage.removeItem(getJobKey('summary', jobId));
+  await files.deleteFile(files.getUri(getRecoveryCopyPath(jobId)));
+  await keyValueStorage.setItem(getJobKey('tombstone', jobId), 'true');
+  await ignoreFailure(finishDeletion(storage, jobId));
+}
+
+export async function finishDeletion(
+  { files, keyValueStorage }: StorageServices,
+  jobId: string,
+): Promise<void> {
+  await keyValueStorage.removeItem(getJobKey('record', jobId));
+  await files.deleteDirectory(files.getUri(getJobDirectory(jobId)));
+  await keyValueStorage.removeItem(getJobKey('tombstone', jobId));
+}
