@@ -1,0 +1,28 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { SnackbarProvider } from '@/context/snackbar-context';
+import { StoresProvider } from '@/context/stores-context';
+
+import { AppThemeProvider } from './app-theme-provider';
+import { StorageGate } from './storage-gate';
+
+export function RootLayout(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <AppThemeProvider>
+          <SnackbarProvider>
+            <StoresProvider>
+              <StorageGate>
+                <Stack screenOptions={{ headerShown: false }} />
+              </StorageGate>
+            </StoresProvider>
+          </SnackbarProvider>
+        </AppThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING, type ColorName } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
+import { Icon, type IconName } from './icon';
+import { TONES } from './tones';
+import { Touchable } from './touchable';
+import { Typography } from './typography';
+
+const VARIANTS = {
+  primary: { background: 'primary', foreground: 'onPrimary' },
+  secondary: { background: 'surfaceVariant', foreground: 'onSurface' },
+  tonal: TONES.primary,
+  danger: TONES.error,
+  outlined: { foreground: 'onSurface' },
+  text: { foreground: 'onPrimaryContainer' },
+} satisfies Record<string, ButtonColors>;
+
+interface ButtonColors {
+  background?: ColorName;
+  foreground: ColorName;
+}
+
+export interface ActionButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  /** `large` is a screen's or sheet's main button. `compact` is a pill for bars and cards. */
+  size?: 'large' | 'compact';
+  icon?: IconName;
+  isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+  /** The full name of the action, where `label` shortens it. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ActionButton({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'large',
+  icon,
+  isDisabled = false,
+  isBusy = false,
+  accessibilityLabel = label,
+  style,
+}: ActionButtonProps): ReactElement {
+  const colors = useColors();
+  const { background, foreground }: ButtonColors = VARIANTS[variant];
+  const isLarge = size === 'large';
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={isDisabled}
+      onPress={isBusy ? undefined : () => onPress()}
+      style={[
+        styles.button,
+        styles[size],
+        background && { backgroundColor: colors[background] },
+        variant === 'outlined' && { borderWidth: 1, borderColor: colors.outlineVariant },
+        variant === 'text' && styles.text,
+        style,
+      ]}
+    >
+      {isBusy && <ActivityIndicator size={18} color={colors[foreground]} />}
+      {icon && !isBusy && <Icon name={icon} color={foreground} size={isLarge ? SIZE.icon : 20} />}
+      <Typography
+        variant="cardTitle"
+        color={foreground}
+        isCentered
+        maxFontSizeMultiplier={isLarge ? MAX_FONT_SCALE.content : MAX_FONT_SCALE.bar}
+        style={[styles.label, !isLarge && styles.compactLabel]}
+      >
+        {label}
+      </Typography>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  large: {
+    minHeight: SIZE.row,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.card,
+  },
+  compact: { paddingHorizontal: SPACING.lg, borderRadius: RADIUS.round, gap: 6 },
+  text: { minHeight: SIZE.touchTarget, paddingHorizontal: 0 },
+  label: { flexShrink: 1 },
+  compactLabel: { fontSize: 15 },
+});

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
+import { Icon, type IconName } from './icon';
+import { TONES, type Tone } from './tones';
+import { Touchable } from './touchable';
+import { Typography } from './typography';
+
+interface BannerProps {
+  title: string;
+  message?: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** Makes the banner a button, with a chevron. */
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({
+  title,
+  message,
+  tone = 'warning',
+  icon = 'alert-circle-outline',
+  onPress,
+  style,
+}: BannerProps): ReactElement {
+  const colors = useColors();
+  const { background, foreground } = TONES[tone];
+  const bannerStyle = [styles.banner, { backgroundColor: colors[background] }, style];
+  const content = (
+    <>
+      <Icon name={icon} color={foreground} />
+      <View style={styles.texts}>
+        <Typography variant="secondary" weight="semibold" color={foreground}>
+          {title}
+        </Typography>
+        {message !== undefined && (
+          <Typography variant="secondary" color={foreground} style={styles.message}>
+            {message}
+          </Typography>
+        )}
+      </View>
+      {onPress && <Icon name="chevron-right" color={foreground} />}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={bannerStyle}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="alert" style={bannerStyle}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: RADIUS.field,
+  },
+  texts: { flex: 1 },
+  message: { fontSize: 13, lineHeight: 18 },
+});

@@ -1,0 +1,69 @@
+import { useEffect, type ReactElement } from 'react';
+
+import type { LeaveGuard } from '@/hooks/use-leave-guard';
+
+import { ActionButton } from './action-button';
+import { BottomSheet, type BottomSheetProps } from './bottom-sheet';
+import { playHaptic } from './haptics';
+import { Typography } from './typography';
+
+interface ConfirmationSheetProps extends Pick<BottomSheetProps, 'isOpen' | 'onClose' | 'title'> {
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** False for a question whose answer destroys nothing. */
+  isDestructive?: boolean;
+  /** Called after `onClose`. */
+  onConfirm: () => void;
+}
+
+export function ConfirmationSheet({
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = true,
+  onConfirm,
+  ...sheetProps
+}: ConfirmationSheetProps): ReactElement {
+  const { isOpen, onClose } = sheetProps;
+
+  useEffect(() => {
+    if (isOpen && isDestructive) playHaptic('warning');
+  }, [isOpen, isDestructive]);
+
+  return (
+    <BottomSheet {...sheetProps}>
+      <Typography color="onSurfaceVariant">{message}</Typography>
+      <ActionButton
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        onPress={() => {
+          onClose();
+          onConfirm();
+        }}
+      />
+      <ActionButton label={cancelLabel} variant="secondary" onPress={onClose} />
+    </BottomSheet>
+  );
+}
+
+/** The question that a LeaveGuard asks. */
+export function DiscardChangesSheet({
+  guard,
+  message,
+}: {
+  guard: LeaveGuard;
+  message: string;
+}): ReactElement {
+  return (
+    <ConfirmationSheet
+      isOpen={guard.isAsking}
+      title="Discard changes?"
+      message={message}
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={guard.confirmLeave}
+      onClose={guard.cancelLeave}
+    />
+  );
+}

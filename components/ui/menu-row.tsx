@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { SIZE, SPACING, type ColorName } from '@/constants/theme';
+
+import { Icon, type IconName } from './icon';
+import { Touchable } from './touchable';
+import { Typography } from './typography';
+
+const LABEL_COLORS = {
+  default: 'onSurface',
+  primary: 'onPrimaryContainer',
+  danger: 'error',
+} satisfies Record<string, ColorName>;
+
+export interface MenuRowProps {
+  label: string;
+  onPress: () => void;
+  description?: string;
+  icon?: IconName;
+  /** Replaces `icon`, as with an IconTile or a thumbnail. */
+  leading?: ReactNode;
+  /** The current setting, at the end of the row. */
+  value?: string;
+  /** `chevron-right` for a row that opens something, `check` for the chosen option. */
+  trailingIcon?: IconName;
+  variant?: keyof typeof LABEL_COLORS;
+  isSelected?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function MenuRow({
+  label,
+  onPress,
+  description,
+  icon,
+  leading,
+  value,
+  trailingIcon,
+  variant = 'default',
+  isSelected,
+  style,
+}: MenuRowProps): ReactElement {
+  const labelColor = LABEL_COLORS[variant];
+  const iconColor = variant === 'default' ? 'onSurfaceVariant' : labelColor;
+  return (
+    <Touchable
+      aria-label={[label, description, value].filter(Boolean).join(', ')}
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      style={[styles.row, style]}
+    >
+      {leading ?? (icon && <Icon name={icon} color={iconColor} />)}
+      <View style={styles.texts}>
+        <Typography
+          weight={variant === 'primary' ? 'semibold' : 'medium'}
+          color={labelColor}
+          numberOfLines={2}
+        >
+          {label}
+        </Typography>
+        {description !== undefined && (
+          <Typography variant="secondary" color="onSurfaceVariant">
+            {description}
+          </Typography>
+        )}
+      </View>
+      {value !== undefined && (
+        <Typography color="onSurfaceVariant" numberOfLines={1} style={styles.value}>
+          {value}
+        </Typography>
+      )}
+      {trailingIcon && <Icon name={trailingIcon} color={iconColor} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZE.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: '50%' },
+});

@@ -1,0 +1,42 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  ThemeProvider,
+  type MD3Theme,
+} from 'react-native-paper';
+
+import { DARK_COLORS, FONT_FAMILY, LIGHT_COLORS, type Colors } from '@/constants/theme';
+
+const fonts = configureFonts({
+  config: { fontFamily: FONT_FAMILY.regular, fontWeight: 'normal', letterSpacing: 0 },
+});
+
+function createPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
+  return {
+    ...baseTheme,
+    fonts,
+    colors: {
+      ...baseTheme.colors,
+      ...colors,
+      // Paper's Snackbar takes these. It is dark in both themes.
+      inverseSurface: DARK_COLORS.surfaceVariant,
+      inverseOnSurface: DARK_COLORS.onSurface,
+      inversePrimary: DARK_COLORS.onPrimaryContainer,
+    },
+  };
+}
+
+export const LIGHT_THEME = createPaperTheme(MD3LightTheme, LIGHT_COLORS);
+export const DARK_THEME = createPaperTheme(MD3DarkTheme, DARK_COLORS);
+
+/** For what is dark in both themes, such as the capture bar and the markup toolbar. */
+export function DarkThemeScope({ children }: PropsWithChildren): ReactElement {
+  return <ThemeProvider theme={DARK_THEME}>{children}</ThemeProvider>;
+}
+
+/** For what is white in both themes, such as the signature pad. */
+export function LightThemeScope({ children }: PropsWithChildren): ReactElement {
+  return <ThemeProvider theme={LIGHT_THEME}>{children}</ThemeProvider>;
+}

@@ -1,0 +1,68 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { SPACING } from '@/constants/theme';
+
+import type { IconName } from './icon';
+import { IconTile } from './icon-tile';
+import type { Tone } from './tones';
+import { Typography } from './typography';
+
+interface StateMessageProps extends PropsWithChildren {
+  title: string;
+  message: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces `icon`. */
+  illustration?: ReactNode;
+}
+
+/** An empty, error or denied state that fills its parent. `children` are the buttons for the next step. */
+export function StateMessage({
+  title,
+  message,
+  icon,
+  tone,
+  illustration,
+  children,
+}: StateMessageProps): ReactElement {
+  return (
+    <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
+      {illustration ?? (icon && <IconTile icon={icon} tone={tone} size={64} />)}
+      <View style={styles.texts}>
+        <Typography role="heading" variant="heading" isCentered>
+          {title}
+        </Typography>
+        <Typography color="onSurfaceVariant" isCentered>
+          {message}
+        </Typography>
+      </View>
+      {children !== undefined && <View style={styles.actions}>{children}</View>}
+    </ScrollView>
+  );
+}
+
+export function LoadingIndicator({ label }: { label: string }): ReactElement {
+  return (
+    <View style={styles.container}>
+      <ActivityIndicator aria-label={label} size={32} />
+      <Typography variant="secondary" color="onSurfaceVariant" isCentered>
+        {label}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.xxl,
+    paddingVertical: SPACING.lg,
+  },
+  texts: { maxWidth: 320, gap: SPACING.sm },
+  actions: { minWidth: 180, gap: SPACING.xs, paddingTop: SPACING.xs },
+});

@@ -1,0 +1,147 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { SAVE_FAILURE_MESSAGE } from '@/hooks/use-edit-job';
+import { formatInteger } from '@/lib/format/format-count';
+
+import { ActionButton } from './action-button';
+import { BottomSheet, type BottomSheetProps } from './bottom-sheet';
+import { TextField, type TextFieldProps } from './text-field';
+import { Typography } from './typography';
+
+interface PromptProps extends Pick<
+  TextFieldProps,
+  'label' | 'placeholder' | 'hint' | 'multiline' | 'autoCapitalize' | 'autoCorrect'
+> {
+  initialText?: string;
+  submitLabel?: string;
+  /** Longer text gets a message, because a native `maxLength` would cut pasted text silently. */
+  maxLength: number;
+  /** The message for empty text. Without it, empty text is submitted. */
+  requiredMessage?: string;
+  /** Returns the message for trimmed text that cannot be accepted. */
+  validateText?: (text: string) => string | undefined;
+  /** Receives trimmed text, and resolves to whether it was saved. Unsaved text stays in the field. */
+  onSubmit: (text: string) => Promise<boolean> | boolean;
+  /** Clears the field after a save instead of closing, for adding several entries. */
+  staysOpen?: boolean;
+}
+
+interface TextPromptSheetProps extends PromptProps, Pick<BottomSheetProps, 'isOpen' | 'onClose' | 'title'> {
+  headerAction?: ReactNode;
+}
+
+/** Asks for one piece of text. Closing it with unsaved text asks first. */
+export function TextPromptSheet({
+  isOpen,
+  onClose,
+  title,
+  headerAction,
+  ...promptProps
+}: TextPromptSheetProps): ReactElement {
+  const hasUnsavedTextRef = useRef(false);
+  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+
+  function closeSheet(): void {
+    hasUnsavedTextRef.current = false;
+    setIsAskingToDiscard(false);
+    onClose();
+  }
+
+  return (
+    <BottomSheet
+      isOpen={isOpen}
+      title={title}
+      headerAction={headerAction}
+      onClose={() => (hasUnsavedTextRef.current ? setIsAskingToDiscard(true) : closeSheet())}
+    >
+      <PromptForm
+        // Reopening the sheet for another subject while it slides out must not keep the previous text.
+        key={promptProps.initialText}
+        {...promptProps}
+        isAskingToDiscard={isAskingToDiscard}
+        onUnsavedTextChange={(hasUnsavedText) => {
+          hasUnsavedTextRef.current = hasUnsavedText;
+          setIsAskingToDiscard(false);
+        }}
+        onFinish={closeSheet}
+      />
+    </BottomSheet>
+  );
+}
+
+interface PromptFormProps extends PromptProps {
+  isAskingToDiscard: boolean;
+  onUnsavedTextChange: (hasUnsavedText: boolean) => void;
+  onFinish: () => void;
+}
+
+function PromptForm({
+  initialText = '',
+  submitLabel = 'Save',
+  maxLength,
+  requiredMessage,
+  validateText,
+  onSubmit,
+  staysOpen = false,
+  isAskingToDiscard,
+  onUnsavedTextChange,
+  onFinish,
+  ...fieldProps
+}: PromptFormProps): ReactElement {
+  const [text, setText] = useState(initialText);
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    setErrorMessage(undefined);
+    onUnsavedTextChange(nextText.trim() !== initialText.trim());
+  }
+
+  function getErrorMessage(trimmedText: string): string | undefined {
+    if (trimmedText === '') return requiredMessage;
+    if (trimmedText.length > maxLength) return `Use ${formatInteger(maxLength)} characters or fewer.`;
+    return validateText?.(trimmedText);
+  }
+
+  const submission = useAsyncAction(async () => {
+    const message = getErrorMessage(text.trim());
+    setErrorMessage(message);
+    if (message !== undefined || !(await onSubmit(text.trim()))) return;
+    if (staysOpen) changeText('');
+    else onFinish();
+  }, SAVE_FAILURE_MESSAGE);
+
+  return (
+    <>
+      <TextField
+        autoFocus
+        submitBehavior={fieldProps.multiline ? 'newline' : 'submit'}
+        returnKeyType={fieldProps.multiline ? 'default' : 'done'}
+        {...fieldProps}
+        value={text}
+        errorMessage={errorMessage}
+        onChangeText={changeText}
+        onSubmitEditing={fieldProps.multiline ? undefined : () => submission.run()}
+      />
+      {isAskingToDiscard && (
+        <Typography role="alert" variant="secondary" color="warning">
+          What you typed isn’t saved yet.
+        </Typography>
+      )}
+      <View style={styles.buttons}>
+        {isAskingToDiscard && (
+          <ActionButton label="Discard" variant="danger" onPress={onFinish} style={styles.button} />
+        )}
+        <ActionButton label={submitLabel} onPress={submission.run} style={styles.button} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACING.md },
+  button: { flex: 1 },
+});

@@ -1,0 +1,7 @@
+import { useTheme } from 'react-native-paper';
+
+import type { Colors } from '@/constants/theme';
+
+export function useColors(): Colors {
+  return useTheme<{ colors: Colors }>().colors;
+}
