@@ -5,7 +5,6 @@ import type { FileStorage } from '@/lib/services/file-storage';
 export interface FakeFileStorage extends FileStorage {
   /** File contents by absolute URI. */
   contents: Map<string, Uint8Array>;
-  freeBytes: number | undefined;
 }
 
 export const FAKE_DOCUMENT_DIRECTORY = 'file:///documents';
@@ -26,9 +25,8 @@ export function createFakeFileStorage(
     return [...contents.keys()].filter((uri) => uri.startsWith(`${directoryUri}/`));
   }
 
-  const storage: FakeFileStorage = {
+  return {
     contents,
-    freeBytes: 20e9,
     getUri: (relativePath) => `${documentDirectory}/${relativePath}`,
     readBytes: async (uri, maxByteCount) => getContents(uri).slice(0, maxByteCount),
     readText: async (uri) => new TextDecoder().decode(getContents(uri)),
@@ -56,7 +54,6 @@ export function createFakeFileStorage(
     getDirectorySize: async (uri) =>
       listUris(uri).reduce((total, fileUri) => total + getContents(fileUri).length, 0),
     deleteDirectory: async (uri) => listUris(uri).forEach((fileUri) => contents.delete(fileUri)),
-    getFreeBytes: async () => storage.freeBytes,
+    getFreeBytes: async () => undefined,
   };
-  return storage;
 }
