@@ -7,11 +7,18 @@ import { JobContext } from '@/context/job-context';
 import { useStores } from '@/context/stores-context';
 import { useJobsState } from '@/hooks/use-jobs-state';
 
+import { UnreadableJobScreen } from './unreadable-job-screen';
+
 /** Reads the job's record, then provides it to every screen of the job. */
 export function JobLayout({ jobId }: { jobId: string }): ReactElement {
   const { jobsStore } = useStores();
-  const record = useJobsState((state) => state.records[jobId]);
+  const storedRecord = useJobsState((state) => state.records[jobId]);
+  const unreadableReason = useJobsState((state) => state.unreadableJobs[jobId]);
   const [hasFailed, setHasFailed] = useState(false);
+
+  // The screens of a deleted job keep its last record while they slide away.
+  const [record, setRecord] = useState(storedRecord);
+  if (storedRecord && storedRecord !== record) setRecord(storedRecord);
 
   useEffect(() => {
     jobsStore.loadJob(jobId).catch(() => setHasFailed(true));
@@ -24,7 +31,7 @@ export function JobLayout({ jobId }: { jobId: string }): ReactElement {
       </JobContext>
     );
   }
-  if (hasFailed)
-    return <NotFoundScreen title="Job not found" message="It may have been deleted from this phone." />;
-  return <Screen />;
+  if (!hasFailed) return <Screen />;
+  if (unreadableReason) return <UnreadableJobScreen jobId={jobId} reason={unreadableReason} />;
+  return <NotFoundScreen title="Job not found" message="It may have been deleted from this phone." />;
 }

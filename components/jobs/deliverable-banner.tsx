@@ -1,0 +1,45 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import { useJobRecord } from '@/context/job-context';
+import { useCurrentTimestamp } from '@/hooks/use-current-timestamp';
+import { isDeliverableOutdated } from '@/lib/jobs/job-status';
+import { formatRecentTime } from '@/lib/time/format-time';
+
+/** The state of the job's newest signed PDF. Nothing before the first signature. */
+export function DeliverableBanner(): ReactElement | null {
+  const router = useRouter();
+  const record = useJobRecord();
+  const currentTimestamp = useCurrentTimestamp();
+  const jobId = record.job.id;
+  const deliverable = record.deliverables.at(-1);
+  if (!deliverable) return null;
+
+  const signature = record.signatures.find(({ id }) => id === deliverable.signatureId);
+  const signedTime = formatRecentTime(signature?.signedAt ?? deliverable.createdAt, currentTimestamp);
+  if (isDeliverableOutdated(record)) {
+    return (
+      <Banner
+        icon="file-alert-outline"
+        title="Deliverable out of date"
+        message={`Changed since it was signed (${signedTime})`}
+        onPress={() => router.navigate({ pathname: '/jobs/[jobId]/sign', params: { jobId } })}
+      />
+    );
+  }
+  return (
+    <Banner
+      tone="success"
+      icon="file-check-outline"
+      title={`Signed ${signedTime}`}
+      message="View or share the PDF"
+      onPress={() =>
+        router.navigate({
+          pathname: '/jobs/[jobId]/delivered',
+          params: { jobId, deliverableId: deliverable.id },
+        })
+      }
+    />
+  );
+}

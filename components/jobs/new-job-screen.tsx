@@ -1,0 +1,17 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useStores } from '@/context/stores-context';
+
+import { JobForm } from './job-form';
+
+export function NewJobScreen(): ReactElement {
+  const router = useRouter();
+  const { jobsStore } = useStores();
+  return (
+    <JobForm
+      saveJob={async (values) => (await jobsStore.createJob(values)).job.id}
+      onSaved={(jobId) => router.replace({ pathname: '/jobs/[jobId]', params: { jobId } })}
+    />
+  );
+}
