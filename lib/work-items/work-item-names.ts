@@ -1,0 +1,33 @@
+import type { JobRecord } from '@/lib/storage/schemas/job-record';
+import type { WorkItem } from '@/lib/storage/schemas/work-item';
+
+/** The label of a capture that has no work item. */
+export const GENERAL_LABEL = 'General';
+
+export function findWorkItem(record: JobRecord, workItemId: string | undefined): WorkItem | undefined {
+  return record.workItems.find((workItem) => workItem.id === workItemId);
+}
+
+export function getWorkItemLabel(record: JobRecord, workItemId: string | undefined): string {
+  return findWorkItem(record, workItemId)?.name ?? GENERAL_LABEL;
+}
+
+/** Ignores letter case. */
+export function findWorkItemByName(record: JobRecord, name: string): WorkItem | undefined {
+  const lowerCaseName = name.toLowerCase();
+  return record.workItems.find((workItem) => workItem.name.toLowerCase() === lowerCaseName);
+}
+
+/** The message for a `name` that the report could not tell from another heading. */
+export function validateWorkItemName(
+  record: JobRecord,
+  name: string,
+  renamedWorkItemId?: string,
+): string | undefined {
+  if (name.toLowerCase() === GENERAL_LABEL.toLowerCase()) {
+    return 'General already holds everything without a work item. Choose another name.';
+  }
+  const duplicate = findWorkItemByName(record, name);
+  if (duplicate && duplicate.id !== renamedWorkItemId) return `This job already has “${duplicate.name}”.`;
+  return undefined;
+}
