@@ -5,7 +5,7 @@ import { parseStoredValue } from '@/lib/storage/parse-stored-value';
 import { profileSchema } from '@/lib/storage/schemas/profile';
 
 import type { FakeSettings } from './fake-settings';
-import { wait } from './wait';
+import { waitForDelay } from './wait';
 
 const SLOW_RESPONSE_MS = 3000;
 
@@ -37,7 +37,7 @@ export function createFakeBilling(settings: FakeSettings, keyValueStorage: KeyVa
   }
 
   async function waitForResponse(): Promise<void> {
-    if (settings.billing === 'slow') await wait(SLOW_RESPONSE_MS);
+    if (settings.billing === 'slow') await waitForDelay(SLOW_RESPONSE_MS);
     if (settings.billing === 'never') await new Promise(() => {});
   }
 
@@ -71,7 +71,7 @@ export function createFakeBilling(settings: FakeSettings, keyValueStorage: KeyVa
       await waitForResponse();
       if (isOffline() || settings.billing === 'fail') return 'failed';
       if (settings.billing === 'cancel') return 'cancelled';
-      if (settings.billing === 'pending') return 'pending';
+      if (settings.billing === 'pending' || settings.billing === 'suspended') return settings.billing;
       billing.setEntitlement(planId);
       return 'purchased';
     },
