@@ -21,6 +21,13 @@ export const deviceTypeSchema = z.enum([
   'junction_box',
 ]);
 
+export const lineWidthSchema = z.enum(['thin', 'medium', 'thick']);
+
+export const annotationStyleSchema = z.object({ color: inkColorSchema, lineWidth: lineWidthSchema });
+
+/** The style last chosen for each annotation type and device type. */
+export const markupToolStylesSchema = z.record(z.string(), annotationStyleSchema);
+
 export const unitSystemSchema = z.enum(['imperial', 'metric']);
 
 /** The page or image under a markup. Its file outlives the document or photo that it came from. */
@@ -74,6 +81,9 @@ export const markupDraftSchema = z.object({
 });
 
 export type InkColor = z.infer<typeof inkColorSchema>;
+export type LineWidth = z.infer<typeof lineWidthSchema>;
+export type AnnotationStyle = z.infer<typeof annotationStyleSchema>;
+export type MarkupToolStyles = z.infer<typeof markupToolStylesSchema>;
 export type DeviceType = z.infer<typeof deviceTypeSchema>;
 export type UnitSystem = z.infer<typeof unitSystemSchema>;
 export type MarkupSource = z.infer<typeof markupSourceSchema>;

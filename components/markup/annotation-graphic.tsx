@@ -1,0 +1,192 @@
+import { memo, type ReactElement } from 'react';
+import { G, Path, Rect, Text, type TextProps } from 'react-native-svg';
+
+import { FONT_FAMILY, PAGE_COLOR } from '@/constants/theme';
+import type { Point } from '@/lib/geometry/types';
+import type {
+  Annotation,
+  DeviceAnnotation,
+  PinAnnotation,
+  PolylineAnnotation,
+  ShapeAnnotation,
+  TextAnnotation,
+} from '@/lib/markup/annotation';
+import { getRunLabelCenter } from '@/lib/markup/annotation-bounds';
+import {
+  DEVICE_LABEL_BASELINE,
+  DEVICE_LABEL_FONT_SIZE,
+  getStrokeWidth,
+  getSymbolScale,
+  PIN_HEAD_OFFSET,
+  RUN_LABEL_FONT_SIZE,
+  RUN_LABEL_HEIGHT,
+} from '@/lib/markup/annotation-metrics';
+import { getAnnotationPath, PIN_PATH } from '@/lib/markup/annotation-paths';
+import { SYMBOL_SIZE } from '@/lib/markup/device-symbols';
+import { getTextColorOnInk, getTextColorOnPage } from '@/lib/markup/ink-colors';
+import { formatRunLength } from '@/lib/markup/lengths';
+import type { Calibration } from '@/lib/markup/markup-content';
+import {
+  layOutText,
+  measureText,
+  TEXT_FONT_SIZE,
+  TEXT_LINE_HEIGHT,
+  TEXT_PADDING,
+} from '@/lib/markup/text-layout';
+
+import { DeviceSymbolPaths } from './device-symbol';
+
+const HIGHLIGHTER_OPACITY = 0.38;
+const PIN_FONT_SIZE = 14;
+const MAX_PIN_TEXT_WIDTH = 20;
+/** From the middle of Inter's capitals and digits to their baseline, in ems. */
+const BASELINE_OFFSET = 0.36;
+
+interface AnnotationGraphicProps {
+  annotation: Annotation;
+  calibration: Calibration | undefined;
+}
+
+/** Annotations are immutable, so one renders again only after it is edited. */
+export const AnnotationGraphic = memo(function AnnotationGraphic({
+  annotation,
+  calibration,
+}: AnnotationGraphicProps): ReactElement {
+  switch (annotation.type) {
+    case 'text':
+      return <TextGraphic annotation={annotation} />;
+    case 'pin':
+      return <PinGraphic annotation={annotation} />;
+    case 'device':
+      return <DeviceGraphic annotation={annotation} />;
+    case 'cable_run':
+      return <CableRunGraphic annotation={annotation} calibration={calibration} />;
+    default:
+      return <LineGraphic annotation={annotation} />;
+  }
+});
+
+/** Text is laid out at its nominal size and then scaled, because tiny font sizes get coarse glyph spacing. */
+export function getLocalTransform({ x, y }: Point, scale: number): string {
+  return `translate(${x} ${y}) scale(${scale})`;
+}
+
+function LineGraphic({ annotation }: { annotation: PolylineAnnotation | ShapeAnnotation }): ReactElement {
+  const strokeWidth = getStrokeWidth(annotation);
+  return (
+    <Path
+      d={getAnnotationPath(annotation)}
+      fill="none"
+      stroke={annotation.color}
+      strokeWidth={strokeWidth}
+      strokeOpacity={annotation.type === 'highlighter' ? HIGHLIGHTER_OPACITY : undefined}
+      strokeDasharray={annotation.type === 'cable_run' ? [2.2 * strokeWidth, 2.2 * strokeWidth] : undefined}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
+}
+
+function CableRunGraphic({
+  annotation,
+  calibration,
+}: AnnotationGraphicProps & { annotation: PolylineAnnotation }): ReactElement {
+  if (!calibration || annotation.points.length < 2) return <LineGraphic annotation={annotation} />;
+  const label = formatRunLength(annotation.points, calibration);
+  const width = measureText(label, RUN_LABEL_FONT_SIZE) + RUN_LABEL_HEIGHT;
+  return (
+    <>
+      <LineGraphic annotation={annotation} />
+      <G transform={getLocalTransform(getRunLabelCenter(annotation.points), getSymbolScale(annotation))}>
+        <Rect
+          x={-width / 2}
+          y={-RUN_LABEL_HEIGHT / 2}
+          width={width}
+          height={RUN_LABEL_HEIGHT}
+          rx={RUN_LABEL_HEIGHT / 2}
+          fill={annotation.color}
+        />
+        <CenteredText
+          y={BASELINE_OFFSET * RUN_LABEL_FONT_SIZE}
+          fontSize={RUN_LABEL_FONT_SIZE}
+          fill={getTextColorOnInk(annotation.color)}
+        >
+          {label}
+        </CenteredText>
+      </G>
+    </>
+  );
+}
+
+function TextGraphic({ annotation }: { annotation: TextAnnotation }): ReactElement {
+  const { lines, width, height } = layOutText(annotation.text);
+  return (
+    <G transform={getLocalTransform(annotation.position, getSymbolScale(annotation))}>
+      <Rect
+        width={width}
+        height={height}
+        rx={6}
+        fill={PAGE_COLOR}
+        stroke={annotation.color}
+        strokeWidth={1.5}
+      />
+      {lines.map((line, index) => (
+        <Text
+          key={index}
+          x={TEXT_PADDING.horizontal}
+          y={TEXT_PADDING.vertical + (index + 0.5) * TEXT_LINE_HEIGHT + BASELINE_OFFSET * TEXT_FONT_SIZE}
+          fontFamily={FONT_FAMILY.bold}
+          fontSize={TEXT_FONT_SIZE}
+          fill={getTextColorOnPage(annotation.color)}
+        >
+          {line}
+        </Text>
+      ))}
+    </G>
+  );
+}
+
+function PinGraphic({ annotation }: { annotation: PinAnnotation }): ReactElement {
+  const label = String(annotation.number);
+  const fontSize = Math.min(PIN_FONT_SIZE, MAX_PIN_TEXT_WIDTH / measureText(label, 1));
+  return (
+    <G transform={getLocalTransform(annotation.position, getSymbolScale(annotation))}>
+      <Path d={PIN_PATH} fill={annotation.color} stroke={PAGE_COLOR} strokeWidth={1} strokeLinejoin="round" />
+      <CenteredText
+        y={BASELINE_OFFSET * fontSize - PIN_HEAD_OFFSET}
+        fontSize={fontSize}
+        fill={getTextColorOnInk(annotation.color)}
+      >
+        {label}
+      </CenteredText>
+    </G>
+  );
+}
+
+function DeviceGraphic({ annotation }: { annotation: DeviceAnnotation }): ReactElement {
+  const { position, deviceType, color, rotation, label } = annotation;
+  const labelProps = { y: DEVICE_LABEL_BASELINE, fontSize: DEVICE_LABEL_FONT_SIZE };
+  return (
+    <G transform={getLocalTransform(position, getSymbolScale(annotation))}>
+      <G transform={`rotate(${rotation}) translate(${-SYMBOL_SIZE / 2} ${-SYMBOL_SIZE / 2})`}>
+        <DeviceSymbolPaths deviceType={deviceType} color={color} bodyColor={PAGE_COLOR} />
+      </G>
+      <CenteredText
+        {...labelProps}
+        fill={PAGE_COLOR}
+        stroke={PAGE_COLOR}
+        strokeWidth={4}
+        strokeLinejoin="round"
+      >
+        {label}
+      </CenteredText>
+      <CenteredText {...labelProps} fill={getTextColorOnPage(color)}>
+        {label}
+      </CenteredText>
+    </G>
+  );
+}
+
+function CenteredText(props: TextProps): ReactElement {
+  return <Text fontFamily={FONT_FAMILY.bold} textAnchor="middle" {...props} />;
+}

@@ -1,0 +1,43 @@
+import { memo, type ReactElement } from 'react';
+
+import { doRectsIntersect } from '@/lib/geometry/rects';
+import type { Annotation } from '@/lib/markup/annotation';
+import { getAnnotationBounds } from '@/lib/markup/annotation-bounds';
+import type { Calibration } from '@/lib/markup/markup-content';
+import { sortByPaintOrder } from '@/lib/markup/paint-order';
+
+import { AnnotationGraphic } from './annotation-graphic';
+import { PageSvg, type PageSvgProps } from './page-svg';
+
+interface AnnotationLayerProps extends PageSvgProps {
+  annotations: readonly Annotation[];
+  calibration: Calibration | undefined;
+}
+
+/**
+ * The one renderer of annotations, for the editor, the magnifier and flattening. It draws those that reach
+ * into `pageRect`, then `children` in page units.
+ */
+export const AnnotationLayer = memo(function AnnotationLayer({
+  annotations,
+  calibration,
+  pageRect,
+  size,
+  children,
+}: AnnotationLayerProps): ReactElement {
+  const visibleAnnotations = annotations.filter((annotation) =>
+    doRectsIntersect(getAnnotationBounds(annotation), pageRect),
+  );
+  return (
+    <PageSvg pageRect={pageRect} size={size}>
+      {sortByPaintOrder(visibleAnnotations).map((annotation) => (
+        <AnnotationGraphic
+          key={annotation.id}
+          annotation={annotation}
+          calibration={annotation.type === 'cable_run' ? calibration : undefined}
+        />
+      ))}
+      {children}
+    </PageSvg>
+  );
+});
