@@ -53,7 +53,10 @@ export function createJobsStore(
     }
     if (result) {
       const reason = result.status === 'missing' ? 'damaged' : result.status;
-      state.setState({ unreadableJobs: { ...unreadableJobs, [jobId]: reason } });
+      state.setState({
+        summaries: omitKey(summaries, jobId),
+        unreadableJobs: { ...unreadableJobs, [jobId]: reason },
+      });
     }
     throw new Error(`the record of job ${jobId} is ${result?.status ?? 'missing'}`);
   }

@@ -8,10 +8,9 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
-import { DARK_THEME, LIGHT_THEME } from '@/components/ui/paper-theme';
+import { useSystemTheme } from '@/components/ui/paper-theme';
 
 const FONTS = {
   Inter_400Regular,
@@ -24,9 +23,8 @@ const FONTS = {
 /** Follows the system's colour scheme, and renders nothing until the bundled fonts are ready. */
 export function AppThemeProvider({ children }: PropsWithChildren): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const isDark = useColorScheme() === 'dark';
-  const paperTheme = isDark ? DARK_THEME : LIGHT_THEME;
-  const navigationTheme = isDark ? DarkTheme : DefaultTheme;
+  const paperTheme = useSystemTheme();
+  const navigationTheme = paperTheme.dark ? DarkTheme : DefaultTheme;
   const { background } = paperTheme.colors;
 
   useEffect(() => {

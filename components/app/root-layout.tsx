@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -6,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SnackbarProvider } from '@/context/snackbar-context';
 import { StoresProvider } from '@/context/stores-context';
 
+import { AppStack } from './app-stack';
 import { AppThemeProvider } from './app-theme-provider';
 import { StorageGate } from './storage-gate';
 
@@ -17,7 +17,7 @@ export function RootLayout(): ReactElement {
           <SnackbarProvider>
             <StoresProvider>
               <StorageGate>
-                <Stack screenOptions={{ headerShown: false }} />
+                <AppStack />
               </StorageGate>
             </StoresProvider>
           </SnackbarProvider>

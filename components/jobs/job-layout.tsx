@@ -1,6 +1,6 @@
-import { Stack } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { AppStack } from '@/components/app/app-stack';
 import { NotFoundScreen } from '@/components/app/not-found-screen';
 import { Screen } from '@/components/ui/screen';
 import { JobContext } from '@/context/job-context';
@@ -27,7 +27,7 @@ export function JobLayout({ jobId }: { jobId: string }): ReactElement {
   if (record) {
     return (
       <JobContext value={record}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <AppStack />
       </JobContext>
     );
   }

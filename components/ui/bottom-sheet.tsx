@@ -5,6 +5,7 @@ import { Portal } from 'react-native-paper';
 import { DURATION_MS } from '@/constants/theme';
 import { useAndroidBackButton } from '@/hooks/use-android-back-button';
 
+import { useSystemTheme } from './paper-theme';
 import { useSetOpenSheetCount } from './screen';
 import { SheetPanel, type SheetPanelProps } from './sheet-panel';
 
@@ -19,6 +20,7 @@ export type BottomSheetProps = SheetPanelProps;
  */
 export function BottomSheet(props: BottomSheetProps): ReactElement | null {
   const { isOpen, onClose } = props;
+  const theme = useSystemTheme();
   const setOpenSheetCount = useSetOpenSheetCount();
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) setIsMounted(true);
@@ -43,7 +45,7 @@ export function BottomSheet(props: BottomSheetProps): ReactElement | null {
 
   if (!isMounted) return null;
   return (
-    <Portal>
+    <Portal theme={theme}>
       <SheetPanel {...props} />
     </Portal>
   );

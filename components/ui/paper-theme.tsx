@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
 import {
   configureFonts,
   MD3DarkTheme,
@@ -28,8 +29,13 @@ function createPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
   };
 }
 
-export const LIGHT_THEME = createPaperTheme(MD3LightTheme, LIGHT_COLORS);
-export const DARK_THEME = createPaperTheme(MD3DarkTheme, DARK_COLORS);
+const LIGHT_THEME = createPaperTheme(MD3LightTheme, LIGHT_COLORS);
+const DARK_THEME = createPaperTheme(MD3DarkTheme, DARK_COLORS);
+
+/** The theme of the phone's colour scheme, even inside a theme scope. */
+export function useSystemTheme(): MD3Theme {
+  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+}
 
 /** For what is dark in both themes, such as the capture bar and the markup toolbar. */
 export function DarkThemeScope({ children }: PropsWithChildren): ReactElement {

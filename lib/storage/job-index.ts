@@ -1,10 +1,10 @@
 import { ignoreFailure } from '@/lib/errors/ignore-failure';
 import { summarizeJob } from '@/lib/jobs/job-summary';
 
-import { finishDeletion, readJobRecord, writeDerivedData, type StorageServices } from './job-storage';
+import { finishDeletion, readJobRecord, writeJobRecord, type StorageServices } from './job-storage';
 import { getJobKey, listJobIds } from './keys';
 import { parseStoredValue, type ParseResult, type UnreadableReason } from './parse-stored-value';
-import { getRecoveryCopyPath, JOBS_DIRECTORY } from './paths';
+import { JOBS_DIRECTORY } from './paths';
 import { jobSummarySchema, type JobSummary } from './schemas/job-summary';
 
 export interface JobIndex {
@@ -21,23 +21,21 @@ export async function readJobIndex(storage: StorageServices): Promise<JobIndex> 
   for (const [index, jobId] of jobIds.entries()) {
     const json = summaryJsons[index];
     const cached = json === undefined ? undefined : parseStoredValue(json, jobSummarySchema);
-    const result = cached?.status === 'ready' ? cached : await rebuildSummary(storage, jobId);
+    const result = cached?.status === 'ready' ? cached : await repairJob(storage, jobId);
     if (result.status === 'ready') jobIndex.summaries[jobId] = result.value;
-    else jobIndex.unreadableJobs[jobId] = result.status;
+    else if (result.status !== 'missing') jobIndex.unreadableJobs[jobId] = result.status;
   }
   return jobIndex;
 }
 
+/** The jobs that have a record or a directory, after finishing interrupted deletions. */
 async function listStoredJobIds(storage: StorageServices): Promise<string[]> {
   const { files, keyValueStorage } = storage;
   const [keys, directoryNames] = await Promise.all([
     keyValueStorage.getAllKeys(),
     files.listDirectory(files.getUri(JOBS_DIRECTORY)),
   ]);
-  const jobIds = new Set(listJobIds('record', keys));
-  for (const jobId of directoryNames) {
-    if (!jobIds.has(jobId) && (await restoreRecoveryCopy(storage, jobId))) jobIds.add(jobId);
-  }
+  const jobIds = new Set([...listJobIds('record', keys), ...directoryNames]);
   for (const jobId of listJobIds('tombstone', keys)) {
     jobIds.delete(jobId);
     await ignoreFailure(finishDeletion(storage, jobId));
@@ -45,22 +43,14 @@ async function listStoredJobIds(storage: StorageServices): Promise<string[]> {
   return [...jobIds];
 }
 
-/** Android deletes the AsyncStorage database after one failed open. False when there is no copy. */
-async function restoreRecoveryCopy(
-  { files, keyValueStorage }: StorageServices,
+/** Writes a readable record again, which restores its key, its recovery copy and its summary. */
+async function repairJob(
+  storage: StorageServices,
   jobId: string,
-): Promise<boolean> {
-  const uri = files.getUri(getRecoveryCopyPath(jobId));
-  if ((await files.getFileSize(uri)) === undefined) return false;
-  await keyValueStorage.setItem(getJobKey('record', jobId), await files.readText(uri));
-  return true;
-}
-
-async function rebuildSummary(storage: StorageServices, jobId: string): Promise<ParseResult<JobSummary>> {
+): Promise<ParseResult<JobSummary> | { status: 'missing' }> {
   // A row that the database cannot read must not keep the other jobs from loading.
-  const result = await readJobRecord(storage, jobId).catch(() => undefined);
-  if (result?.status === 'newer_version') return result;
-  if (result?.status !== 'ready') return { status: 'damaged' };
-  await ignoreFailure(writeDerivedData(storage, result.value, JSON.stringify(result.value)));
+  const result = await readJobRecord(storage, jobId).catch(() => ({ status: 'damaged' as const }));
+  if (result.status !== 'ready') return result;
+  await ignoreFailure(writeJobRecord(storage, result.value, JSON.stringify(result.value)));
   return { status: 'ready', value: summarizeJob(result.value) };
 }

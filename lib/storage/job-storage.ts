@@ -11,9 +11,17 @@ export type StorageServices = Pick<Services, 'keyValueStorage' | 'files'>;
 
 export type JobReadResult = ParseResult<JobRecord> | { status: 'missing' };
 
+/** Android deletes the AsyncStorage database after one failed open, so an absent key is read from its copy. */
 export async function readJobRecord(storage: StorageServices, jobId: string): Promise<JobReadResult> {
-  const json = await storage.keyValueStorage.getItem(getJobKey('record', jobId));
+  const json =
+    (await storage.keyValueStorage.getItem(getJobKey('record', jobId))) ??
+    (await readRecoveryCopy(storage, jobId));
   return json === undefined ? { status: 'missing' } : parseStoredValue(json, jobRecordSchema);
+}
+
+async function readRecoveryCopy({ files }: StorageServices, jobId: string): Promise<string | undefined> {
+  const uri = files.getUri(getRecoveryCopyPath(jobId));
+  return (await files.getFileSize(uri)) === undefined ? undefined : files.readText(uri);
 }
 
 /**
@@ -30,7 +38,7 @@ export async function writeJobRecord(
   await ignoreFailure(writeDerivedData(storage, record, json));
 }
 
-export async function writeDerivedData(
+async function writeDerivedData(
   { files, keyValueStorage }: StorageServices,
   record: JobRecord,
   json: string,
