@@ -51,6 +51,7 @@ export interface FakeServices extends Services {
 /** A whole phone in memory. It needs neither Node nor a browser, and waits only on timers. */
 export function createFakeServices(settings: FakeSettings = createFakeSettings()): FakeServices {
   const memoryFiles = createFakeFileStorage();
+  const keyValueStorage = createFakeKeyValueStorage();
   const writeTemporaryFile = createTemporaryFileWriter(memoryFiles, FAKE_CACHE_DIRECTORY);
   return {
     settings,
@@ -59,14 +60,14 @@ export function createFakeServices(settings: FakeSettings = createFakeSettings()
     appLifecycle: createFakeAppLifecycle(),
     audioPlayer: createFakeAudioPlayer(memoryFiles),
     audioRecorder: createFakeAudioRecorder(settings, writeTemporaryFile),
-    billing: createFakeBilling(settings),
+    billing: createFakeBilling(settings, keyValueStorage),
     clock: createFakeClock(),
     display: createFakeDisplay(),
     documentPicker: createFakeDocumentPicker(writeTemporaryFile),
     files: addFileFailures(memoryFiles, settings),
     ids: createFakeIdGenerator(),
     imageProcessor: createFakeImageProcessor(memoryFiles, writeTemporaryFile),
-    keyValueStorage: addKeyValueFailures(createFakeKeyValueStorage(), settings),
+    keyValueStorage: addKeyValueFailures(keyValueStorage, settings),
     network: { isConnected: async () => settings.network === 'online' },
     pdfRenderer: createFakePdfRenderer(memoryFiles, writeTemporaryFile),
     permissions: createFakePermissions(settings),

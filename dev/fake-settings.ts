@@ -1,13 +1,15 @@
 /** Every mode of every fake. The first of each list is the default. */
 export const FAKE_SETTING_OPTIONS = {
   network: ['online', 'offline'],
-  billing: ['succeed', 'cancel', 'pending', 'fail', 'slow', 'never', 'offline'],
+  billing: ['succeed', 'cancel', 'pending', 'fail', 'slow', 'never', 'offline', 'suspended'],
   transcriber: ['succeed', 'slow', 'unavailable', 'language_missing', 'no_speech', 'error'],
   recorder: ['succeed', 'interrupted', 'fail'],
   camera: ['granted', 'denied'],
   microphone: ['granted', 'denied'],
   speech: ['granted', 'denied'],
   photoLibrary: ['granted', 'denied'],
+  /** Only the browser's camera applies `app_ended`, by reloading the page. */
+  cameraReturn: ['succeed', 'app_ended'],
   freeSpace: ['plenty', 'low', 'none'],
   storageWrites: ['succeed', 'fail'],
   printer: ['succeed', 'slow', 'fail'],
@@ -28,6 +30,7 @@ export function createFakeSettings(overrides: Partial<FakeSettings> = {}): FakeS
     microphone: 'granted',
     speech: 'granted',
     photoLibrary: 'granted',
+    cameraReturn: 'succeed',
     freeSpace: 'plenty',
     storageWrites: 'succeed',
     printer: 'succeed',

@@ -1,0 +1,23 @@
+import type { ImageProcessor } from '@/lib/services/images';
+
+import { createCanvasContext, writeCanvasToFile } from './canvas';
+import { readFile } from './private-file-system';
+
+async function decodeUprightImage(file: File): Promise<ImageBitmap> {
+  return createImageBitmap(file, { imageOrientation: 'from-image' });
+}
+
+export function createBrowserImageProcessor(): ImageProcessor {
+  return {
+    async renderImage(uri, { crop, maxSize, format, quality }) {
+      const bitmap = await decodeUprightImage(await readFile(uri));
+      const sourceSize = { width: bitmap.width, height: bitmap.height };
+      const { x, y, width, height } = crop ?? { x: 0, y: 0, ...sourceSize };
+      const scale = Math.min(1, maxSize.width / width, maxSize.height / height);
+      const context = createCanvasContext({ width: width * scale, height: height * scale });
+      context.drawImage(bitmap, x, y, width, height, 0, 0, context.canvas.width, context.canvas.height);
+      bitmap.close();
+      return { ...(await writeCanvasToFile(context.canvas, format, quality)), sourceSize };
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import type { FakeSettings } from '@/dev/fake-settings';
+
+import type { BrowserServices } from './browser-services';
+import { writeSeedData, type SeedData } from './seed-data';
+import { updateStoredSettings } from './stored-settings';
+
+/** What the control panel and the Playwright driver call in the app's window. */
+export interface PreviewBridge {
+  services: BrowserServices;
+  launchApp(): void;
+  updateSettings(changes: Partial<FakeSettings>): void;
+  /** The app sees the data at its next launch. */
+  writeSeedData(seed: SeedData): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    previewBridge: PreviewBridge;
+  }
+}
+
+export function createPreviewBridge(services: BrowserServices, launchApp: () => void): PreviewBridge {
+  return {
+    services,
+    launchApp,
+    updateSettings: (changes) => updateStoredSettings(services.settings, changes),
+    writeSeedData: (seed) => writeSeedData(services, seed),
+  };
+}

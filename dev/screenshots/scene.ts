@@ -1,0 +1,10 @@
+import type { Preview, PreviewOptions } from '@/dev/driver/open-preview';
+
+/** One state of one screen. Each file in scenes/ exports `scenes: Scene[]`. */
+export interface Scene extends Omit<PreviewOptions, 'browser' | 'colorScheme' | 'device' | 'serverUrl'> {
+  /** Kebab-case, and unique in its file. */
+  name: string;
+  /** Brings the app to the state, and resolves once it is visible. It runs once for each device. */
+  prepare?(preview: Preview): Promise<void>;
+  supportsLandscape?: boolean;
+}
