@@ -44,7 +44,7 @@ export function createJobsStore(
   async function getLatestRecord(jobId: string): Promise<JobRecord> {
     const { records, summaries, unreadableJobs } = state.getState();
     if (records[jobId]) return records[jobId];
-    // A record can outlive its deletion until the next launch, so the index decides whether a job exists.
+    // `jobId` can come from a link, so only an indexed id reaches a key or a path.
     const isIndexed = jobId in summaries || jobId in unreadableJobs;
     const result = isIndexed ? await readJobRecord(services, jobId) : undefined;
     if (result?.status === 'ready') {

@@ -35,12 +35,11 @@ async function listStoredJobIds(storage: StorageServices): Promise<string[]> {
     keyValueStorage.getAllKeys(),
     files.listDirectory(files.getUri(JOBS_DIRECTORY)),
   ]);
-  const jobIds = new Set([...listJobIds('record', keys), ...directoryNames]);
+  const recordIds = new Set(listJobIds('record', keys));
   for (const jobId of listJobIds('tombstone', keys)) {
-    jobIds.delete(jobId);
-    await ignoreFailure(finishDeletion(storage, jobId));
+    if (!recordIds.has(jobId)) await ignoreFailure(finishDeletion(storage, jobId));
   }
-  return [...jobIds];
+  return [...new Set([...recordIds, ...directoryNames])];
 }
 
 /** Writes a readable record again, which restores its key, its recovery copy and its summary. */

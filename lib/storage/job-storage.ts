@@ -47,12 +47,17 @@ async function writeDerivedData(
   await keyValueStorage.setItem(getJobKey('summary', record.job.id), JSON.stringify(summarizeJob(record)));
 }
 
-/** The tombstone is the commit point. The next launch finishes a deletion that stops after it. */
+/**
+ * Removing the record's key is the commit point. The recovery copy goes first, so that a crash cannot bring the
+ * job back, and the tombstone lets the next launch delete the files that a crash leaves.
+ */
 export async function deleteStoredJob(storage: StorageServices, jobId: string): Promise<void> {
   const { files, keyValueStorage } = storage;
   await keyValueStorage.removeItem(getJobKey('summary', jobId));
   await files.deleteFile(files.getUri(getRecoveryCopyPath(jobId)));
-  await keyValueStorage.setItem(getJobKey('tombstone', jobId), 'true');
+  // A full phone refuses this write, and deleting a job is how its owner makes room.
+  await ignoreFailure(keyValueStorage.setItem(getJobKey('tombstone', jobId), 'true'));
+  await keyValueStorage.removeItem(getJobKey('record', jobId));
   await ignoreFailure(finishDeletion(storage, jobId));
 }
 
@@ -60,7 +65,6 @@ export async function finishDeletion(
   { files, keyValueStorage }: StorageServices,
   jobId: string,
 ): Promise<void> {
-  await keyValueStorage.removeItem(getJobKey('record', jobId));
   await files.deleteDirectory(files.getUri(getJobDirectory(jobId)));
   await keyValueStorage.removeItem(getJobKey('tombstone', jobId));
 }

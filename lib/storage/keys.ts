@@ -3,6 +3,8 @@ export const PROFILE_KEY = 'profile';
 export const UNREADABLE_PROFILE_KEY = 'unreadable-profile';
 /** Where to file the photo when Android ends the app while the camera is open. */
 export const PENDING_PHOTO_TARGET_KEY = 'pending-photo-target';
+/** A cache of each job's size by kind, for Settings. */
+export const DATA_USAGE_KEY = 'data-usage';
 
 /** `record` is the job, `summary` its cached list entry, and `tombstone` marks an unfinished deletion. */
 type JobKeyType = 'record' | 'summary' | 'tombstone';

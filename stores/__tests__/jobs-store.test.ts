@@ -125,6 +125,15 @@ test('deleting a job removes every file and key', async () => {
   assert.deepEqual([...files.contents.keys(), ...keyValueStorage.values.keys()], []);
 });
 
+test('a job can be deleted when the phone is full', async () => {
+  const { jobs, files, settings } = await createJobServices(buildJobRecord({ captures: [buildPhoto()] }));
+  settings.storageWrites = 'fail';
+
+  await jobs.deleteJob(DEFAULT_JOB_ID);
+
+  assert.equal(files.contents.size, 0);
+});
+
 test('a file that arrives after its job is deleted is deleted too', async () => {
   const services = await createJobServices(buildJobRecord());
   await services.jobs.deleteJob(DEFAULT_JOB_ID);
