@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { BillingProvider } from '@/context/billing-context';
 import { SnackbarProvider } from '@/context/snackbar-context';
 import { StoresProvider } from '@/context/stores-context';
 
@@ -17,7 +18,9 @@ export function RootLayout(): ReactElement {
           <SnackbarProvider>
             <StoresProvider>
               <StorageGate>
-                <AppStack />
+                <BillingProvider>
+                  <AppStack />
+                </BillingProvider>
               </StorageGate>
             </StoresProvider>
           </SnackbarProvider>

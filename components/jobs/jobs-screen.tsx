@@ -8,6 +8,7 @@ import { Screen, useBottomPadding } from '@/components/ui/screen';
 import { Typography } from '@/components/ui/typography';
 import { FLOATING_SHADOW, MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { useJobsState } from '@/hooks/use-jobs-state';
+import { useStartNewJob } from '@/hooks/use-start-new-job';
 
 import { JobList } from './job-list';
 import { NoJobsMessage } from './no-jobs-message';
@@ -15,7 +16,7 @@ import { NoJobsMessage } from './no-jobs-message';
 export function JobsScreen(): ReactElement {
   const router = useRouter();
   const bottomPadding = useBottomPadding();
-  const startNewJob = (): void => router.navigate('/jobs/new');
+  const startNewJob = useStartNewJob();
   const hasJobs = useJobsState(
     ({ summaries, unreadableJobs }) => Object.keys(summaries).length + Object.keys(unreadableJobs).length > 0,
   );

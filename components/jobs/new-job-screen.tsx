@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { FreeLimitGate } from '@/components/plans/free-limit-gate';
 import { useStores } from '@/context/stores-context';
 
 import { JobForm } from './job-form';
@@ -9,9 +10,12 @@ export function NewJobScreen(): ReactElement {
   const router = useRouter();
   const { jobsStore } = useStores();
   return (
-    <JobForm
-      saveJob={async (values) => (await jobsStore.createJob(values)).job.id}
-      onSaved={(jobId) => router.replace({ pathname: '/jobs/[jobId]', params: { jobId } })}
-    />
+    <FreeLimitGate>
+      {' '}
+      <JobForm
+        saveJob={async (values) => (await jobsStore.createJob(values)).job.id}
+        onSaved={(jobId) => router.replace({ pathname: '/jobs/[jobId]', params: { jobId } })}
+      />
+    </FreeLimitGate>
   );
 }
