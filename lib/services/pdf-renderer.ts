@@ -29,6 +29,6 @@ export interface PdfRegionRequest {
 export interface PdfRenderer {
   /** In points, after each page's rotation and crop box. */
   getPageSizes(uri: string, password?: string): Promise<Size[]>;
-  /** Renders on white, with the PDF's own annotations and filled form fields. */
+  /** Renders a JPEG on white, with the PDF's own annotations and filled form fields. */
   renderRegion(request: PdfRegionRequest): Promise<RenderedImage>;
 }

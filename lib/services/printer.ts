@@ -8,7 +8,7 @@ export interface PageMargins {
 }
 
 export interface PrintRequest {
-  /** Has no `@page` rule: the platforms take margins differently, so the printer applies `margins`. */
+  /** Has a `<head>`, and no `@page` rule: the platforms take margins differently, so the printer applies `margins`. */
   html: string;
   /** In points. */
   paperSize: Size;

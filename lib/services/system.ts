@@ -26,7 +26,10 @@ export interface Network {
 }
 
 export interface AppLifecycle {
-  /** Returns the function that unsubscribes. A system prompt over the app is not a change. */
+  /**
+   * Returns the function that unsubscribes. On Android a permission prompt, a picker and the share sheet also
+   * put the app in the background, and timers do not run there.
+   */
   subscribe(listener: (state: 'foreground' | 'background') => void): () => void;
 }
 
