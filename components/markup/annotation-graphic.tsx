@@ -17,6 +17,7 @@ import {
   DEVICE_LABEL_FONT_SIZE,
   getStrokeWidth,
   getSymbolScale,
+  isPinInverted,
   PIN_HEAD_OFFSET,
   RUN_LABEL_FONT_SIZE,
   RUN_LABEL_HEIGHT,
@@ -148,12 +149,20 @@ function TextGraphic({ annotation }: { annotation: TextAnnotation }): ReactEleme
 
 function PinGraphic({ annotation }: { annotation: PinAnnotation }): ReactElement {
   const label = String(annotation.number);
+  const isInverted = isPinInverted(annotation);
   const fontSize = Math.min(PIN_FONT_SIZE, MAX_PIN_TEXT_WIDTH / measureText(label, 1));
   return (
     <G transform={getLocalTransform(annotation.position, getSymbolScale(annotation))}>
-      <Path d={PIN_PATH} fill={annotation.color} stroke={PAGE_COLOR} strokeWidth={1} strokeLinejoin="round" />
+      <Path
+        d={PIN_PATH}
+        transform={isInverted ? 'rotate(180)' : undefined}
+        fill={annotation.color}
+        stroke={PAGE_COLOR}
+        strokeWidth={1}
+        strokeLinejoin="round"
+      />
       <CenteredText
-        y={BASELINE_OFFSET * fontSize - PIN_HEAD_OFFSET}
+        y={BASELINE_OFFSET * fontSize + (isInverted ? PIN_HEAD_OFFSET : -PIN_HEAD_OFFSET)}
         fontSize={fontSize}
         fill={getTextColorOnInk(annotation.color)}
       >

@@ -10,6 +10,7 @@ import {
   getCloudArcWidth,
   getStrokeWidth,
   getSymbolScale,
+  isPinInverted,
   PIN_HEAD_OFFSET,
   PIN_RADIUS,
   RUN_LABEL_HEIGHT,
@@ -66,7 +67,7 @@ function getLocalFrame(annotation: TextAnnotation | PinAnnotation | DeviceAnnota
     }
     case 'pin': {
       const height = PIN_HEAD_OFFSET + PIN_RADIUS;
-      return { x: -PIN_RADIUS, y: -height, width: 2 * PIN_RADIUS, height };
+      return { x: -PIN_RADIUS, y: isPinInverted(annotation) ? 0 : -height, width: 2 * PIN_RADIUS, height };
     }
     case 'device': {
       const width = Math.max(SYMBOL_SIZE, measureText(annotation.label, DEVICE_LABEL_FONT_SIZE));

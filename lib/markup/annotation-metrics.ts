@@ -1,6 +1,6 @@
 import type { LineWidth } from '@/lib/storage/schemas/markup';
 
-import type { Annotation } from './annotation';
+import type { Annotation, PinAnnotation } from './annotation';
 
 // Sizes are in screen points at the zoom where the annotation was made. `scale` converts them to page units.
 
@@ -37,4 +37,9 @@ export function getArrowheadLength(annotation: Sized): number {
 /** The greatest distance between the ends of one arc of a cloud. */
 export function getCloudArcWidth(annotation: Sized): number {
   return 12 * annotation.scale + 3 * getStrokeWidth(annotation);
+}
+
+/** A pin hangs below its tip where the top of the page would cut its head off. */
+export function isPinInverted(pin: PinAnnotation): boolean {
+  return pin.position.y < (PIN_HEAD_OFFSET + PIN_RADIUS) * getSymbolScale(pin);
 }

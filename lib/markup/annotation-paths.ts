@@ -22,7 +22,7 @@ export const getAnnotationPath = memoizeByReference(
     switch (annotation.type) {
       case 'pen':
       case 'highlighter':
-        return getSmoothPath(annotation.points, MAX_CORNER_RADIUS * annotation.scale);
+        return getSmoothPath(annotation.points, annotation.scale);
       case 'arrow':
         return getArrowPath(annotation.points, getArrowheadLength(annotation));
       case 'cable_run':
@@ -41,11 +41,13 @@ export function getPolylinePath(points: readonly Point[]): string {
   return `M${points.map(formatPoint).join('L')}`;
 }
 
-/** A polyline with each corner rounded by a curve that starts at most `cornerRadius` before it. */
-function getSmoothPath(points: readonly Point[], cornerRadius: number): string {
+/** A polyline with rounded corners, to be stroked. `scale` is in path units for each screen point. */
+export function getSmoothPath(points: readonly Point[], scale: number): string {
+  const cornerRadius = MAX_CORNER_RADIUS * scale;
   const commands = points.map((point, index) => {
     const [previous, next] = [points[index - 1], points[index + 1]];
-    if (!previous) return `M${formatPoint(point)}`;
+    // A segment without length gives a single point its round cap.
+    if (!previous) return `M${formatPoint(point)}${next ? '' : 'h0'}`;
     if (!next) return `L${formatPoint(point)}`;
     const curveStart = getCurveEnd(point, previous, cornerRadius);
     const curveEnd = getCurveEnd(point, next, cornerRadius);

@@ -1,0 +1,35 @@
+import type { Point } from '@/lib/geometry/types';
+import type { Annotation } from '@/lib/markup/annotation';
+
+import type { ToolState } from './tool';
+
+export function isPointerClaimed(state: ToolState): boolean {
+  return state.status === 'picking' ? state.pointer !== undefined : state.status !== 'idle';
+}
+
+/** What the live layer draws. A preview stands in for the committed annotation with its id. */
+export function getPreviews(state: ToolState): Annotation[] {
+  switch (state.status) {
+    case 'idle':
+    case 'pressing':
+      return [];
+    case 'dragging':
+      return state.previews;
+    case 'picking':
+      return [{ ...state.annotation, points: getPickedPoints(state) }];
+    default:
+      return [state.annotation];
+  }
+}
+
+/** Includes the point under a pointer that is still down. */
+export function getPickedPoints(state: ToolState): Point[] {
+  return state.status === 'picking' ? (state.pointer?.previewPoints ?? state.annotation.points) : [];
+}
+
+/** The page point that the finger hides and the magnifier shows. */
+export function getFocusPoint(state: ToolState): Point | undefined {
+  if (state.status === 'placing') return state.annotation.position;
+  if (state.status === 'picking') return state.pointer?.position;
+  return state.status === 'dragging' ? state.focusPoint : undefined;
+}
