@@ -9,7 +9,8 @@ import type { ProfileStore } from './profile-store';
 
 export const PRICES_TIMEOUT_MS = 8000;
 
-export type Prices = { status: 'loading' | 'unavailable' } | { status: 'ready'; plans: BillingPlan[] };
+export type Prices =
+  { status: 'loading' } | { status: 'unavailable' } | { status: 'ready'; plans: BillingPlan[] };
 
 /** `scheduled` is a change of plan that starts at the next renewal. `not_stored` is a failed profile write. */
 export type BillingResult =

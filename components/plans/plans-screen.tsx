@@ -1,0 +1,142 @@
+import { useIsFocused, useRouter } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { ActionButton } from '@/components/ui/action-button';
+import { AppBar } from '@/components/ui/app-bar';
+import { Banner } from '@/components/ui/banner';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Screen, useBottomPadding } from '@/components/ui/screen';
+import { Typography } from '@/components/ui/typography';
+import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
+import { useBillingStore } from '@/context/billing-context';
+import { useServices } from '@/context/services-context';
+import { useSnackbar } from '@/context/snackbar-context';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useProfile } from '@/hooks/use-profile';
+import { getPlanName } from '@/lib/billing/plan-catalog';
+
+import { BILLING_NOTICES } from './billing-notices';
+import { FreePlanCard, PaidPlanCard } from './current-plan-card';
+import { PlanOptions } from './plan-options';
+import { PurchaseTerms } from './purchase-terms';
+import { useBillingActions } from './use-billing-actions';
+
+/** In a shorter window, the icon and the large heading would push the prices off the screen. */
+const MIN_TALL_WINDOW_HEIGHT = 800;
+
+/** `isBeforeNewJob` carries on to the Job form once there is a plan. */
+export function PlansScreen({ isBeforeNewJob }: { isBeforeNewJob: boolean }): ReactElement {
+  const billingStore = useBillingStore();
+  const prices = useStore(billingStore.prices);
+  const { planId } = useProfile();
+  const { runningOperation, result, buyPlan, restorePurchases } = useBillingActions();
+  const [chosenPlanId, setChosenPlanId] = useState(planId);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const paddingBottom = useBottomPadding() - SPACING.md;
+
+  const plans = prices.status === 'ready' ? prices.plans : [];
+  const selectedPlan = plans.find(({ id }) => id === (chosenPlanId ?? planId)) ?? plans[0];
+  const isSubscribed = planId !== undefined;
+  const canSwitchPlan = isSubscribed && selectedPlan !== undefined && selectedPlan.id !== planId;
+  // The approval of a pending purchase arrives by itself, and ends the wait.
+  const notice = result && !(result === 'pending' && planId === selectedPlan?.id) && BILLING_NOTICES[result];
+
+  useEffect(() => void billingStore.loadPrices(), [billingStore]);
+  useEffect(() => {
+    if (result) scrollViewRef.current?.scrollToEnd();
+  }, [result]);
+  useContinueToNewJob(isBeforeNewJob ? planId : undefined);
+
+  return (
+    <Screen>
+      <AppBar title="Plans" navigationType="close" />
+      <ScrollView ref={scrollViewRef} contentContainerStyle={[styles.content, { paddingBottom }]}>
+        <PlansHeading isSubscribed={isSubscribed} />
+        {isSubscribed ? <PaidPlanCard planId={planId} /> : <FreePlanCard />}
+        <PlanOptions
+          prices={prices}
+          selectedPlanId={selectedPlan?.id}
+          isDisabled={runningOperation !== undefined}
+          onSelect={setChosenPlanId}
+          onRetry={billingStore.loadPrices}
+        />
+        <View style={styles.actions}>
+          {notice && <Banner {...notice} style={styles.notice} />}
+          {(!isSubscribed || canSwitchPlan) && (
+            <ActionButton
+              label={
+                selectedPlan ? `${isSubscribed ? 'Switch to' : 'Buy'} ${getPlanName(selectedPlan.id)}` : 'Buy'
+              }
+              isDisabled={!selectedPlan || runningOperation === 'restore'}
+              isBusy={runningOperation === 'buy'}
+              onPress={() => selectedPlan && buyPlan(selectedPlan.id)}
+            />
+          )}
+          {(isSubscribed || result === 'suspended') && <ManageSubscriptionButton />}
+          <ActionButton
+            label="Restore purchases"
+            variant="text"
+            isDisabled={runningOperation === 'buy'}
+            isBusy={runningOperation === 'restore'}
+            onPress={restorePurchases}
+          />
+          <PurchaseTerms plan={selectedPlan} />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+/** Replaces Plans with the Job form once `planId` is set, unless Terms or Privacy is open over it. */
+function useContinueToNewJob(planId: string | undefined): void {
+  const router = useRouter();
+  const isFocused = useIsFocused();
+  const { showSnackbar } = useSnackbar();
+
+  useEffect(() => {
+    if (planId === undefined || !isFocused) return;
+    showSnackbar(`You’re on ${getPlanName(planId)}.`);
+    router.replace('/jobs/new');
+  }, [planId, isFocused, router, showSnackbar]);
+}
+
+function PlansHeading({ isSubscribed }: { isSubscribed: boolean }): ReactElement {
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  return (
+    <>
+      {isTall && <IconTile icon="infinity" size={64} />}
+      <Typography
+        role="heading"
+        variant={isTall ? 'screenTitle' : 'heading'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+      >
+        {isSubscribed ? 'You’re on Pro' : 'Keep as many jobs open as you need'}
+      </Typography>
+    </>
+  );
+}
+
+function ManageSubscriptionButton(): ReactElement {
+  const { billing } = useServices();
+  const management = useAsyncAction(
+    () => billing.openSubscriptionManagement(),
+    'The store didn’t open. Check your signal and try again.',
+  );
+  return (
+    <ActionButton
+      label="Manage subscription"
+      icon="open-in-new"
+      variant="secondary"
+      isBusy={management.isRunning}
+      onPress={management.run}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  actions: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.sm },
+  notice: { marginBottom: SPACING.xs },
+});

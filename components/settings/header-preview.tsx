@@ -1,0 +1,69 @@
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LightThemeScope } from '@/components/ui/paper-theme';
+import { Typography } from '@/components/ui/typography';
+import { LIGHT_COLORS, PAGE_COLOR, RADIUS, SPACING } from '@/constants/theme';
+import { useServices } from '@/context/services-context';
+import type { Profile } from '@/lib/storage/schemas/profile';
+
+const MAX_LOGO_SIZE = { width: 104, height: 44 };
+
+/** The top of the report's first page. */
+export function HeaderPreview({
+  techName,
+  company,
+  logoUri,
+}: Pick<Profile, 'techName' | 'company' | 'logoUri'>): ReactElement {
+  const title = company?.trim();
+  const subtitle = techName?.trim() ? `Technician: ${techName}` : undefined;
+  return (
+    <LightThemeScope>
+      <View style={styles.page}>
+        <View style={styles.header}>
+          {logoUri !== undefined && <LogoImage key={logoUri} path={logoUri} />}
+          <View style={styles.lines}>
+            <Typography variant="cardTitle" weight="bold">
+              {title}
+            </Typography>
+            <Typography variant="secondary" color="onSurfaceVariant">
+              {subtitle}
+            </Typography>
+          </View>
+        </View>
+        <View style={styles.rule} />
+      </View>
+    </LightThemeScope>
+  );
+}
+
+/** As wide as its proportions ask. A missing file shows nothing, as in the report. */
+function LogoImage({ path }: { path: string }): ReactElement | null {
+  const { files } = useServices();
+  const [aspectRatio, setAspectRatio] = useState(1);
+  const [hasFailed, setHasFailed] = useState(false);
+  if (hasFailed) return null;
+  const width = Math.min(MAX_LOGO_SIZE.width, MAX_LOGO_SIZE.height * aspectRatio);
+  return (
+    <Image
+      accessible
+      accessibilityLabel="Your logo"
+      source={{ uri: files.getUri(path) }}
+      cachePolicy="memory"
+      contentFit="contain"
+      // A decode at the first, square layout would be too small for a wide logo.
+      allowDownscaling={false}
+      onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+      onError={() => setHasFailed(true)}
+      style={{ width, height: MAX_LOGO_SIZE.height }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADIUS.card, backgroundColor: PAGE_COLOR },
+  header: { minHeight: MAX_LOGO_SIZE.height, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  lines: { flex: 1 },
+  rule: { height: 3, backgroundColor: LIGHT_COLORS.primary },
+});

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { PermissionSheet } from '@/components/permissions/permission-sheet';
+import { RowCard } from '@/components/ui/card';
+import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
+import { MenuRow } from '@/components/ui/menu-row';
+import { MenuSheet } from '@/components/ui/menu-sheet';
+import { SIZE } from '@/constants/theme';
+import { useServices } from '@/context/services-context';
+import { useStores } from '@/context/stores-context';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { SAVE_FAILURE_MESSAGE } from '@/hooks/use-edit-job';
+import { useProfile } from '@/hooks/use-profile';
+import { useSheet } from '@/hooks/use-sheet';
+import type { PickedFile } from '@/lib/services/pickers';
+import { removeLogo, saveLogo } from '@/lib/settings/logo';
+
+export function LogoRow(): ReactElement {
+  const services = useServices();
+  const { editProfile } = useStores().profileStore;
+  const hasLogo = useProfile().logoUri !== undefined;
+  const menuSheet = useSheet();
+  const removalSheet = useSheet();
+  const permissionSheet = useSheet();
+
+  async function pickPhoto(): Promise<PickedFile | undefined> {
+    const result = await services.photoPicker.pickPhotos({ allowsMultiple: false });
+    if (result.status === 'denied') permissionSheet.open();
+    return result.status === 'picked' ? result.photos[0] : undefined;
+  }
+
+  const logoChange = useAsyncAction(async (source: 'photos' | 'files') => {
+    const file = await (source === 'photos' ? pickPhoto() : services.documentPicker.pickFile(['image/*']));
+    if (file) await saveLogo(services, editProfile, file);
+  }, 'That logo wasn’t saved. Free up some space, or try another image.');
+  const logoRemoval = useAsyncAction(() => removeLogo(services, editProfile), SAVE_FAILURE_MESSAGE);
+  const chooseFile = { label: 'Choose a file', onPress: () => logoChange.run('files') };
+
+  return (
+    <>
+      <RowCard>
+        <MenuRow
+          label="Logo"
+          icon="image-outline"
+          leading={logoChange.isRunning ? <ActivityIndicator size={SIZE.icon} /> : undefined}
+          value={hasLogo ? 'Change' : 'Add'}
+          trailingIcon="chevron-right"
+          onPress={menuSheet.open}
+        />
+      </RowCard>
+      <MenuSheet
+        isOpen={menuSheet.isOpen}
+        onClose={menuSheet.close}
+        title="Logo"
+        items={[
+          {
+            label: 'Choose from photos',
+            icon: 'image-multiple-outline',
+            onPress: () => logoChange.run('photos'),
+          },
+          { ...chooseFile, icon: 'folder-outline' },
+          hasLogo && {
+            label: 'Remove logo',
+            icon: 'trash-can-outline',
+            variant: 'danger',
+            onPress: removalSheet.open,
+          },
+        ]}
+      />
+      <ConfirmationSheet
+        isOpen={removalSheet.isOpen}
+        onClose={removalSheet.close}
+        title="Remove the logo?"
+        message="New reports won’t have it. Signed PDFs don’t change."
+        confirmLabel="Remove"
+        onConfirm={logoRemoval.run}
+      />
+      <PermissionSheet
+        isOpen={permissionSheet.isOpen}
+        onClose={permissionSheet.close}
+        source="library"
+        alternative={chooseFile}
+      />
+    </>
+  );
+}
