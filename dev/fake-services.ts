@@ -6,13 +6,14 @@ import { createFakeSettings, type FakeSettings } from './fake-settings';
 import { createFakeFileStorage, FAKE_CACHE_DIRECTORY, type FakeFileStorage } from './file-storage.fake';
 import { createFakeImageProcessor, createFakeViewCapture } from './images.fake';
 import { createFakeKeyValueStorage, type FakeKeyValueStorage } from './key-value-storage.fake';
-import { createFakePdfRenderer, createFakePrinter, createPdfBytes } from './pdf.fake';
+import { createFakePdfRenderer, createFakePrinter } from './pdf.fake';
 import {
   createFakeDocumentPicker,
   createFakePhotoPicker,
   type FakeDocumentPicker,
   type FakePhotoPicker,
 } from './pickers.fake';
+import { printImagesOnly } from './printer.fake';
 import { addFileFailures, addKeyValueFailures } from './storage-failures';
 import {
   createFakeAppLifecycle,
@@ -72,7 +73,7 @@ export function createFakeServices(settings: FakeSettings = createFakeSettings()
     pdfRenderer: createFakePdfRenderer(memoryFiles, writeTemporaryFile),
     permissions: createFakePermissions(settings),
     photoPicker: createFakePhotoPicker(settings, writeTemporaryFile),
-    printer: createFakePrinter(settings, writeTemporaryFile, ({ paperSize }) => createPdfBytes([paperSize])),
+    printer: createFakePrinter(settings, writeTemporaryFile, printImagesOnly),
     shareSheet: createFakeShareSheet(),
     storeReview: createFakeStoreReview(),
     transcriber: createFakeTranscriber(settings),

@@ -1,0 +1,102 @@
+import { getMarkupTitle } from '@/lib/captures/capture-labels';
+import { countCaptures, type CaptureCounts } from '@/lib/captures/count-captures';
+import type { SignOff } from '@/lib/deliverables/sign-off';
+import type { Size } from '@/lib/geometry/types';
+import type { Job } from '@/lib/storage/schemas/job';
+import type { JobRecord } from '@/lib/storage/schemas/job-record';
+import type { Profile } from '@/lib/storage/schemas/profile';
+import type { Task } from '@/lib/storage/schemas/task';
+import { formatUtcOffset } from '@/lib/time/format-time';
+import { getSiteTime } from '@/lib/time/timestamp';
+import { buildTimeline } from '@/lib/timeline/build-timeline';
+
+import type { Bookmark } from './bookmarks';
+import { getContentSize } from './page-layout';
+import { listReportImages, type ReportImage } from './report-images';
+import { estimateTextBytes } from './report-size';
+import { buildReportDays, type ReportDay, type TimelineBlock } from './timeline-blocks';
+
+const REPORT_ID_LENGTH = 8;
+
+export const SECTION_BOOKMARKS = {
+  summary: { id: 'summary', title: 'Summary' },
+  tasks: { id: 'tasks', title: 'Tasks' },
+  signOff: { id: 'sign-off', title: 'Customer sign-off' },
+} satisfies Record<string, Bookmark>;
+
+export interface ReportInput {
+  record: JobRecord;
+  profile: Profile;
+  deliverableId: string;
+  signOff: SignOff & { signedAt: string };
+  /** A data URI. */
+  logoSource: string | undefined;
+  /** In points. */
+  paperSize: Size;
+}
+
+/** Everything that the PDF shows. */
+export interface Report extends Pick<ReportInput, 'profile' | 'signOff' | 'logoSource' | 'paperSize'> {
+  /** In every page's footer, such as `7F3A21C4`. */
+  id: string;
+  /** Without `notes`, which are the technician's own. */
+  job: Pick<Job, 'title' | 'customerName' | 'siteAddress' | 'workOrderNo'>;
+  contentSize: Size;
+  /** The offset of the first entry, such as `UTC−8`. A time with any other offset names its own. */
+  siteUtcOffset: string;
+  tasks: readonly Task[];
+  openTasks: readonly Task[];
+  captureCounts: CaptureCounts;
+  days: readonly ReportDay[];
+  images: readonly ReportImage[];
+  bookmarks: readonly Bookmark[];
+  estimatedTextBytes: number;
+}
+
+export function buildReport({ record, deliverableId, ...input }: ReportInput): Report {
+  const { title, customerName, siteAddress, workOrderNo } = record.job;
+  const timeline = buildTimeline(record);
+  const contentSize = getContentSize(input.paperSize);
+  const days = buildReportDays(record, timeline, contentSize);
+  return {
+    ...input,
+    id: formatReportId(deliverableId),
+    job: { title, customerName, siteAddress, workOrderNo },
+    contentSize,
+    siteUtcOffset: formatUtcOffset(days[0]?.timestamp ?? input.signOff.signedAt),
+    tasks: record.tasks,
+    openTasks: record.tasks.filter((task) => !task.done),
+    captureCounts: countCaptures(record.captures),
+    days,
+    images: listReportImages(timeline),
+    bookmarks: [
+      SECTION_BOOKMARKS.summary,
+      SECTION_BOOKMARKS.tasks,
+      ...days.map(buildDayBookmark),
+      SECTION_BOOKMARKS.signOff,
+    ],
+    estimatedTextBytes: estimateTextBytes(record),
+  };
+}
+
+export function formatReportId(deliverableId: string): string {
+  return deliverableId.slice(0, REPORT_ID_LENGTH).toUpperCase();
+}
+
+/** `Timeline · Friday, January 8` */
+export function getDayTitle(day: ReportDay): string {
+  return `Timeline · ${getSiteTime(day.timestamp).format('dddd, MMMM D')}`;
+}
+
+function buildDayBookmark(day: ReportDay): Bookmark {
+  return { id: day.bookmarkId, title: getDayTitle(day), children: day.blocks.flatMap(listBlockBookmarks) };
+}
+
+function listBlockBookmarks(block: TimelineBlock): Bookmark[] {
+  if (block.type === 'task' || block.type === 'document') return [];
+  const bookmarks = (block.type === 'photos' ? block.segments : [block]).flatMap(({ heading }) =>
+    heading ? [{ id: heading.bookmarkId, title: heading.name }] : [],
+  );
+  if (block.type !== 'markup') return bookmarks;
+  return [...bookmarks, { id: block.markup.id, title: `Markup: ${getMarkupTitle(block.markup)}` }];
+}

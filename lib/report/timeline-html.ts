@@ -1,0 +1,171 @@
+import { getMarkupTitle, getPhotoOriginLabel } from '@/lib/captures/capture-labels';
+import { formatCount } from '@/lib/format/format-count';
+import type { Size } from '@/lib/geometry/types';
+import type { MarkupCapture, TextCapture, VoiceCapture } from '@/lib/storage/schemas/capture';
+import type { DocumentKind, JobDocument } from '@/lib/storage/schemas/document';
+import type { StoredImage } from '@/lib/storage/schemas/primitives';
+import { formatDateTime, formatDuration, formatTime } from '@/lib/time/format-time';
+
+import { renderBookmarkAnchor } from './bookmarks';
+import { html, renderUserText, type Html, type HtmlContent } from './html';
+import { renderSiteTime } from './html-parts';
+import { renderLegend } from './legend-html';
+import { countColumns, fitSize, getCellWidth } from './photo-layout';
+import { getDayTitle, type Report } from './report-model';
+import type { PhotoCell, PhotoSegment, TimelineBlock, WorkItemHeading } from './timeline-blocks';
+
+/** The `src` of each stored image, by its path. */
+export type ImageSources = ReadonlyMap<string, string>;
+
+interface TimelineContext {
+  report: Report;
+  imageSources: ImageSources;
+}
+
+/** Room above a markup for the day, the work item, the title and a caption. */
+const MARKUP_TEXT_HEIGHT_PT = 116;
+const MARKUP_BORDER_PT = 2;
+/** A longer note would leave too much of a page empty if it had to stay whole. */
+const MAX_UNBREAKABLE_NOTE_LENGTH = 1200;
+
+const DOCUMENT_LABELS = {
+  work_order: 'Work order attached',
+  plan: 'Drawing attached',
+  other: 'Document attached',
+} satisfies Record<DocumentKind, string>;
+
+export function renderTimeline(report: Report, imageSources: ImageSources): HtmlContent {
+  return report.days.map((day) => {
+    const dayHeading = html`<h2>${renderBookmarkAnchor(day.bookmarkId, getDayTitle(day))}</h2>`;
+    return day.blocks.map((block, index) =>
+      renderBlock(block, index === 0 && dayHeading, { report, imageSources }),
+    );
+  });
+}
+
+/** A heading goes inside the block after it, because WebKit ignores `break-after`. */
+function renderBlock(block: TimelineBlock, dayHeading: HtmlContent, context: TimelineContext): HtmlContent {
+  switch (block.type) {
+    case 'task': {
+      const text = ['Task done: ', renderUserText(block.task.text)];
+      return keepTogether([dayHeading, renderEntry(block.timestamp, text, context)]);
+    }
+    case 'document':
+      return keepTogether([
+        dayHeading,
+        renderEntry(block.timestamp, renderDocument(block.document), context),
+      ]);
+    case 'photos':
+      return keepTogether([dayHeading, renderPhotoRow(block.segments, context)]);
+    case 'note': {
+      const content = [dayHeading, renderHeading(block.heading), renderNote(block.note, context)];
+      return getNoteText(block.note).length > MAX_UNBREAKABLE_NOTE_LENGTH ? content : keepTogether(content);
+    }
+    case 'markup':
+      return [
+        keepTogether([dayHeading, renderHeading(block.heading), renderMarkup(block.markup, context)]),
+        renderLegend(block.legend),
+        renderCloseUps(block.markup, context),
+      ];
+  }
+}
+
+function keepTogether(content: HtmlContent): Html {
+  return html`<div class="unbreakable">${content}</div>`;
+}
+
+function renderHeading(heading: WorkItemHeading | undefined): HtmlContent {
+  if (!heading) return false;
+  const location = heading.location !== undefined && [' · ', renderUserText(heading.location)];
+  return html`<h3>${renderBookmarkAnchor(heading.bookmarkId, renderUserText(heading.name))}${location}</h3>`;
+}
+
+function renderTime(timestamp: string, { report }: TimelineContext): Html {
+  return html`<b>${renderSiteTime(formatTime(timestamp), timestamp, report)}</b>`;
+}
+
+function renderEntry(timestamp: string, content: HtmlContent, context: TimelineContext): Html {
+  return html`<div class="entry">
+    <div class="entry-time">${renderTime(timestamp, context)}</div>
+    ${content}
+  </div>`;
+}
+
+function renderCaption(caption: string | undefined): HtmlContent {
+  return caption ? html`<div class="muted">${renderUserText(caption)}</div>` : false;
+}
+
+function renderDocument({ kind, fileName, pageCount }: JobDocument): HtmlContent {
+  const pages = pageCount !== undefined && ` (${formatCount(pageCount, 'page')})`;
+  return [`${DOCUMENT_LABELS[kind]}: `, renderUserText(fileName), pages];
+}
+
+function getNoteText(note: VoiceCapture | TextCapture): string {
+  return note.type === 'text' ? note.text : (note.transcript ?? '');
+}
+
+function renderNote(note: VoiceCapture | TextCapture, context: TimelineContext): Html {
+  const label = note.type === 'text' ? 'Note' : `Voice note, ${formatDuration(note.durationMs)}`;
+  const content = html`<div class="note">
+    <div class="muted">${label}${note.caption ? [' · ', renderUserText(note.caption)] : false}</div>
+    ${getNoteText(note) === '' ? html`<i>No transcript</i>` : renderUserText(getNoteText(note))}
+  </div>`;
+  return renderEntry(note.capturedAt, content, context);
+}
+
+function renderPhotoRow(segments: readonly PhotoSegment[], context: TimelineContext): Html {
+  const { contentSize } = context.report;
+  const headings = segments.map(
+    ({ heading, cells }) =>
+      html`<div style="width:${getCellWidth(countColumns(cells), contentSize)}pt">
+        ${renderHeading(heading)}
+      </div>`,
+  );
+  const cells = segments.flatMap((segment) => segment.cells).map((cell) => renderPhoto(cell, context));
+  return html`<div class="photo-headings">${headings}</div>
+    <div class="photos">${cells}</div>`;
+}
+
+function renderPhoto({ photo, number, size, columnCount }: PhotoCell, context: TimelineContext): Html {
+  const originLabel = getPhotoOriginLabel(photo);
+  return html`<div style="width:${getCellWidth(columnCount, context.report.contentSize)}pt">
+    ${renderImage(photo.reportImage, size, context)}
+    <div>
+      ${renderTime(photo.capturedAt, context)} · Photo ${number}
+      ${originLabel !== undefined && html`<span class="muted">· ${originLabel}</span>`}
+    </div>
+    ${renderCaption(photo.caption)}
+  </div>`;
+}
+
+function renderMarkup(markup: MarkupCapture, context: TimelineContext): HtmlContent {
+  const { id, capturedAt, editedAt, caption, flattenedImage } = markup;
+  const editedTime = editedAt && renderSiteTime(formatDateTime(editedAt), editedAt, context.report);
+  const title = [
+    renderBookmarkAnchor(id, ['Markup: ', renderUserText(getMarkupTitle(markup))]),
+    editedTime && html` <span class="muted">· Edited ${editedTime}</span>`,
+    renderCaption(caption),
+  ];
+  return [renderEntry(capturedAt, title, context), renderDrawing(flattenedImage, context)];
+}
+
+function renderCloseUps(markup: MarkupCapture, context: TimelineContext): HtmlContent {
+  const { closeUpImages } = markup;
+  return closeUpImages.map((image, index) => {
+    const position = closeUpImages.length > 1 && ` ${index + 1} of ${closeUpImages.length}`;
+    const heading = html`<h2>Close-up${position} · ${renderUserText(getMarkupTitle(markup))}</h2>`;
+    return keepTogether([heading, renderDrawing(image, context)]);
+  });
+}
+
+function renderDrawing(image: StoredImage, context: TimelineContext): Html {
+  const { width, height } = context.report.contentSize;
+  const size = fitSize(image, { width: width - MARKUP_BORDER_PT, height: height - MARKUP_TEXT_HEIGHT_PT });
+  return html`<div class="drawing">${renderImage(image, size, context)}</div>`;
+}
+
+/** The size is explicit because a placeholder has another aspect ratio. `object-fit` would crop it. */
+function renderImage(image: StoredImage, { width, height }: Size, { imageSources }: TimelineContext): Html {
+  const style = `width:${width.toFixed(2)}pt;height:${height.toFixed(2)}pt`;
+  return html`<img src="${imageSources.get(image.uri)}" style="${style}" alt="" />`;
+}
