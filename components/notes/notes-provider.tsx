@@ -1,0 +1,50 @@
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+
+import { MAX_RECORDING_DURATION_MS } from '@/constants/limits';
+import { NoteStoresContext, type NoteStores } from '@/context/notes-context';
+import { useSnackbar } from '@/context/snackbar-context';
+import { useStores } from '@/context/stores-context';
+import { getUserMessage } from '@/lib/errors/user-facing-error';
+import { formatDuration } from '@/lib/time/format-time';
+import { createPlaybackStore } from '@/stores/playback-store';
+import { createRecorderStore, type StopReason } from '@/stores/recorder-store';
+import { startTranscriptionQueue } from '@/stores/transcription-queue';
+
+const SAVED_MESSAGES: Record<StopReason, string> = {
+  user: 'Voice note saved.',
+  time_limit: `Voice note saved. Recording stops at ${formatDuration(MAX_RECORDING_DURATION_MS)}.`,
+  interruption: 'A call or another app stopped the recording. Your note is saved up to there.',
+  background: 'Recording stopped when you left the app. Your note is saved up to there.',
+};
+
+/** Holds the app's one recorder and one player, and runs the transcription queue. */
+export function NotesProvider({ children }: PropsWithChildren): ReactElement {
+  const { jobServices, jobsStore } = useStores();
+  const { showSnackbar } = useSnackbar();
+  const [stores] = useState((): NoteStores => ({
+    playbackStore: createPlaybackStore(jobServices, () =>
+      showSnackbar('That recording can’t be played. Its file may be missing or damaged.'),
+    ),
+    recorderStore: createRecorderStore(jobServices, {
+      onSaved: (stopReason) => showSnackbar(SAVED_MESSAGES[stopReason]),
+      onSaveFailed: (error) =>
+        showSnackbar(
+          getUserMessage(error, 'That voice note wasn’t saved. Free up some space and try again.'),
+        ),
+      onRecordingLost: () =>
+        showSnackbar('The phone couldn’t finish that recording. Please record it again.'),
+    }),
+  }));
+
+  useEffect(() => startTranscriptionQueue(jobServices, jobsStore.state), [jobServices, jobsStore]);
+
+  useEffect(
+    () =>
+      jobServices.appLifecycle.subscribe((appState) => {
+        if (appState === 'background') stores.playbackStore.pause();
+      }),
+    [jobServices, stores],
+  );
+
+  return <NoteStoresContext value={stores}>{children}</NoteStoresContext>;
+}

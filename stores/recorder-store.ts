@@ -1,0 +1,143 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { MAX_RECORDING_DURATION_MS } from '@/constants/limits';
+import { ignoreFailure } from '@/lib/errors/ignore-failure';
+import type { JobServices } from '@/lib/jobs/job-editor';
+import { saveVoiceNote, type RecordedAudio } from '@/lib/notes/save-voice-note';
+import type { Recording, RecordingProgress } from '@/lib/services/audio';
+
+export const LEVEL_HISTORY_LENGTH = 48;
+
+export type StopReason = 'user' | 'time_limit' | 'interruption' | 'background';
+
+export interface RecorderState {
+  /** `unsaved` holds a finished recording whose save failed, until it is saved or discarded. */
+  status: 'idle' | 'starting' | 'recording' | 'saving' | 'unsaved';
+  durationMs: number;
+  /** The latest LEVEL_HISTORY_LENGTH levels, oldest first. */
+  levels: readonly number[];
+}
+
+export interface RecorderListener {
+  onSaved(stopReason: StopReason): void;
+  onSaveFailed(error: unknown): void;
+  /** The recorder produced no playable file. */
+  onRecordingLost(): void;
+}
+
+export interface RecorderStore {
+  state: StoreApi<RecorderState>;
+  /** Rejects when the microphone cannot be opened. Does nothing unless the recorder is idle. */
+  start(jobId: string): Promise<void>;
+  /** Stops the recording and saves it, or saves an `unsaved` recording again. Never rejects. */
+  save(): Promise<void>;
+  /** Never rejects. */
+  discard(): Promise<void>;
+}
+
+interface Session {
+  jobId: string;
+  startedAt: string;
+  recording: Promise<Recording>;
+  releaseResources(): void;
+}
+
+const IDLE_STATE: RecorderState = { status: 'idle', durationMs: 0, levels: [] };
+
+/** Lives as long as the app, so that no screen's unmounting can lose a recording. */
+export function createRecorderStore(services: JobServices, listener: RecorderListener): RecorderStore {
+  const { appLifecycle, audioRecorder, clock, display, files } = services;
+  const state = createStore(() => IDLE_STATE);
+  let activeSession: Session | undefined;
+  let unsavedAudio: RecordedAudio | undefined;
+
+  async function start(jobId: string): Promise<void> {
+    if (state.getState().status !== 'idle') return;
+    state.setState({ status: 'starting' });
+    const allowSleep = display.keepAwake();
+    const unsubscribe = appLifecycle.subscribe((appState) => {
+      if (appState === 'background') void stopAndSave('background');
+    });
+    const session: Session = {
+      jobId,
+      startedAt: clock.getTimestamp(),
+      recording: audioRecorder.startRecording({
+        onProgress: handleProgress,
+        onInterruption: () => void stopAndSave('interruption'),
+      }),
+      releaseResources: () => {
+        allowSleep();
+        unsubscribe();
+      },
+    };
+    activeSession = session;
+    try {
+      await session.recording;
+      if (activeSession === session) state.setState({ status: 'recording' });
+    } catch (error) {
+      if (activeSession !== session) return;
+      activeSession = undefined;
+      session.releaseResources();
+      state.setState(IDLE_STATE);
+      throw error;
+    }
+  }
+
+  function handleProgress({ durationMs, level }: RecordingProgress): void {
+    if (!activeSession) return;
+    state.setState(({ levels }) => ({ durationMs, levels: [...levels, level].slice(-LEVEL_HISTORY_LENGTH) }));
+    if (durationMs >= MAX_RECORDING_DURATION_MS) void stopAndSave('time_limit');
+  }
+
+  /** Resolves to undefined when the recorder produced no file. */
+  async function stopSession(session: Session): Promise<RecordedAudio | undefined> {
+    activeSession = undefined;
+    try {
+      const { uri, durationMs } = await (await session.recording).stop();
+      return { jobId: session.jobId, startedAt: session.startedAt, uri, durationMs };
+    } catch {
+      return undefined;
+    } finally {
+      session.releaseResources();
+    }
+  }
+
+  async function stopAndSave(stopReason: StopReason): Promise<void> {
+    if (!activeSession) return;
+    state.setState({ status: 'saving' });
+    const audio = await stopSession(activeSession);
+    if (audio) return saveAudio(audio, stopReason);
+    state.setState(IDLE_STATE);
+    listener.onRecordingLost();
+  }
+
+  async function saveAudio(audio: RecordedAudio, stopReason: StopReason): Promise<void> {
+    unsavedAudio = undefined;
+    state.setState({ status: 'saving' });
+    try {
+      await saveVoiceNote(services, audio);
+    } catch (error) {
+      unsavedAudio = audio;
+      state.setState({ status: 'unsaved' });
+      listener.onSaveFailed(error);
+      return;
+    }
+    state.setState(IDLE_STATE);
+    listener.onSaved(stopReason);
+  }
+
+  async function discard(): Promise<void> {
+    if (!activeSession && !unsavedAudio) return;
+    const audio = activeSession ? await stopSession(activeSession) : unsavedAudio;
+    unsavedAudio = undefined;
+    state.setState(IDLE_STATE);
+    if (audio) await ignoreFailure(files.deleteFile(audio.uri));
+  }
+
+  return {
+    state,
+    start,
+    save: () => (unsavedAudio ? saveAudio(unsavedAudio, 'user') : stopAndSave('user')),
+    discard,
+  };
+}
