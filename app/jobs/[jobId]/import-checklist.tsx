@@ -1,0 +1,1 @@
+export { ImportChecklistScreen as default } from '@/components/checklist/import-checklist-screen';
