@@ -1,0 +1,3 @@
+import type { Scene } from '@/dev/screenshots/scene';
+
+export const scenes: Scene[] = [{ name: 'jobs' }];
