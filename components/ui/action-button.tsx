@@ -36,6 +36,8 @@ export interface ActionButtonProps {
   isBusy?: boolean;
   /** The full name of the action, where `label` shortens it. */
   accessibilityLabel?: string;
+  /** Defaults to the limit for content in a large button, and for bars in a compact one. */
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -48,6 +50,7 @@ export function ActionButton({
   isDisabled = false,
   isBusy = false,
   accessibilityLabel = label,
+  maxFontScale = size === 'large' ? MAX_FONT_SCALE.content : MAX_FONT_SCALE.bar,
   style,
 }: ActionButtonProps): ReactElement {
   const colors = useColors();
@@ -74,7 +77,7 @@ export function ActionButton({
         variant="cardTitle"
         color={foreground}
         isCentered
-        maxFontSizeMultiplier={isLarge ? MAX_FONT_SCALE.content : MAX_FONT_SCALE.bar}
+        maxFontSizeMultiplier={maxFontScale}
         style={[styles.label, !isLarge && styles.compactLabel]}
       >
         {label}
