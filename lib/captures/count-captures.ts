@@ -1,6 +1,8 @@
 import { formatCount } from '@/lib/format/format-count';
 import type { Capture } from '@/lib/storage/schemas/capture';
 
+const CAPTURE_NOUNS = { photo: 'photo', voice: 'note', text: 'note', markup: 'markup' } as const;
+
 export interface CaptureCounts {
   photoCount: number;
   /** Voice notes and typed notes. */
@@ -32,4 +34,11 @@ export function groupCapturesByWorkItem(captures: readonly Capture[]): Map<strin
     else groups.set(capture.workItemId, [capture]);
   }
   return groups;
+}
+
+/** `photo`, `note`, `3 photos`, or `5 items` for a mixture. */
+export function describeCaptures(captures: readonly Capture[]): string {
+  const [noun = 'item', ...otherNouns] = new Set(captures.map((capture) => CAPTURE_NOUNS[capture.type]));
+  if (captures.length === 1) return noun;
+  return formatCount(captures.length, otherNouns.length === 0 ? noun : 'item');
 }

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '@/components/ui/action-button';
+import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { RowCard } from '@/components/ui/card';
+import { Typography } from '@/components/ui/typography';
+import { SPACING } from '@/constants/theme';
+import { formatCount } from '@/lib/format/format-count';
+import type { PhotoBatch } from '@/lib/photos/add-photos';
+import { getFailureTitle } from '@/lib/photos/describe-failures';
+
+interface PhotoFailuresSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  batch: PhotoBatch;
+}
+
+/** Names each photo of a library pick that was not saved, with the reason. */
+export function PhotoFailuresSheet({ isOpen, onClose, batch }: PhotoFailuresSheetProps): ReactElement {
+  const savedCount = batch.savedIds.length;
+  return (
+    <BottomSheet isOpen={isOpen} title={getFailureTitle(batch)} onClose={onClose}>
+      {savedCount > 0 && (
+        <Typography color="onSurfaceVariant">
+          {formatCount(savedCount, 'photo is', 'photos are')} saved. Only what is listed here was left out.
+        </Typography>
+      )}
+      <RowCard>
+        {batch.failures.map(({ fileName, userMessage }, index) => (
+          <View key={index} accessible style={styles.failure}>
+            <Typography weight="medium" numberOfLines={1} ellipsizeMode="middle">
+              {fileName}
+            </Typography>
+            <Typography variant="secondary" color="error">
+              {userMessage}
+            </Typography>
+          </View>
+        ))}
+      </RowCard>
+      <ActionButton label="OK" variant="secondary" onPress={onClose} />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

@@ -1,0 +1,157 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { NoteContent } from '@/components/notes/note-content';
+import { Icon } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
+import { Typography } from '@/components/ui/typography';
+import { getWorkItemIcon } from '@/components/work-items/work-item-icon';
+import { RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+import { getCaptureTitle } from '@/lib/captures/capture-labels';
+import type { Capture } from '@/lib/storage/schemas/capture';
+import type { CaptureGroup } from '@/lib/timeline/build-timeline';
+import type { CardRow } from '@/lib/timeline/timeline-rows';
+
+import { MarkupPreview } from './markup-preview';
+import { PhotoGridRow } from './photo-grid-row';
+import { CHECK_SIZE, SelectionCheck, SelectionOverlay } from './selection-overlay';
+import { TimeLabel } from './time-label';
+import type { TimelineInteraction } from './timeline-interaction';
+
+export const CARD_PADDING = SPACING.md;
+
+interface CardHeadingProps {
+  group: CaptureGroup;
+  /** The work item's pin or device, such as `pin 1`. */
+  locationLabel: string | undefined;
+  interaction: TimelineInteraction | undefined;
+}
+
+/** The top of a work item's card. In selection mode it selects the whole card. */
+export function CardHeading({ group, locationLabel, interaction }: CardHeadingProps): ReactElement {
+  const colors = useColors();
+  const headingStyle = [styles.heading, { backgroundColor: colors.surface }];
+  const content = (
+    <>
+      <Icon
+        name={getWorkItemIcon(group.workItemId)}
+        color={group.workItemId === undefined ? 'onSurfaceVariant' : 'onPrimaryContainer'}
+        size={20}
+      />
+      <Typography role="heading" weight="semibold" numberOfLines={2} style={styles.title}>
+        {group.label}
+        {locationLabel !== undefined && (
+          <Typography variant="secondary" color="onSurfaceVariant">
+            {` · ${locationLabel}`}
+          </Typography>
+        )}
+      </Typography>
+    </>
+  );
+  if (!interaction?.selectedIds) return <View style={headingStyle}>{content}</View>;
+  const { selectedIds, toggleSelection } = interaction;
+  const isSelected = group.captures.every((capture) => selectedIds.has(capture.id));
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={`All in ${group.label}`}
+      aria-checked={isSelected}
+      onPress={() => toggleSelection(group.captures)}
+      style={headingStyle}
+    >
+      {content}
+      <SelectionCheck isSelected={isSelected} />
+    </Touchable>
+  );
+}
+
+interface CardBodyRowProps {
+  row: CardRow;
+  columnCount: number;
+  interaction: TimelineInteraction | undefined;
+}
+
+/** A time beside photos, a note or a markup. */
+export function CardBodyRow({ row, columnCount, interaction }: CardBodyRowProps): ReactElement {
+  const colors = useColors();
+  const rowStyle = [styles.row, row.isLast && styles.lastRow, { backgroundColor: colors.surface }];
+  if (row.type === 'photos') {
+    return (
+      <View style={rowStyle}>
+        <TimeLabel timestamp={row.timestamp} />
+        <View style={styles.content}>
+          <PhotoGridRow photos={row.photos} columnCount={columnCount} interaction={interaction} />
+        </View>
+      </View>
+    );
+  }
+
+  const isSelecting = interaction?.selectedIds !== undefined;
+  const canEdit = interaction !== undefined && !isSelecting;
+  return (
+    <View style={rowStyle}>
+      {canEdit ? (
+        <MenuButton capture={row.capture} interaction={interaction} />
+      ) : (
+        <TimeLabel timestamp={row.timestamp} />
+      )}
+      <View style={[styles.content, isSelecting && row.type === 'note' && styles.selectableNote]}>
+        {row.type === 'note' ? (
+          <NoteContent key={row.key} capture={row.capture} isReadOnly={!canEdit} />
+        ) : (
+          <MarkupPreview markup={row.capture} interaction={interaction} />
+        )}
+        {row.capture.caption !== undefined && (
+          <Typography variant="secondary" color="onSurfaceVariant">
+            {row.capture.caption}
+          </Typography>
+        )}
+        {row.type === 'note' && <SelectionOverlay capture={row.capture} interaction={interaction} />}
+      </View>
+    </View>
+  );
+}
+
+/** The time column doubles as the menu button, which leaves the card's width to the capture. */
+function MenuButton({
+  capture,
+  interaction,
+}: {
+  capture: Capture;
+  interaction: TimelineInteraction;
+}): ReactElement {
+  return (
+    <Touchable
+      aria-label={`Options for ${getCaptureTitle(capture)}`}
+      onPress={() => interaction.openCaptureMenu(capture)}
+      onLongPress={() => interaction.toggleSelection([capture])}
+    >
+      <TimeLabel timestamp={capture.capturedAt} />
+      <Icon name="dots-horizontal" color="onSurfaceVariant" size={20} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: CARD_PADDING,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  title: { flex: 1 },
+  row: { flexDirection: 'row', paddingHorizontal: CARD_PADDING, paddingVertical: SPACING.xs },
+  lastRow: {
+    paddingBottom: CARD_PADDING,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+  content: { flex: 1, gap: SPACING.xs },
+  selectableNote: { minHeight: SIZE.touchTarget, padding: SPACING.sm, paddingRight: CHECK_SIZE + SPACING.md },
+});
