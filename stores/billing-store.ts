@@ -7,7 +7,7 @@ import type { Services } from '@/lib/services/services';
 
 import type { ProfileStore } from './profile-store';
 
-export const PRICES_TIMEOUT_MS = 8000;
+const PRICES_TIMEOUT_MS = 8000;
 
 export type Prices =
   { status: 'loading' } | { status: 'unavailable' } | { status: 'ready'; plans: BillingPlan[] };
