@@ -22,7 +22,8 @@ export function joinTranscript(results: readonly RecognitionResult[]): string {
 
   for (const result of results) {
     const text = result.text.trim();
-    if (text !== '' && isRestart(interimText, text)) commitSegment(interimText);
+    // A final result can be much shorter than its interim text, when it turns spoken digits into a number.
+    if (!result.isFinal && text !== '' && isRestart(interimText, text)) commitSegment(interimText);
     interimText = text || interimText;
     if (result.isFinal) {
       commitSegment(interimText);

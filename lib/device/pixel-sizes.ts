@@ -1,3 +1,4 @@
+import { clamp } from '@/lib/geometry/points';
 import type { Rect, Size } from '@/lib/geometry/types';
 
 /** Keeps the aspect ratio and never enlarges. Each side is a whole number of pixels, at least 1. */
@@ -26,8 +27,4 @@ export function getHalvedSizes(size: Size, outputSize: Size): Size[] {
   if (size.width <= 2 * outputSize.width) return [];
   const halvedSize = { width: Math.ceil(size.width / 2), height: Math.ceil(size.height / 2) };
   return [halvedSize, ...getHalvedSizes(halvedSize, outputSize)];
-}
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }
