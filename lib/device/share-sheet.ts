@@ -17,7 +17,7 @@ export function createDeviceShareSheet(): ShareSheet {
       deleteIfExists(directory);
       directory.create();
       // The File constructor leaves `[`, `]` and `|` unencoded, and java.net.URI throws on them.
-      const copy = new File(directory.uri + encodeURIComponent(fileName));
+      const copy = new File(`${directory.uri}/${encodeURIComponent(fileName)}`);
       await new File(uri).copy(copy);
       await shareAsync(copy.uri, { mimeType: 'application/pdf' });
     },
