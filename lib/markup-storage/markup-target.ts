@@ -17,8 +17,11 @@ export interface MarkupRequest {
 
 /** What a markup is drawn on, and where its latest annotations are. */
 export interface MarkupOrigin {
+  id: string;
   source: MarkupSource;
   sourceDocumentId?: string;
+  /** The work item of the photo under the markup, or else the active one. */
+  workItemId?: string;
   /** Absent for a new markup. */
   annotationsUri?: string;
   isDraft: boolean;
@@ -36,12 +39,19 @@ export function findMarkup(record: JobRecord, markupId: string): MarkupCapture |
 export function findMarkupOrigin(record: JobRecord, request: MarkupRequest): MarkupOrigin | undefined {
   const draft = record.markupDrafts.find(({ id }) => id === request.markupId);
   const stored = draft ?? findMarkup(record, request.markupId);
-  if (stored) {
-    const { source, sourceDocumentId, annotationsUri } = stored;
-    return { source, sourceDocumentId, annotationsUri, isDraft: draft !== undefined };
-  }
-  const source = createMarkupSource(record, request);
-  return source && { source, sourceDocumentId: request.documentId, isDraft: false };
+  const source = stored?.source ?? createMarkupSource(record, request);
+  if (source === undefined) return undefined;
+  const photo = record.captures.find(
+    (capture) => capture.type === 'photo' && capture.localUri === source.uri,
+  );
+  return {
+    id: request.markupId,
+    source,
+    sourceDocumentId: stored ? stored.sourceDocumentId : request.documentId,
+    workItemId: photo ? photo.workItemId : record.job.activeWorkItemId,
+    annotationsUri: stored?.annotationsUri,
+    isDraft: draft !== undefined,
+  };
 }
 
 /** The draft of a markup on this page that has never been saved. */
