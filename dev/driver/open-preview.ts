@@ -94,10 +94,11 @@ export async function openPreview(options: PreviewOptions = {}): Promise<Preview
     await preview.setDevice(device);
     await page.goto(path);
     await page.waitForFunction(() => window.previewBridge);
-    const { records, files, profile, storedValues } = options;
+    const { records, files, missingPaths, profile, storedValues } = options;
     await page.evaluate((seed) => window.previewBridge.writeSeedData(seed), {
       records,
       files,
+      missingPaths,
       profile,
       storedValues,
     });
