@@ -1,3 +1,4 @@
+import { fitSize } from '@/lib/geometry/sizes';
 import type { Size } from '@/lib/geometry/types';
 
 export const PHOTO_GAP_PT = 12;
@@ -41,12 +42,6 @@ export function countColumns(layouts: readonly PhotoLayout[]): number {
 /** In points, rounded down so that a full row cannot overflow. */
 export function getCellWidth(columnCount: number, contentSize: Size): number {
   return Math.floor(((contentSize.width + PHOTO_GAP_PT) * columnCount) / ROW_COLUMN_COUNT - PHOTO_GAP_PT);
-}
-
-/** The largest size with the aspect ratio of `size` that fits `maxSize`. */
-export function fitSize(size: Size, maxSize: Size): Size {
-  const scale = Math.min(maxSize.width / size.width, maxSize.height / size.height);
-  return { width: size.width * scale, height: size.height * scale };
 }
 
 function getColumnCount(aspectRatio: number, isLarge: boolean): number {

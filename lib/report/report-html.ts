@@ -1,5 +1,4 @@
 import { INK_COLORS, LIGHT_COLORS, PAGE_COLOR } from '@/constants/theme';
-import { formatInteger } from '@/lib/format/format-count';
 import type { Task } from '@/lib/storage/schemas/task';
 import { formatDateTime } from '@/lib/time/format-time';
 import { getSiteTime } from '@/lib/time/timestamp';
@@ -80,19 +79,11 @@ function renderSummary(report: Report): Html {
     ${renderTotals(report)}`;
 }
 
-function renderTotals({ tasks, openTasks, captureCounts }: Report): HtmlContent {
-  const totals = [
-    { count: tasks.length, noun: 'task', prefix: `${formatInteger(tasks.length - openTasks.length)}/` },
-    { count: captureCounts.photoCount, noun: 'photo' },
-    { count: captureCounts.noteCount, noun: 'note' },
-    { count: captureCounts.markupCount, noun: 'markup' },
-  ]
+function renderTotals({ totals }: Report): HtmlContent {
+  const figures = totals
     .filter(({ count }) => count > 0)
-    .map(
-      ({ count, noun, prefix }) =>
-        html`<div><b>${prefix}${formatInteger(count)}</b> ${noun}${count > 1 && 's'}</div>`,
-    );
-  return totals.length > 0 && html`<div class="totals">${totals}</div>`;
+    .map(({ value, label }) => html`<div><b>${value}</b> ${label.toLowerCase()}</div>`);
+  return figures.length > 0 && html`<div class="totals">${figures}</div>`;
 }
 
 function renderTasks(report: Report): HtmlContent {

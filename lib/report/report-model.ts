@@ -11,6 +11,7 @@ import { getSiteTime } from '@/lib/time/timestamp';
 import { buildTimeline } from '@/lib/timeline/build-timeline';
 
 import type { Bookmark } from './bookmarks';
+import { listJobTotals, type JobTotal } from './job-totals';
 import { getContentSize } from './page-layout';
 import { listReportImages, type ReportImage } from './report-images';
 import { estimateTextBytes } from './report-size';
@@ -47,6 +48,7 @@ export interface Report extends Pick<ReportInput, 'profile' | 'signOff' | 'logoS
   tasks: readonly Task[];
   openTasks: readonly Task[];
   captureCounts: CaptureCounts;
+  totals: readonly JobTotal[];
   days: readonly ReportDay[];
   images: readonly ReportImage[];
   bookmarks: readonly Bookmark[];
@@ -60,13 +62,14 @@ export function buildReport({ record, deliverableId, ...input }: ReportInput): R
   const days = buildReportDays(record, timeline, contentSize);
   return {
     ...input,
-    id: formatReportId(deliverableId),
+    id: deliverableId.slice(0, REPORT_ID_LENGTH).toUpperCase(),
     job: { title, customerName, siteAddress, workOrderNo },
     contentSize,
     siteUtcOffset: formatUtcOffset(days[0]?.timestamp ?? input.signOff.signedAt),
     tasks: record.tasks,
     openTasks: record.tasks.filter((task) => !task.done),
     captureCounts: countCaptures(record.captures),
+    totals: listJobTotals(record),
     days,
     images: listReportImages(timeline),
     bookmarks: [
@@ -77,10 +80,6 @@ export function buildReport({ record, deliverableId, ...input }: ReportInput): R
     ],
     estimatedTextBytes: estimateTextBytes(record),
   };
-}
-
-export function formatReportId(deliverableId: string): string {
-  return deliverableId.slice(0, REPORT_ID_LENGTH).toUpperCase();
 }
 
 /** `Timeline · Friday, January 8` */

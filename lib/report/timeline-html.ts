@@ -1,6 +1,8 @@
 import { getMarkupTitle, getPhotoOriginLabel } from '@/lib/captures/capture-labels';
 import { formatCount } from '@/lib/format/format-count';
+import { fitSize } from '@/lib/geometry/sizes';
 import type { Size } from '@/lib/geometry/types';
+import { getNoteText } from '@/lib/notes/note-edits';
 import type { MarkupCapture, TextCapture, VoiceCapture } from '@/lib/storage/schemas/capture';
 import type { DocumentKind, JobDocument } from '@/lib/storage/schemas/document';
 import type { StoredImage } from '@/lib/storage/schemas/primitives';
@@ -10,7 +12,7 @@ import { renderBookmarkAnchor } from './bookmarks';
 import { html, renderUserText, type Html, type HtmlContent } from './html';
 import { renderSiteTime } from './html-parts';
 import { renderLegend } from './legend-html';
-import { countColumns, fitSize, getCellWidth } from './photo-layout';
+import { countColumns, getCellWidth } from './photo-layout';
 import { getDayTitle, type Report } from './report-model';
 import type { PhotoCell, PhotoSegment, TimelineBlock, WorkItemHeading } from './timeline-blocks';
 
@@ -59,7 +61,8 @@ function renderBlock(block: TimelineBlock, dayHeading: HtmlContent, context: Tim
       return keepTogether([dayHeading, renderPhotoRow(block.segments, context)]);
     case 'note': {
       const content = [dayHeading, renderHeading(block.heading), renderNote(block.note, context)];
-      return getNoteText(block.note).length > MAX_UNBREAKABLE_NOTE_LENGTH ? content : keepTogether(content);
+      const { length } = getNoteText(block.note) ?? '';
+      return length > MAX_UNBREAKABLE_NOTE_LENGTH ? content : keepTogether(content);
     }
     case 'markup':
       return [
@@ -100,15 +103,12 @@ function renderDocument({ kind, fileName, pageCount }: JobDocument): HtmlContent
   return [`${DOCUMENT_LABELS[kind]}: `, renderUserText(fileName), pages];
 }
 
-function getNoteText(note: VoiceCapture | TextCapture): string {
-  return note.type === 'text' ? note.text : (note.transcript ?? '');
-}
-
 function renderNote(note: VoiceCapture | TextCapture, context: TimelineContext): Html {
   const label = note.type === 'text' ? 'Note' : `Voice note, ${formatDuration(note.durationMs)}`;
+  const text = getNoteText(note);
   const content = html`<div class="note">
     <div class="muted">${label}${note.caption ? [' · ', renderUserText(note.caption)] : false}</div>
-    ${getNoteText(note) === '' ? html`<i>No transcript</i>` : renderUserText(getNoteText(note))}
+    ${text ? renderUserText(text) : html`<i>No transcript</i>`}
   </div>`;
   return renderEntry(note.capturedAt, content, context);
 }

@@ -1,6 +1,5 @@
 import type { Point, Size } from '@/lib/geometry/types';
 import { getSmoothPath } from '@/lib/markup/annotation-paths';
-import { clampToPage } from '@/lib/markup/coordinates';
 import { smoothStroke } from '@/lib/markup/strokes';
 
 /** Strokes are kept in this space at any pad size, so rotating the phone cannot crop or stretch them. */
@@ -8,12 +7,6 @@ export const PAD_SIZE: Size = { width: 600, height: 300 };
 export const SIGNATURE_STROKE_WIDTH = 4;
 /** Pad units for each screen point, on a phone held upright. */
 const PEN_SCALE = 2;
-
-/** `point` is relative to a pad that is laid out `layoutWidth` wide. A point outside it moves to its edge. */
-export function convertToPadPoint(point: Point, layoutWidth: number): Point {
-  const scale = PAD_SIZE.width / layoutWidth;
-  return clampToPage({ x: point.x * scale, y: point.y * scale }, PAD_SIZE);
-}
 
 /** SVG path data in the pad's space, to be stroked with round caps. A stroke of one point is a dot. */
 export function getSignaturePath(strokes: readonly Point[][]): string {

@@ -1,0 +1,1 @@
+export { DeliverablesScreen as default } from '@/components/deliverables/deliverables-screen';

@@ -1,0 +1,62 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RowCard } from '@/components/ui/card';
+import { MenuRow } from '@/components/ui/menu-row';
+import { Typography } from '@/components/ui/typography';
+import { SPACING } from '@/constants/theme';
+import { useJobRecord } from '@/context/job-context';
+import { formatJobSubtitle } from '@/lib/jobs/job-details';
+import { listJobTotals } from '@/lib/report/job-totals';
+
+/** What the customer is signing for, with the way to read all of it. */
+export function JobSummaryCard(): ReactElement {
+  const router = useRouter();
+  const record = useJobRecord();
+  const { job } = record;
+  const subtitle = formatJobSubtitle(job);
+  return (
+    <RowCard>
+      <View style={styles.summary}>
+        <Typography variant="cardTitle">{job.title}</Typography>
+        {subtitle !== '' && (
+          <Typography variant="secondary" color="onSurfaceVariant">
+            {subtitle}
+          </Typography>
+        )}
+        <View style={styles.totals}>
+          {listJobTotals(record).map(({ value, label }) => (
+            <View key={label} accessible aria-label={`${value} ${label}`} style={styles.total}>
+              <Typography variant="heading">{value}</Typography>
+              <Typography variant="secondary" color="onSurfaceVariant">
+                {label}
+              </Typography>
+            </View>
+          ))}
+        </View>
+      </View>
+      <MenuRow
+        label="Review what’s included"
+        icon="file-eye-outline"
+        trailingIcon="chevron-right"
+        variant="primary"
+        onPress={() => router.navigate({ pathname: '/jobs/[jobId]/review', params: { jobId: job.id } })}
+        style={styles.reviewRow}
+      />
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingHorizontal: SPACING.lg, paddingTop: 14, paddingBottom: SPACING.md },
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+    rowGap: SPACING.sm,
+    paddingTop: SPACING.md,
+  },
+  total: { flexGrow: 1 },
+  reviewRow: { minHeight: 48 },
+});

@@ -1,0 +1,101 @@
+import { useEffect, useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { Controller, useFormState, type Control } from 'react-hook-form';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { ActionButton } from '@/components/ui/action-button';
+import { AppBar } from '@/components/ui/app-bar';
+import { FormScrollView } from '@/components/ui/form-scroll-view';
+import { Screen, useBottomPadding } from '@/components/ui/screen';
+import { ScreenFooter } from '@/components/ui/screen-footer';
+import { TextField } from '@/components/ui/text-field';
+import { SPACING } from '@/constants/theme';
+import { MAX_SIGNER_NAME_LENGTH, type SignOff } from '@/lib/deliverables/sign-off';
+
+import { SignatureCard } from './signature-card';
+
+/** A window this low has no room for the pad between the app bar and a footer. */
+const MAX_SIDE_BY_SIDE_HEIGHT = 500;
+
+interface SignOffFormProps extends PropsWithChildren {
+  control: Control<SignOff>;
+  onSubmit: () => void;
+  sheets: ReactNode;
+}
+
+/** The layout of Sign & export. `children` are what the customer reads before signing. */
+export function SignOffForm({ control, onSubmit, sheets, children }: SignOffFormProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const paddingBottom = useBottomPadding();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { submitCount } = useFormState({ control });
+  const isSideBySide = width > height && height <= MAX_SIDE_BY_SIDE_HEIGHT;
+
+  useEffect(() => {
+    // The fields and their messages can be below the fold when the button is pressed.
+    if (submitCount > 0 && !isSideBySide) scrollViewRef.current?.scrollToEnd();
+  }, [submitCount, isSideBySide]);
+
+  const submitButton = (
+    <ActionButton
+      label="Generate PDF"
+      icon="file-pdf-box"
+      size={isSideBySide ? 'compact' : 'large'}
+      onPress={onSubmit}
+    />
+  );
+
+  return (
+    <Screen isFullWidth={isSideBySide} footer={!isSideBySide && <ScreenFooter>{submitButton}</ScreenFooter>}>
+      <AppBar title="Sign & export">{isSideBySide && submitButton}</AppBar>
+      <View style={styles.columns}>
+        <View style={styles.formColumn}>
+          <FormScrollView ref={scrollViewRef}>
+            {isSideBySide && <SignerNameField control={control} />}
+            {children}
+            {!isSideBySide && (
+              <>
+                <SignerNameField control={control} />
+                <SignatureCard control={control} />
+              </>
+            )}
+          </FormScrollView>
+        </View>
+        {isSideBySide && (
+          <View style={[styles.padColumn, { paddingBottom }]}>
+            <SignatureCard control={control} fillsParent />
+          </View>
+        )}
+      </View>
+      {sheets}
+    </Screen>
+  );
+}
+
+function SignerNameField({ control }: Pick<SignOffFormProps, 'control'>): ReactElement {
+  return (
+    <Controller
+      control={control}
+      name="signerName"
+      render={({ field, fieldState }) => (
+        <TextField
+          label="Signer name"
+          placeholder="Who is signing?"
+          value={field.value}
+          errorMessage={fieldState.error?.message}
+          maxLength={MAX_SIGNER_NAME_LENGTH}
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="done"
+          onChangeText={field.onChange}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  formColumn: { flex: 2 },
+  padColumn: { flex: 3, paddingTop: SPACING.xs, paddingRight: SPACING.lg },
+});

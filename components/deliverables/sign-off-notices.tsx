@@ -1,0 +1,82 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { TechnicianNameSheet } from '@/components/settings/technician-name-sheet';
+import { Banner } from '@/components/ui/banner';
+import { useJobRecord } from '@/context/job-context';
+import { useServices } from '@/context/services-context';
+import { useOpenMarkup } from '@/hooks/use-open-markup';
+import { useProfile } from '@/hooks/use-profile';
+import { useSheet } from '@/hooks/use-sheet';
+import { getMarkupTitle } from '@/lib/captures/capture-labels';
+import { describeOpenTasks, describePendingNotes } from '@/lib/deliverables/sign-off-labels';
+import { UserFacingError } from '@/lib/errors/user-facing-error';
+import { findImageFiles, listReportImages } from '@/lib/report/report-images';
+import { buildTimeline } from '@/lib/timeline/build-timeline';
+import { listPendingNotes } from '@/lib/transcription/transcript-edits';
+
+/** What to put right, or to know, before the customer signs. */
+export function SignOffNotices({ onPendingNotesPress }: { onPendingNotesPress: () => void }): ReactElement {
+  const record = useJobRecord();
+  const { techName } = useProfile();
+  const openMarkup = useOpenMarkup();
+  const nameSheet = useSheet();
+  const missingImagesMessage = useMissingImagesMessage();
+  const openTasks = record.tasks.filter((task) => !task.done);
+  const pendingNoteCount = listPendingNotes(record).length;
+  return (
+    <>
+      {missingImagesMessage !== undefined && (
+        <Banner
+          tone="error"
+          icon="image-off-outline"
+          title="A picture is missing"
+          message={missingImagesMessage}
+        />
+      )}
+      {openTasks.length > 0 && <Banner {...describeOpenTasks(openTasks)} />}
+      {record.markupDrafts.map((draft) => (
+        <Banner
+          key={draft.id}
+          icon="draw"
+          title={`Unsaved markup: ${getMarkupTitle(draft)}`}
+          message="Open it and save to include it in the PDF."
+          onPress={() => openMarkup({ markupId: draft.id })}
+        />
+      ))}
+      {pendingNoteCount > 0 && (
+        <Banner
+          tone="primary"
+          icon="microphone-message"
+          title={describePendingNotes(pendingNoteCount)}
+          message="Wait, or sign without the text."
+          onPress={onPendingNotesPress}
+        />
+      )}
+      {techName === undefined && (
+        <Banner
+          tone="primary"
+          icon="account-edit-outline"
+          title="Add your name to the report"
+          onPress={nameSheet.open}
+        />
+      )}
+      <TechnicianNameSheet isOpen={nameSheet.isOpen} onClose={nameSheet.close} />
+    </>
+  );
+}
+
+/** The export makes the same check, but by then the customer has signed. */
+function useMissingImagesMessage(): string | undefined {
+  const record = useJobRecord();
+  const { files } = useServices();
+  const [message, setMessage] = useState<string>();
+
+  useEffect(() => {
+    findImageFiles(files, listReportImages(buildTimeline(record))).then(
+      () => setMessage(undefined),
+      (error: unknown) => setMessage(error instanceof UserFacingError ? error.userMessage : undefined),
+    );
+  }, [files, record]);
+
+  return message;
+}

@@ -1,0 +1,115 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Stack, useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { ConfirmationSheet, DiscardChangesSheet } from '@/components/ui/confirmation-sheet';
+import { playHaptic } from '@/components/ui/haptics';
+import { useJobRecord } from '@/context/job-context';
+import { useEditJob } from '@/hooks/use-edit-job';
+import { useLandscape } from '@/hooks/use-landscape';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useSheet } from '@/hooks/use-sheet';
+import { signOffSchema, type SignOff } from '@/lib/deliverables/sign-off';
+import { describePendingNotes } from '@/lib/deliverables/sign-off-labels';
+import { getUserMessage } from '@/lib/errors/user-facing-error';
+import type { ImageQuality } from '@/lib/report/report-size';
+import { cancelTranscriptions, listPendingNotes } from '@/lib/transcription/transcript-edits';
+
+import { ExportProgressScreen } from './export-progress-screen';
+import { ImageQualityPicker } from './image-quality-picker';
+import { JobSummaryCard } from './job-summary-card';
+import { SignOffForm } from './sign-off-form';
+import { SignOffNotices } from './sign-off-notices';
+import { useExport } from './use-export';
+
+const FAILURE_MESSAGE = 'Something went wrong while making it. Nothing in the job has changed.';
+
+/** A swipe that starts on the pad must draw, not go back. */
+const SCREEN_OPTIONS = { gestureEnabled: false };
+
+export function SignScreen(): ReactElement {
+  const router = useRouter();
+  const record = useJobRecord();
+  const editJob = useEditJob();
+  const { control, handleSubmit } = useForm<SignOff>({
+    defaultValues: { signerName: record.signatures.at(-1)?.signerName ?? '', strokes: [] },
+    resolver: zodResolver(signOffSchema),
+  });
+  const hasSignature = useWatch({ control, name: 'strokes', compute: (strokes) => strokes.length > 0 });
+  const leaveGuard = useLeaveGuard(hasSignature);
+  const [imageQuality, setImageQuality] = useState<ImageQuality>('full');
+  /** Its subject is the sign-off to export next, when Generate PDF opened it. */
+  const pendingNotesSheet = useSheet<SignOff | undefined>();
+  const failureSheet = useSheet<string>();
+  const pendingNoteCount = listPendingNotes(record).length;
+  useLandscape();
+
+  const { status, startExport, cancelExport } = useExport({
+    onFailed: (error) => failureSheet.open(getUserMessage(error, FAILURE_MESSAGE)),
+    onDelivered: (deliverable) => {
+      playHaptic('success');
+      leaveGuard.allowLeave();
+      router.replace({
+        pathname: '/jobs/[jobId]/delivered',
+        params: { jobId: deliverable.jobId, deliverableId: deliverable.id, share: 'true' },
+      });
+    },
+  });
+
+  const submit = handleSubmit(async (signOff) => {
+    Keyboard.dismiss();
+    if (pendingNoteCount > 0) pendingNotesSheet.open(signOff);
+    else await startExport(signOff, imageQuality);
+  });
+
+  async function skipPendingNotes(): Promise<void> {
+    const signOff = pendingNotesSheet.subject;
+    if ((await editJob(cancelTranscriptions)) && signOff) await startExport(signOff, imageQuality);
+  }
+
+  const sheets = (
+    <>
+      <ConfirmationSheet
+        isOpen={pendingNotesSheet.isOpen && pendingNoteCount > 0}
+        title={describePendingNotes(Math.max(pendingNoteCount, 1))}
+        message="Wait for the text to have it in the PDF. If you sign without it, the recording stays on this phone and the PDF says “No transcript”."
+        confirmLabel="Sign without it"
+        cancelLabel="Wait"
+        isDestructive={false}
+        onConfirm={skipPendingNotes}
+        onClose={pendingNotesSheet.close}
+      />
+      <ConfirmationSheet
+        isOpen={failureSheet.isOpen}
+        title="The PDF wasn’t made"
+        message={`${failureSheet.subject} The signature is still on the pad.`}
+        confirmLabel="Try again"
+        cancelLabel="Close"
+        isDestructive={false}
+        onConfirm={submit}
+        onClose={failureSheet.close}
+      />
+      <DiscardChangesSheet
+        guard={leaveGuard}
+        message="The signature is only kept once the PDF is generated. The customer would have to sign again."
+      />
+    </>
+  );
+
+  return (
+    <>
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      {status ? (
+        <ExportProgressScreen status={status} onCancel={cancelExport} />
+      ) : (
+        <SignOffForm control={control} onSubmit={submit} sheets={sheets}>
+          <JobSummaryCard />
+          <SignOffNotices onPendingNotesPress={() => pendingNotesSheet.open(undefined)} />
+          <ImageQualityPicker value={imageQuality} onChange={setImageQuality} />
+        </SignOffForm>
+      )}
+    </>
+  );
+}

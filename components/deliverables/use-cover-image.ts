@@ -1,0 +1,38 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from '@/context/services-context';
+import { ignoreFailure } from '@/lib/errors/ignore-failure';
+import type { RenderedImage } from '@/lib/services/images';
+import type { PdfRenderer } from '@/lib/services/pdf-renderer';
+
+const COVER_WIDTH_PX = 900;
+
+export type CoverImage = { status: 'loading' | 'failed' } | { status: 'ready'; image: RenderedImage };
+
+/** Renders the first page of the PDF at `pdfPath`, and deletes the picture when it is no longer shown. */
+export function useCoverImage(pdfPath: string): CoverImage {
+  const { files, pdfRenderer } = useServices();
+  const [cover, setCover] = useState<CoverImage>({ status: 'loading' });
+
+  useEffect(() => {
+    const rendering = renderFirstPage(pdfRenderer, files.getUri(pdfPath));
+    rendering.then(
+      (image) => setCover({ status: 'ready', image }),
+      () => setCover({ status: 'failed' }),
+    );
+    return () => void ignoreFailure(rendering.then((image) => files.deleteFile(image.uri)));
+  }, [files, pdfRenderer, pdfPath]);
+
+  return cover;
+}
+
+async function renderFirstPage(pdfRenderer: PdfRenderer, uri: string): Promise<RenderedImage> {
+  const [pageSize] = await pdfRenderer.getPageSizes(uri);
+  if (!pageSize) throw new Error(`the PDF at uri ${uri} has no pages`);
+  return pdfRenderer.renderRegion({
+    uri,
+    pageIndex: 0,
+    region: { x: 0, y: 0, ...pageSize },
+    widthPx: COVER_WIDTH_PX,
+  });
+}
