@@ -23,8 +23,14 @@ export interface CaptureActions {
   sheets: ReactElement;
 }
 
-/** Caption, move and delete, for any captures. `onFinish` follows a move or a deletion that was saved. */
-export function useCaptureActions(onFinish?: () => void): CaptureActions {
+/** Each is called after its change is saved. */
+interface CaptureCallbacks {
+  onMove?: () => void;
+  onDelete?: () => void;
+}
+
+/** Caption, move and delete, for any captures. */
+export function useCaptureActions({ onMove, onDelete }: CaptureCallbacks = {}): CaptureActions {
   const editJob = useEditJob();
   const { showSnackbar } = useSnackbar();
   const menu = useSheet<Capture>();
@@ -45,11 +51,11 @@ export function useCaptureActions(onFinish?: () => void): CaptureActions {
     });
     if (!isSaved) return;
     showSnackbar(`Moved ${describeCaptures(movedCaptures)} to ${label}`);
-    onFinish?.();
+    onMove?.();
   }
 
   async function deleteChosenCaptures(): Promise<void> {
-    if (await editJob((record) => deleteCaptures(record, getIds(deletedCaptures)))) onFinish?.();
+    if (await editJob((record) => deleteCaptures(record, getIds(deletedCaptures)))) onDelete?.();
   }
 
   const sheets = (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { TextField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
+import { useServices } from '@/context/services-context';
 import { useEditJob } from '@/hooks/use-edit-job';
 import {
   CAPTION_SHORTCUTS,
@@ -19,6 +20,7 @@ const SAVE_DELAY_MS = 500;
 
 /** A caption that saves itself, with one-tap shortcuts. Give it `key={photo.id}`. */
 export function CaptionField({ photo }: { photo: PhotoCapture }): ReactElement {
+  const { appLifecycle } = useServices();
   const editJob = useEditJob();
   const [text, setText] = useState(photo.caption ?? '');
 
@@ -32,7 +34,14 @@ export function CaptionField({ photo }: { photo: PhotoCapture }): ReactElement {
     return () => clearTimeout(timeout);
   }, [text]);
 
-  useEffect(() => () => saveCaption(), []);
+  useEffect(() => {
+    // Android stops timers while the camera is open, and may end the app there.
+    const unsubscribe = appLifecycle.subscribe(() => saveCaption());
+    return () => {
+      unsubscribe();
+      saveCaption();
+    };
+  }, [appLifecycle]);
 
   return (
     <>

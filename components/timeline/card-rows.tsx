@@ -98,7 +98,12 @@ export function CardBodyRow({ row, columnCount, interaction }: CardBodyRowProps)
       )}
       <View style={[styles.content, isSelecting && row.type === 'note' && styles.selectableNote]}>
         {row.type === 'note' ? (
-          <NoteContent key={row.key} capture={row.capture} isReadOnly={!canEdit} />
+          <NoteContent
+            key={row.key}
+            capture={row.capture}
+            isReadOnly={!canEdit}
+            onLongPress={interaction && (() => interaction.toggleSelection([row.capture]))}
+          />
         ) : (
           <MarkupPreview markup={row.capture} interaction={interaction} />
         )}

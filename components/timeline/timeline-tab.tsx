@@ -25,7 +25,10 @@ export function TimelineTab(): ReactElement {
   const openMarkup = useOpenMarkup();
   const { rows, filter, setFilter } = useFilteredTimeline();
   const { selectedIds, startSelection, toggleSelection, endSelection } = useCaptureSelection();
-  const { openMenu, chooseDestination, confirmDeletion, sheets } = useCaptureActions(endSelection);
+  const { openMenu, chooseDestination, confirmDeletion, sheets } = useCaptureActions({
+    onMove: endSelection,
+    onDelete: endSelection,
+  });
   const filterSheet = useSheet();
   const listRef = useRevealAddedCapture(record.captures, rows);
   const [topRowIndex, setTopRowIndex] = useState(0);
