@@ -7,6 +7,7 @@ import { findAnnotation, getContent, type EditorState } from './editor-state';
 import { recordChange } from './history';
 import type { Calibration, MarkupContent } from './markup-content';
 import { getNextDeviceLabel, getNextPinNumber, type JobLocations } from './numbering';
+import { IDLE_STATE } from './tools/tool';
 import { keepOnPage, moveAnnotation } from './transforms';
 
 /** In screen points at the zoom where the original was made. */
@@ -92,6 +93,7 @@ export function setDeviceLabel(state: EditorState, id: string, label: string): E
   return recordContent(state, { annotations: [...otherAnnotations, { ...device, label }] }, `label:${id}`);
 }
 
+/** Returns to the cable run tool, which the calibration is for. */
 export function setCalibration(state: EditorState, calibration: Calibration): EditorState {
-  return recordContent(state, { calibration });
+  return { ...recordContent(state, { calibration }), toolName: 'cable_run', toolState: IDLE_STATE };
 }

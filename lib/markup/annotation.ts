@@ -5,6 +5,8 @@ import { idSchema } from '@/lib/storage/schemas/primitives';
 
 import { decodePoints } from './coordinates';
 
+export const SHAPE_TYPES = ['rectangle', 'ellipse', 'cloud'] as const;
+
 export const pointSchema = z.object({ x: z.number(), y: z.number() });
 
 const rectSchema = pointSchema.extend({ width: z.number().nonnegative(), height: z.number().nonnegative() });
@@ -34,7 +36,7 @@ const polylineSchema = baseSchema.extend({
   points: encodedPointsSchema,
 });
 
-const shapeSchema = baseSchema.extend({ type: z.enum(['rectangle', 'ellipse', 'cloud']), rect: rectSchema });
+const shapeSchema = baseSchema.extend({ type: z.enum(SHAPE_TYPES), rect: rectSchema });
 
 /** `position` is the top-left corner. */
 const textSchema = baseSchema.extend({ type: z.literal('text'), position: pointSchema, text: z.string() });

@@ -1,6 +1,7 @@
 import { getDistanceToRect } from '@/lib/geometry/rects';
 import type { AnnotationStyle, DeviceType } from '@/lib/storage/schemas/markup';
 
+import type { ShapeAnnotation } from './annotation';
 import { assertAnnotationCapacity, putAnnotations } from './annotation-edits';
 import {
   canFinishRun,
@@ -12,11 +13,12 @@ import {
 } from './editor-state';
 import { redoChange, undoChange } from './history';
 import { TOUCH_RADIUS } from './hit-test';
+import { SNAP_ANGLE, snapRotation } from './snapping';
 import { removeLastPoint } from './tools/pick-points';
 import { IDLE_STATE, type ToolContext, type ToolEvent, type ToolRequest } from './tools/tool';
 import { TOOLS, type ToolName } from './tools/tools';
 
-export type PointerContext = Pick<ToolContext, 'scale' | 'nextId' | 'otherLocations'>;
+export type PointerContext = Pick<ToolContext, 'scale' | 'createId' | 'otherLocations'>;
 
 /** Throws a UserFacingError when the event would start an annotation that the markup has no room for. */
 export function applyToolEvent(
@@ -36,11 +38,11 @@ export function applyToolEvent(
     selectedAnnotation: getSelectedAnnotation(state),
     style: getActiveStyle(state),
     deviceType: state.deviceType,
+    createId: () => {
+      if (state.toolName !== 'calibration') assertAnnotationCapacity(state);
+      return pointerContext.createId();
+    },
   });
-  const isStartingAnnotation = [result.state, result.request].some(
-    (holder) => holder && 'annotation' in holder && holder.annotation.id === pointerContext.nextId,
-  );
-  if (isStartingAnnotation && state.toolName !== 'calibration') assertAnnotationCapacity(state);
   const selectedId = result.selection ? result.selection.id : state.selectedId;
   const nextState = { ...state, toolState: result.state, selectedId };
   return { state: putAnnotations(nextState, result.changes ?? []), request: result.request };
@@ -58,7 +60,7 @@ export function finishTool(state: EditorState): EditorState {
 }
 
 export function activateTool(state: EditorState, toolName: ToolName): EditorState {
-  return toolName === state.toolName ? state : { ...finishTool(state), toolName, selectedId: undefined };
+  return { ...finishTool(state), toolName, selectedId: undefined };
 }
 
 export function selectDeviceType(state: EditorState, deviceType: DeviceType): EditorState {
@@ -82,6 +84,20 @@ export function changeStyle(state: EditorState, change: Partial<AnnotationStyle>
         ? { ...toolState, annotation: { ...toolState.annotation, ...change } }
         : toolState,
   };
+}
+
+/** Changes the selected shape, or else the tool. */
+export function changeShapeType(state: EditorState, type: ShapeAnnotation['type']): EditorState {
+  const shape = getSelectedAnnotation(state);
+  return shape && 'rect' in shape ? putAnnotations(state, [{ ...shape, type }]) : activateTool(state, type);
+}
+
+/** Turns clockwise to the next multiple of SNAP_ANGLE. */
+export function rotateSelectedDevice(state: EditorState): EditorState {
+  const device = getSelectedAnnotation(state);
+  if (device?.type !== 'device') return state;
+  const rotation = snapRotation((Math.floor(device.rotation / SNAP_ANGLE) + 1) * SNAP_ANGLE);
+  return putAnnotations(state, [{ ...device, rotation }]);
 }
 
 /** While points are being picked, undo takes back the last one. */

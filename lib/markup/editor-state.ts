@@ -4,7 +4,7 @@ import type { AnnotationStyle, DeviceType, InkColor, MarkupToolStyles } from '@/
 import type { Annotation } from './annotation';
 import { DEVICE_SYMBOLS } from './device-symbols';
 import { createHistory, type History } from './history';
-import type { MarkupContent } from './markup-content';
+import type { Calibration, MarkupContent } from './markup-content';
 import { IDLE_STATE, type ToolState } from './tools/tool';
 import type { ToolName } from './tools/tools';
 
@@ -49,6 +49,16 @@ export function findAnnotation(state: EditorState, id: string | undefined): Anno
 
 export function getSelectedAnnotation(state: EditorState): Annotation | undefined {
   return findAnnotation(state, state.selectedId);
+}
+
+/** The type of the selected annotation, or else the name of the tool. */
+export function getActiveType(state: EditorState): ToolName {
+  return getSelectedAnnotation(state)?.type ?? state.toolName;
+}
+
+/** A calibration line has no length until the user types one. */
+export function getPreviewCalibration(state: EditorState): Calibration | undefined {
+  return state.toolName === 'calibration' ? undefined : getContent(state).calibration;
 }
 
 /** Each device type has a style of its own, so that cameras and data drops can differ in colour. */

@@ -8,6 +8,11 @@ import type { Calibration } from './markup-content';
 export const METERS_PER_INCH = 0.0254;
 export const INCHES_PER_FOOT = 12;
 
+export function getDefaultUnitSystem(regionCode: string | undefined): UnitSystem {
+  // Canadian construction drawings are mostly in feet and inches too.
+  return regionCode === 'US' || regionCode === 'CA' ? 'imperial' : 'metric';
+}
+
 /** `84 ft 6 in`, `12 ft`, `9 in`, `3.85 m` or `25.8 m` */
 export function formatLength(meters: number, unitSystem: UnitSystem): string {
   if (unitSystem === 'metric') return `${Number(meters.toFixed(meters < 10 ? 2 : 1))} m`;

@@ -4,7 +4,7 @@ import type { Point } from '@/lib/geometry/types';
 import type { Annotation } from './annotation';
 import { roundPoint } from './coordinates';
 
-const SNAP_ANGLE = 45;
+export const SNAP_ANGLE = 45;
 const MAX_ANGLE_DEVIATION = 6;
 /** In screen points. It keeps the end of a long line from jumping far from the finger. */
 const MAX_SNAP_DISTANCE = 18;

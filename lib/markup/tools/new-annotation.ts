@@ -7,8 +7,8 @@ const MAX_MATCHED_SCALE_RATIO = 1.6;
 
 type AnnotationBase = Pick<Annotation, 'id' | 'color' | 'lineWidth' | 'scale'>;
 
-export function createAnnotationBase({ nextId, style, scale }: ToolContext): AnnotationBase {
-  return { id: nextId, color: style.color, lineWidth: style.lineWidth, scale: roundScale(scale) };
+export function createAnnotationBase({ createId, style, scale }: ToolContext): AnnotationBase {
+  return { id: createId(), color: style.color, lineWidth: style.lineWidth, scale: roundScale(scale) };
 }
 
 /** Takes the size of the previous one of `type` if the zoom is similar, so that a row of drops matches. */

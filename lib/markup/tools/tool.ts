@@ -64,8 +64,8 @@ export interface ToolContext {
   deviceType: DeviceType;
   /** Page units for each screen point at the current zoom. */
   scale: number;
-  /** The id for an annotation that this event starts. */
-  nextId: string;
+  /** Called once for each annotation that a tool starts. */
+  createId: () => string;
 }
 
 export interface ToolResult {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { markupToolStylesSchema } from './markup';
 import { countSchema, relativePathSchema, SCHEMA_VERSION, timestampSchema } from './primitives';
 
 export const profileSchema = z.object({
@@ -11,6 +12,7 @@ export const profileSchema = z.object({
   ratingPromptedAt: timestampSchema.optional(),
   planId: z.string().optional(),
   exportCount: countSchema,
+  markupToolStyles: markupToolStylesSchema.optional(),
 });
 
 export type Profile = z.infer<typeof profileSchema>;

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { ActionButton } from '@/components/ui/action-button';
+import { AppBar } from '@/components/ui/app-bar';
+import { RoundButton } from '@/components/ui/round-button';
+import { formatCount } from '@/lib/format/format-count';
+import { joinDetails } from '@/lib/format/join-details';
+import { redo, undo } from '@/lib/markup/editor-actions';
+import { canRedo, canUndo, getContent } from '@/lib/markup/editor-state';
+import type { MarkupSource } from '@/lib/storage/schemas/markup';
+
+import { useEditorAction, useEditorState } from './use-editor';
+
+interface EditorAppBarProps {
+  source: MarkupSource;
+  isSaving: boolean;
+  onSave: () => void;
+}
+
+export function EditorAppBar({ source, isSaving, onSave }: EditorAppBarProps): ReactElement {
+  const annotationCount = useEditorState((state) => getContent(state).annotations.length);
+  const isUndoable = useEditorState(canUndo);
+  const isRedoable = useEditorState(canRedo);
+  const applyAction = useEditorAction();
+  const subtitle = joinDetails([
+    source.pageCount > 1 && `Page ${source.pageIndex + 1}`,
+    annotationCount === 0 ? 'No marks' : formatCount(annotationCount, 'mark'),
+  ]);
+  return (
+    <AppBar navigationType="close" title={source.name} subtitle={isSaving ? 'Saving…' : subtitle}>
+      <RoundButton
+        icon="undo"
+        accessibilityLabel="Undo"
+        isDisabled={!isUndoable}
+        onPress={() => applyAction(undo)}
+      />
+      <RoundButton
+        icon="redo"
+        accessibilityLabel="Redo"
+        isDisabled={!isRedoable}
+        onPress={() => applyAction(redo)}
+      />
+      <ActionButton label="Save" size="compact" isBusy={isSaving} onPress={onSave} />
+    </AppBar>
+  );
+}

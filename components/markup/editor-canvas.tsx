@@ -1,0 +1,97 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PageViewport, type PageViewportHandle } from '@/components/viewport/page-viewport';
+import { RADIUS, SPACING } from '@/constants/theme';
+import type { SourcePage } from '@/lib/documents/source-page';
+import type { Rect } from '@/lib/geometry/types';
+import { activateTool } from '@/lib/markup/editor-actions';
+import { getContent, getSelectedAnnotation, type EditorState } from '@/lib/markup/editor-state';
+import type { ToolRequest } from '@/lib/markup/tools/tool';
+import { TAP_TOOL_NAMES } from '@/lib/markup/tools/tools';
+
+import { CommittedLayer } from './committed-layer';
+import { FloatingBar, FloatingButton } from './floating-bar';
+import { LiveLayer } from './live-layer';
+import { Magnifier } from './magnifier';
+import { SelectionBar } from './selection-bar';
+import { useEditorAction, useEditorState } from './use-editor';
+import { usePointerHandlers } from './use-pointer-handlers';
+
+/** The page continues behind the rounded corners of the toolbar. */
+const TOOLBAR_OVERLAP = RADIUS.bottomBar;
+
+interface EditorCanvasProps {
+  page: SourcePage;
+  initialFocusRect: Rect | undefined;
+  onRequest: (request: ToolRequest) => void;
+  viewportRef: Ref<PageViewportHandle>;
+}
+
+export function EditorCanvas({
+  page,
+  initialFocusRect,
+  onRequest,
+  viewportRef,
+}: EditorCanvasProps): ReactElement {
+  const pointerHandlers = usePointerHandlers(onRequest);
+  const isDoubleTapZoomEnabled = useEditorState(canDoubleTapZoom);
+  return (
+    <View style={styles.canvas}>
+      <PageViewport
+        ref={viewportRef}
+        page={page}
+        label="Drawing"
+        insets={{ bottom: TOOLBAR_OVERLAP }}
+        initialFocusRect={initialFocusRect}
+        pointerHandlers={pointerHandlers}
+        isDoubleTapZoomEnabled={isDoubleTapZoomEnabled}
+        renderContent={(frame) => (
+          <>
+            <CommittedLayer frame={frame} />
+            <LiveLayer frame={frame} />
+          </>
+        )}
+        renderOverlay={(frame, pageImages) => (
+          <>
+            <CalibrationButton />
+            <SelectionBar frame={frame} onRequest={onRequest} />
+            <Magnifier frame={frame} pageImages={pageImages} />
+          </>
+        )}
+      />
+    </View>
+  );
+}
+
+/** A second tap on selected text, a pin or a device opens it. */
+function canDoubleTapZoom(state: EditorState): boolean {
+  const selectedAnnotation = getSelectedAnnotation(state);
+  return (
+    !TAP_TOOL_NAMES.includes(state.toolName) && !(selectedAnnotation && 'position' in selectedAnnotation)
+  );
+}
+
+function CalibrationButton(): ReactElement | null {
+  const isShown = useEditorState(
+    ({ toolName, toolState }) => toolName === 'cable_run' && toolState.status === 'idle',
+  );
+  const isCalibrated = useEditorState((state) => getContent(state).calibration !== undefined);
+  const applyAction = useEditorAction();
+  if (!isShown) return null;
+  return (
+    <FloatingBar style={styles.calibrationButton}>
+      <FloatingButton
+        label={isCalibrated ? 'Change scale' : 'Set scale'}
+        icon="ruler"
+        color={isCalibrated ? 'onSurface' : 'onPrimaryContainer'}
+        onPress={() => applyAction((state) => activateTool(state, 'calibration'))}
+      />
+    </FloatingBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1, marginBottom: -TOOLBAR_OVERLAP },
+  calibrationButton: { position: 'absolute', top: SPACING.md, left: SPACING.md },
+});

@@ -1,0 +1,80 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import {
+  useMarkupPersistence,
+  type MarkupPersistence,
+} from '@/components/markup-storage/use-markup-persistence';
+import { useJobRecord } from '@/context/job-context';
+import { useMarkupEditor } from '@/context/markup-editor-context';
+import { useSnackbar } from '@/context/snackbar-context';
+import { useStores } from '@/context/stores-context';
+import { useGoBack } from '@/hooks/use-go-back';
+import { useLeaveGuard, type LeaveGuard } from '@/hooks/use-leave-guard';
+import { ignoreFailure } from '@/lib/errors/ignore-failure';
+import type { LoadedMarkup } from '@/lib/markup-storage/load-markup';
+import { finishTool } from '@/lib/markup/editor-actions';
+import { canFinishRun, getContent, type EditorState } from '@/lib/markup/editor-state';
+
+import { useEditorAction, useEditorState } from './use-editor';
+
+interface EditorPersistence extends Pick<MarkupPersistence, 'captureView' | 'flushDraft' | 'isSaving'> {
+  leaveGuard: LeaveGuard;
+  saveAndLeave: () => Promise<void>;
+  discardAndLeave: () => Promise<void>;
+}
+
+/** Keeps the draft and the tool styles stored as the editor changes, and guards leaving with unsaved work. */
+export function useEditorPersistence(markup: LoadedMarkup): EditorPersistence {
+  const { store } = useMarkupEditor();
+  const { profileStore } = useStores();
+  const { showSnackbar } = useSnackbar();
+  const goBack = useGoBack();
+  const applyAction = useEditorAction();
+  const isNew = !useJobRecord().captures.some(({ id }) => id === markup.id);
+  const { captureView, isSaving, flushDraft, scheduleDraft, discardDraft, saveMarkup } =
+    useMarkupPersistence(markup);
+
+  const isChanged = (state: EditorState): boolean =>
+    markup.isRestoredDraft || getContent(state) !== markup.content;
+  const leaveGuard = useLeaveGuard(useEditorState((state) => isChanged(state) || canFinishRun(state)));
+
+  const storeChanges = useEffectEvent((state: EditorState, previousState: EditorState) => {
+    if (getContent(state) !== getContent(previousState)) {
+      if (isChanged(state)) scheduleDraft(getContent(state));
+      else void discardDraft();
+    }
+    if (state.toolStyles !== previousState.toolStyles) {
+      void ignoreFailure(
+        profileStore.editProfile((profile) => ({ ...profile, markupToolStyles: state.toolStyles })),
+      );
+    }
+  });
+  // A subscription runs at once, so a `flushDraft` right after an edit includes that edit.
+  useEffect(
+    () => store.state.subscribe((state, previousState) => storeChanges(state, previousState)),
+    [store],
+  );
+
+  function leave(): void {
+    leaveGuard.allowLeave();
+    if (leaveGuard.isAsking) leaveGuard.confirmLeave();
+    else goBack();
+  }
+
+  async function saveAndLeave(): Promise<void> {
+    applyAction(finishTool);
+    const state = store.state.getState();
+    if (isNew && getContent(state).annotations.length === 0) {
+      leaveGuard.cancelLeave();
+      showSnackbar('There’s nothing to save yet. Add a mark first.');
+    } else if (!isChanged(state) || (await saveMarkup(getContent(state)))) {
+      leave();
+    }
+  }
+
+  async function discardAndLeave(): Promise<void> {
+    if (await discardDraft()) leave();
+  }
+
+  return { captureView, isSaving, flushDraft, leaveGuard, saveAndLeave, discardAndLeave };
+}
