@@ -1,0 +1,142 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppBar } from '@/components/ui/app-bar';
+import { RoundButton } from '@/components/ui/round-button';
+import { Screen } from '@/components/ui/screen';
+import { BottomBar } from '@/components/ui/screen-footer';
+import { PageViewport } from '@/components/viewport/page-viewport';
+import { RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { useAndroidBackButton } from '@/hooks/use-android-back-button';
+import type { SourcePage } from '@/lib/documents/source-page';
+import { formatCount } from '@/lib/format/format-count';
+import { clamp } from '@/lib/geometry/points';
+
+import { PageGrid } from './page-grid';
+
+/** In a window this short, the controls move to the app bar to leave the height to the page. */
+const MAX_SHORT_WINDOW_HEIGHT = 500;
+
+interface PageViewerProps {
+  title: string;
+  /** Shown for a file of one page. */
+  subtitle: string;
+  pages: readonly SourcePage[];
+  markedPageIndexes?: readonly number[];
+  /** The main button, which should be compact. */
+  renderAction: (pageIndex: number) => ReactNode;
+  sheets?: ReactNode;
+}
+
+/** One page at a time, with a grid of all of them. */
+export function PageViewer({
+  title,
+  subtitle,
+  pages,
+  markedPageIndexes = [],
+  renderAction,
+  sheets,
+}: PageViewerProps): ReactElement {
+  const [pageIndex, setPageIndex] = useState(0);
+  const [isGridOpen, setIsGridOpen] = useState(false);
+  const isShortWindow = useWindowDimensions().height <= MAX_SHORT_WINDOW_HEIGHT;
+  useAndroidBackButton(isGridOpen, () => setIsGridOpen(false));
+
+  const page = pages[pageIndex];
+  const hasSeveralPages = pages.length > 1;
+  const pageLabel = `Page ${pageIndex + 1} of ${pages.length}`;
+  const turnPage = (step: number): void => setPageIndex((index) => clamp(index + step, 0, pages.length - 1));
+
+  if (isGridOpen) {
+    return (
+      <Screen isFullWidth>
+        <AppBar
+          title={title}
+          subtitle={formatCount(pages.length, 'page')}
+          navigationType="close"
+          onNavigate={() => setIsGridOpen(false)}
+        />
+        <PageGrid
+          pages={pages}
+          currentPageIndex={pageIndex}
+          markedPageIndexes={markedPageIndexes}
+          onSelect={(selectedIndex) => {
+            setPageIndex(selectedIndex);
+            setIsGridOpen(false);
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  const buttonBackground = isShortWindow ? 'surface' : 'surfaceVariant';
+  const controls = (
+    <>
+      {hasSeveralPages && (
+        <>
+          <RoundButton
+            icon="arrow-left"
+            accessibilityLabel="Previous page"
+            background={buttonBackground}
+            isDisabled={pageIndex === 0}
+            onPress={() => turnPage(-1)}
+          />
+          <RoundButton
+            icon="arrow-right"
+            accessibilityLabel="Next page"
+            background={buttonBackground}
+            isDisabled={pageIndex === pages.length - 1}
+            onPress={() => turnPage(1)}
+          />
+        </>
+      )}
+      <View style={!isShortWindow && styles.action}>{renderAction(pageIndex)}</View>
+    </>
+  );
+  const bottomBar = (
+    <BottomBar>
+      <View style={styles.controls}>{controls}</View>
+    </BottomBar>
+  );
+
+  return (
+    <Screen isFullWidth footer={!isShortWindow && bottomBar}>
+      <AppBar title={title} subtitle={hasSeveralPages ? pageLabel : subtitle}>
+        {hasSeveralPages && (
+          <RoundButton
+            icon="view-grid-outline"
+            accessibilityLabel="All pages"
+            onPress={() => setIsGridOpen(true)}
+          />
+        )}
+        {isShortWindow && controls}
+      </AppBar>
+      <View style={[styles.page, !isShortWindow && styles.pageUnderBar]}>
+        {page && (
+          <PageViewport
+            page={page}
+            label={hasSeveralPages ? `${title}, ${pageLabel}` : title}
+            insets={{ bottom: isShortWindow ? 0 : RADIUS.bottomBar }}
+            onSwipe={(direction) => turnPage(direction === 'next' ? 1 : -1)}
+          />
+        )}
+      </View>
+      {sheets}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  pageUnderBar: { marginBottom: -RADIUS.bottomBar },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: SPACING.sm,
+    width: '100%',
+    maxWidth: SIZE.maxContentWidth,
+    paddingHorizontal: SPACING.md,
+  },
+  action: { flex: 1 },
+});

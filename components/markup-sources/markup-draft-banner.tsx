@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import { useJobRecord } from '@/context/job-context';
+import { useOpenMarkup } from '@/hooks/use-open-markup';
+import { getMarkupTitle } from '@/lib/captures/capture-labels';
+
+/** Offers the latest draft back, as after a crash. */
+export function MarkupDraftBanner(): ReactElement | null {
+  const draft = useJobRecord().markupDrafts.at(-1);
+  const openMarkup = useOpenMarkup();
+  if (draft === undefined) return null;
+  return (
+    <Banner
+      icon="file-restore-outline"
+      title="You have unsaved marks"
+      message={`Continue on ${getMarkupTitle(draft)}`}
+      onPress={() => openMarkup({ markupId: draft.id })}
+    />
+  );
+}
