@@ -7,8 +7,8 @@ export const PHOTO_GAP_PT = 12;
 const ROW_COLUMN_COUNT = 6;
 const MIN_PANORAMA_ASPECT_RATIO = 2.2;
 const ROWS_PER_PAGE = 3;
-/** A caption, the gap under it and a share of a heading. */
-const ROW_TEXT_HEIGHT_PT = 45;
+/** A work item's heading, the photo's time and the gap under it. */
+const ROW_TEXT_HEIGHT_PT = 52;
 const POINTS_PER_PIXEL = 0.75;
 /** A report with no more photos than this gives each a whole row, and more height. */
 const MAX_LARGE_PHOTO_COUNT = 2;

@@ -30,6 +30,7 @@ export function renderStyles(contentSize: Size): Html {
         Arial,
         sans-serif;
       overflow-wrap: anywhere;
+      text-rendering: geometricPrecision;
       -webkit-text-size-adjust: none;
       -webkit-print-color-adjust: exact;
     }
@@ -60,8 +61,8 @@ export function renderStyles(contentSize: Size): Html {
       line-height: 16pt;
     }
     h3 {
-      margin-bottom: 6pt;
-      padding: 8pt 0 3pt;
+      margin-bottom: 5pt;
+      padding: 6pt 0 2pt;
       border-bottom: 0.75pt solid ${RULE_COLOR};
       color: ${onPrimaryContainer};
       font-size: 9.5pt;
@@ -185,6 +186,7 @@ export function renderStyles(contentSize: Size): Html {
     }
     .note > bdi {
       display: block;
+      unicode-bidi: plaintext;
     }
     .photo-headings,
     .photos {
@@ -198,7 +200,7 @@ export function renderStyles(contentSize: Size): Html {
       flex: auto;
     }
     .photos {
-      padding-bottom: 8pt;
+      padding-bottom: 7pt;
       font-size: 9pt;
       line-height: 12pt;
     }
@@ -206,7 +208,7 @@ export function renderStyles(contentSize: Size): Html {
       margin-bottom: 4pt;
     }
     .drawing {
-      margin: 2pt 0 4pt;
+      margin: 2pt 0 6pt;
       border: 0.75pt solid ${RULE_COLOR};
     }
     .drawing img {

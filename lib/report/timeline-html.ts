@@ -24,7 +24,7 @@ interface TimelineContext {
   imageSources: ImageSources;
 }
 
-/** Room above a markup for the day, the work item, the title and a caption. */
+/** Room above a markup for the day, the work item and the title, with a line to spare for each. */
 const MARKUP_TEXT_HEIGHT_PT = 116;
 const MARKUP_BORDER_PT = 2;
 /** A longer note would leave too much of a page empty if it had to stay whole. */
@@ -67,6 +67,7 @@ function renderBlock(block: TimelineBlock, dayHeading: HtmlContent, context: Tim
     case 'markup':
       return [
         keepTogether([dayHeading, renderHeading(block.heading), renderMarkup(block.markup, context)]),
+        renderCaption(block.markup.caption),
         renderLegend(block.legend),
         renderCloseUps(block.markup, context),
       ];
@@ -139,12 +140,11 @@ function renderPhoto({ photo, number, size, columnCount }: PhotoCell, context: T
 }
 
 function renderMarkup(markup: MarkupCapture, context: TimelineContext): HtmlContent {
-  const { id, capturedAt, editedAt, caption, flattenedImage } = markup;
+  const { id, capturedAt, editedAt, flattenedImage } = markup;
   const editedTime = editedAt && renderSiteTime(formatDateTime(editedAt), editedAt, context.report);
   const title = [
     renderBookmarkAnchor(id, ['Markup: ', renderUserText(getMarkupTitle(markup))]),
     editedTime && html` <span class="muted">· Edited ${editedTime}</span>`,
-    renderCaption(caption),
   ];
   return [renderEntry(capturedAt, title, context), renderDrawing(flattenedImage, context)];
 }
