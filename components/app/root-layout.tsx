@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { NotesProvider } from '@/components/notes/notes-provider';
+import { PendingPhotoRecovery } from '@/components/photos/pending-photo-recovery';
 import { BillingProvider } from '@/context/billing-context';
 import { SnackbarProvider } from '@/context/snackbar-context';
 import { StoresProvider } from '@/context/stores-context';
@@ -19,7 +21,10 @@ export function RootLayout(): ReactElement {
             <StoresProvider>
               <StorageGate>
                 <BillingProvider>
-                  <AppStack />
+                  <NotesProvider>
+                    <AppStack />
+                    <PendingPhotoRecovery />
+                  </NotesProvider>
                 </BillingProvider>
               </StorageGate>
             </StoresProvider>

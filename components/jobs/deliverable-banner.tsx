@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { useJobRecord } from '@/context/job-context';
 import { useCurrentTimestamp } from '@/hooks/use-current-timestamp';
+import { getSignature } from '@/lib/deliverables/deliverable-labels';
 import { isDeliverableOutdated } from '@/lib/jobs/job-status';
 import { formatRecentTime } from '@/lib/time/format-time';
 
@@ -16,8 +17,7 @@ export function DeliverableBanner(): ReactElement | null {
   const deliverable = record.deliverables.at(-1);
   if (!deliverable) return null;
 
-  const signature = record.signatures.find(({ id }) => id === deliverable.signatureId);
-  const signedTime = formatRecentTime(signature?.signedAt ?? deliverable.createdAt, currentTimestamp);
+  const signedTime = formatRecentTime(getSignature(record, deliverable).signedAt, currentTimestamp);
   if (isDeliverableOutdated(record)) {
     return (
       <Banner

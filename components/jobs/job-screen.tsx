@@ -1,19 +1,33 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DocumentsTab } from '@/components/documents/documents-tab';
+import { MarkupDraftBanner } from '@/components/markup-sources/markup-draft-banner';
+import { TasksTab } from '@/components/tasks/tasks-tab';
+import { TimelineTab } from '@/components/timeline/timeline-tab';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedTabs } from '@/components/ui/segmented-tabs';
+import { WorkItemsTab } from '@/components/work-items/work-items-tab';
 import { SPACING } from '@/constants/theme';
 
+import { CaptureBar } from './capture-bar';
 import { DeliverableBanner } from './deliverable-banner';
 import { JobHeader } from './job-header';
 import { JOB_TABS, type JobTab } from './job-tabs';
 
+const TAB_CONTENTS: Record<JobTab, ComponentType> = {
+  timeline: TimelineTab,
+  tasks: TasksTab,
+  'work-items': WorkItemsTab,
+  documents: DocumentsTab,
+};
+
 export function JobScreen({ tab }: { tab: JobTab }): ReactElement {
   const router = useRouter();
+  const TabContent = TAB_CONTENTS[tab];
   return (
-    <Screen>
+    <Screen footer={<CaptureBar />}>
       <JobHeader />
       <View style={styles.tabs}>
         <SegmentedTabs
@@ -22,7 +36,9 @@ export function JobScreen({ tab }: { tab: JobTab }): ReactElement {
           onChange={(nextTab) => router.setParams({ tab: nextTab })}
         />
         <DeliverableBanner />
+        <MarkupDraftBanner />
       </View>
+      <TabContent />
     </Screen>
   );
 }

@@ -1,0 +1,106 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { NoteRecorderSheet } from '@/components/notes/note-recorder-sheet';
+import { ActionButton } from '@/components/ui/action-button';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { BottomBar } from '@/components/ui/screen-footer';
+import { Touchable } from '@/components/ui/touchable';
+import { Typography } from '@/components/ui/typography';
+import { ActiveWorkItemChip } from '@/components/work-items/work-item-chip';
+import { DARK_COLORS, MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { useJobRecord } from '@/context/job-context';
+import { useSheet } from '@/hooks/use-sheet';
+
+import { AddMenu } from './add-menu';
+
+export function CaptureBar(): ReactElement {
+  const router = useRouter();
+  const jobId = useJobRecord().job.id;
+  const addMenu = useSheet();
+  const recorder = useSheet();
+  return (
+    <BottomBar>
+      <View style={styles.filingRow}>
+        <Typography
+          aria-hidden
+          variant="secondary"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+        >
+          Filing to
+        </Typography>
+        <ActiveWorkItemChip />
+      </View>
+      <View style={styles.buttons}>
+        <CaptureButton label="Add" icon="paperclip" onPress={addMenu.open} />
+        <CaptureButton
+          label="Markup"
+          icon="floor-plan"
+          onPress={() => router.navigate({ pathname: '/jobs/[jobId]/markup', params: { jobId } })}
+        />
+        <CaptureButton
+          label="Note"
+          accessibilityLabel="Record note"
+          icon="microphone"
+          onPress={recorder.open}
+        />
+        <ActionButton
+          label="Photo"
+          icon="camera"
+          maxFontScale={MAX_FONT_SCALE.bar}
+          onPress={() =>
+            router.navigate({ pathname: '/jobs/[jobId]/photos', params: { jobId, source: 'camera' } })
+          }
+          style={styles.photoButton}
+        />
+      </View>
+      <AddMenu isOpen={addMenu.isOpen} onClose={addMenu.close} />
+      <NoteRecorderSheet isOpen={recorder.isOpen} onClose={recorder.close} />
+    </BottomBar>
+  );
+}
+
+interface CaptureButtonProps {
+  label: string;
+  accessibilityLabel?: string;
+  icon: IconName;
+  onPress: () => void;
+}
+
+function CaptureButton({
+  label,
+  accessibilityLabel = label,
+  icon,
+  onPress,
+}: CaptureButtonProps): ReactElement {
+  return (
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.button}>
+      <Icon name={icon} />
+      <Typography
+        variant="caption"
+        weight="semibold"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+      >
+        {label}
+      </Typography>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  filingRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: 18 },
+  buttons: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.md },
+  button: {
+    flex: 1,
+    minHeight: SIZE.row,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: RADIUS.card,
+    backgroundColor: DARK_COLORS.surfaceVariant,
+  },
+  photoButton: { flex: 1.75, paddingHorizontal: 0, gap: 6 },
+});
