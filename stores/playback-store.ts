@@ -20,13 +20,18 @@ export interface PlaybackStore {
 
 const IDLE_STATE: PlaybackState = { noteId: undefined, positionMs: 0, isPlaying: false };
 
+/** Lives as long as the app, and plays one note at a time. */
 export function createPlaybackStore(
-  { audioPlayer, files }: Pick<Services, 'audioPlayer' | 'files'>,
+  { appLifecycle, audioPlayer, files }: Pick<Services, 'appLifecycle' | 'audioPlayer' | 'files'>,
   onFailure: () => void,
 ): PlaybackStore {
   const state = createStore(() => IDLE_STATE);
   /** `playback` is absent while the player loads. A session that has been replaced no longer changes the state. */
   let activeSession: { playback?: Playback } | undefined;
+
+  appLifecycle.subscribe((appState) => {
+    if (appState === 'background') pause();
+  });
 
   function pause(): void {
     activeSession?.playback?.stop();

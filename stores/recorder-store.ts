@@ -39,7 +39,7 @@ interface Session {
   jobId: string;
   startedAt: string;
   recording: Promise<Recording>;
-  releaseResources(): void;
+  allowSleep(): void;
 }
 
 const IDLE_STATE: RecorderState = { status: 'idle', durationMs: 0, levels: [] };
@@ -51,13 +51,15 @@ export function createRecorderStore(services: JobServices, listener: RecorderLis
   let activeSession: Session | undefined;
   let unsavedAudio: RecordedAudio | undefined;
 
+  // Android also reports the permission prompts before a recording as the background, so `starting` is exempt.
+  appLifecycle.subscribe((appState) => {
+    if (appState === 'background' && state.getState().status === 'recording') void stopAndSave('background');
+  });
+
   async function start(jobId: string): Promise<void> {
     if (state.getState().status !== 'idle') return;
     state.setState({ status: 'starting' });
-    const allowSleep = display.keepAwake();
-    const unsubscribe = appLifecycle.subscribe((appState) => {
-      if (appState === 'background') void stopAndSave('background');
-    });
+
     const session: Session = {
       jobId,
       startedAt: clock.getTimestamp(),
@@ -65,10 +67,7 @@ export function createRecorderStore(services: JobServices, listener: RecorderLis
         onProgress: handleProgress,
         onInterruption: () => void stopAndSave('interruption'),
       }),
-      releaseResources: () => {
-        allowSleep();
-        unsubscribe();
-      },
+      allowSleep: display.keepAwake(),
     };
     activeSession = session;
     try {
@@ -77,7 +76,7 @@ export function createRecorderStore(services: JobServices, listener: RecorderLis
     } catch (error) {
       if (activeSession !== session) return;
       activeSession = undefined;
-      session.releaseResources();
+      session.allowSleep();
       state.setState(IDLE_STATE);
       throw error;
     }
@@ -98,7 +97,7 @@ export function createRecorderStore(services: JobServices, listener: RecorderLis
     } catch {
       return undefined;
     } finally {
-      session.releaseResources();
+      session.allowSleep();
     }
   }
 

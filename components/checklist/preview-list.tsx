@@ -64,7 +64,7 @@ export function PreviewList({ rows, notices, header, editRows }: PreviewListProp
               <Banner
                 key={title}
                 tone={NOTICE_TONES[severity]}
-                icon={severity === 'suggestion' ? 'checkbox-multiple-marked-outline' : undefined}
+                icon={severity === 'suggestion' ? 'lightbulb-on-outline' : undefined}
                 title={title}
                 message={message}
                 onPress={fix && (() => editRows(fix))}

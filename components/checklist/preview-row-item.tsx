@@ -23,6 +23,7 @@ const KIND_LABELS: Partial<Record<RowKind, string>> = {
   code: 'Code block',
   header: 'Header row',
   title: 'Above the header row',
+  total: 'Total row',
   no_task: 'Nothing in the task column',
 };
 

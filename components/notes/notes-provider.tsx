@@ -38,13 +38,5 @@ export function NotesProvider({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => startTranscriptionQueue(jobServices, jobsStore.state), [jobServices, jobsStore]);
 
-  useEffect(
-    () =>
-      jobServices.appLifecycle.subscribe((appState) => {
-        if (appState === 'background') stores.playbackStore.pause();
-      }),
-    [jobServices, stores],
-  );
-
   return <NoteStoresContext value={stores}>{children}</NoteStoresContext>;
 }

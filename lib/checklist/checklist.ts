@@ -10,6 +10,7 @@ export type RowKind =
   | 'header'
   /** A table row above the header. */
   | 'title'
+  | 'total'
   /** A table row whose task cell is empty. */
   | 'no_task';
 
@@ -32,6 +33,8 @@ export type TaskColumn = number | 'all';
 export interface TableDetails {
   columns: TableColumn[];
   taskColumn: TaskColumn;
+  /** Why `taskColumn` is only a guess. Absent when the header names it, or the user chose it. */
+  columnGuess?: 'no_header' | 'longest_text';
   /** Rows with more cells than the header. All their cells are joined, since any of them may be the task's. */
   overflowRowCount: number;
   /** A quotation mark was not closed, so quotation marks were read as ordinary text. */

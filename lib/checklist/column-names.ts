@@ -29,11 +29,11 @@ export function isColumnName(cell: string): boolean {
   );
 }
 
-/** 0 for the most certain name of a task column, and undefined for a name without a task word. */
-export function getTaskNameRank(columnName: string): number | undefined {
+/** 0 for the most certain name of a task column, and Infinity for a name without a task word. */
+export function getTaskNameRank(columnName: string): number {
   const words = splitWords(columnName);
   const rank = TASK_WORDS_BY_RANK.findIndex((taskWords) => words.some((word) => taskWords.has(word)));
-  return rank === -1 ? undefined : rank;
+  return rank === -1 ? Infinity : rank;
 }
 
 function splitWords(cell: string): string[] {

@@ -32,7 +32,9 @@ export function listPreviewNotices(
     getEncodingNotice(rows),
     table && getQuoteNotice(table),
     table && getOverflowNotice(table),
+    table && getColumnNotice(table),
     getCheckboxNotice(rows, selectedRows),
+    getNoTasksNotice(rows),
   ].filter((notice) => notice !== undefined);
 }
 
@@ -88,6 +90,31 @@ function getOverflowNotice({ overflowRowCount }: TableDetails): PreviewNotice | 
     severity: 'warning',
     title: `${formatCount(overflowRowCount, 'row has', 'rows have')} more cells than the header`,
     message: 'A comma in the text can cause this. The whole row was kept, so check its wording.',
+  };
+}
+
+function getColumnNotice({ columnGuess }: TableDetails): PreviewNotice | undefined {
+  if (columnGuess === undefined) return undefined;
+  if (columnGuess === 'no_header') {
+    return {
+      severity: 'suggestion',
+      title: 'No header row found',
+      message: 'The cells of each row are joined into one task. Tap Change to use one column.',
+    };
+  }
+  return {
+    severity: 'suggestion',
+    title: 'No filled “Task” column found',
+    message: 'The column with the most text is used. Tap Change to use another.',
+  };
+}
+
+function getNoTasksNotice(rows: readonly PreviewRow[]): PreviewNotice | undefined {
+  if (rows.some((row) => isTaskRow(row) || row.isSelected)) return undefined;
+  return {
+    severity: 'warning',
+    title: 'No tasks found',
+    message: 'The list has only headings or empty rows. Tick any row that is a task.',
   };
 }
 

@@ -72,7 +72,7 @@ export function decodeChecklistFile(fileName: string, bytes: Uint8Array): Checkl
     const format = DOCUMENT_FORMATS.find(({ extensions }) => extensions.includes(extension));
     throw new UserFacingError(
       `file ${fileName} is not text`,
-      format?.message ?? `That file isn’t text that Demarc can read. ${SAVE_AS_CSV}`,
+      format?.message ?? `That file isn’t plain text: it holds binary data. ${SAVE_AS_CSV}`,
     );
   }
   if (normalizeTaskText(text) === '')

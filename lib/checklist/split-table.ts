@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { normalizeTaskText } from '@/lib/tasks/task-text';
 
-import { findNamedHeaderIndex, SAMPLE_ROW_COUNT, type Cells } from './table-header';
+import { findCertainHeaderIndex, SAMPLE_ROW_COUNT, type Cells } from './table-header';
 
 /** A comma is last, because task text often holds one. */
 const DELIMITERS = ['\t', ';', '|', ','];
@@ -33,7 +33,7 @@ export function splitTable(text: string, delimiter: string): SplitTable {
 export function findHeaderDelimiter(text: string): string | undefined {
   return DELIMITERS.find((delimiter) => {
     const rows = splitSample(text, delimiter);
-    const headerIndex = findNamedHeaderIndex(rows);
+    const headerIndex = findCertainHeaderIndex(rows);
     return headerIndex !== undefined && (rows[headerIndex]?.length ?? 0) > 1;
   });
 }
