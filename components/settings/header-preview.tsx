@@ -2,13 +2,16 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '@/components/ui/badge';
 import { LightThemeScope } from '@/components/ui/paper-theme';
 import { Typography } from '@/components/ui/typography';
 import { LIGHT_COLORS, PAGE_COLOR, RADIUS, SPACING } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
+import { getLetterhead, type Letterhead } from '@/lib/report/letterhead';
 import type { Profile } from '@/lib/storage/schemas/profile';
 
 const MAX_LOGO_SIZE = { width: 104, height: 44 };
+const EMPTY_LETTERHEAD: Letterhead = { title: 'Closeout report', subtitle: 'Your name and company go here' };
 
 /** The top of the report's first page. */
 export function HeaderPreview({
@@ -16,20 +19,22 @@ export function HeaderPreview({
   company,
   logoUri,
 }: Pick<Profile, 'techName' | 'company' | 'logoUri'>): ReactElement {
-  const title = company?.trim();
-  const subtitle = techName?.trim() ? `Technician: ${techName}` : undefined;
+  const { title, subtitle } =
+    getLetterhead({ techName: techName?.trim(), company: company?.trim() }) ?? EMPTY_LETTERHEAD;
   return (
     <LightThemeScope>
       <View style={styles.page}>
         <View style={styles.header}>
           {logoUri !== undefined && <LogoImage key={logoUri} path={logoUri} />}
           <View style={styles.lines}>
-            <Typography variant="cardTitle" weight="bold">
+            <Typography variant="cardTitle" weight="bold" numberOfLines={3}>
               {title}
             </Typography>
-            <Typography variant="secondary" color="onSurfaceVariant">
-              {subtitle}
-            </Typography>
+            {subtitle !== undefined && (
+              <Typography variant="secondary" color="onSurfaceVariant" numberOfLines={3}>
+                {subtitle}
+              </Typography>
+            )}
           </View>
         </View>
         <View style={styles.rule} />
@@ -38,12 +43,12 @@ export function HeaderPreview({
   );
 }
 
-/** As wide as its proportions ask. A missing file shows nothing, as in the report. */
-function LogoImage({ path }: { path: string }): ReactElement | null {
+/** Its width follows its aspect ratio, as in the report. */
+function LogoImage({ path }: { path: string }): ReactElement {
   const { files } = useServices();
   const [aspectRatio, setAspectRatio] = useState(1);
   const [hasFailed, setHasFailed] = useState(false);
-  if (hasFailed) return null;
+  if (hasFailed) return <Badge label="Logo missing" tone="error" />;
   const width = Math.min(MAX_LOGO_SIZE.width, MAX_LOGO_SIZE.height * aspectRatio);
   return (
     <Image
