@@ -29,9 +29,11 @@ export function createDevicePrinter(): Printer {
 
 /** Android ignores the `margins` option, and takes the paper size in whole points. */
 function getAndroidOptions({ html, paperSize, margins }: PrintRequest): FilePrintOptions {
+  if (!html.includes('</head>')) throw new Error('html has no </head> tag to receive the @page rule');
   const { top, right, bottom, left } = margins;
+  const pageStyle = `<style>@page { margin: ${top}pt ${right}pt ${bottom}pt ${left}pt; }</style>`;
   return {
-    html: addStyle(html, `@page { margin: ${top}pt ${right}pt ${bottom}pt ${left}pt; }`),
+    html: html.replace('</head>', `${pageStyle}</head>`),
     width: Math.round(paperSize.width),
     height: Math.round(paperSize.height),
     // The default follows the system's font size.
@@ -39,16 +41,7 @@ function getAndroidOptions({ html, paperSize, margins }: PrintRequest): FilePrin
   };
 }
 
-/**
- * WebKit prints a CSS pixel as 0.8 pt, not 0.75 pt, unless it must shrink the page to fit the content. With
- * content as wide as the printable area, a CSS point is a point on paper, as it is on Android.
- */
 function getIosOptions({ html, paperSize, margins }: PrintRequest): FilePrintOptions {
-  const printableWidth = paperSize.width - margins.left - margins.right;
-  return { html: addStyle(html, `html { min-width: ${printableWidth}pt; }`), ...paperSize, margins };
-}
-
-function addStyle(html: string, css: string): string {
-  if (!html.includes('</head>')) throw new Error('html has no </head> tag to receive the page style');
-  return html.replace('</head>', `<style>${css}</style></head>`);
+  // No @page rule, because newer WebKit would add its margins to these.
+  return { html, ...paperSize, margins };
 }
