@@ -65,8 +65,9 @@ export function useFileCleanup(images: readonly PageImage[]): void {
   const ownedImagesRef = useRef(images);
 
   useEffect(() => {
+    const keptImages = new Set(images);
     for (const image of ownedImagesRef.current) {
-      if (!images.includes(image)) void ignoreFailure(files.deleteFile(image.uri));
+      if (!keptImages.has(image)) void ignoreFailure(files.deleteFile(image.uri));
     }
     ownedImagesRef.current = images;
   }, [files, images]);

@@ -19,9 +19,7 @@ export interface ViewportMotion {
   liveViewport: SharedValue<Viewport>;
   /** True from the first movement until the viewport is committed. */
   isMoving: SharedValue<boolean>;
-  /** A worklet. Stops any animation, and commits the viewport. */
-  commitViewport: (viewport: Viewport) => void;
-  /** A worklet. Commits the viewport when the animation finishes. */
+  /** A worklet. Replaces any animation, and commits the viewport once the screen shows it. */
   animateViewport: (viewport: Viewport) => void;
 }
 
@@ -59,13 +57,13 @@ export function useViewport(
       setViewport((previous) => (areViewportsEqual(previous, next) ? previous : next));
       setCommitCount((count) => count + 1);
     };
-    const commitViewport = (next: Viewport): void => {
-      'worklet';
-      liveViewport.set(next);
-      scheduleOnRN(storeViewport, next);
-    };
     const animateViewport = (next: Viewport): void => {
       'worklet';
+      if (areViewportsEqual(liveViewport.get(), next)) {
+        liveViewport.set(next);
+        scheduleOnRN(storeViewport, next);
+        return;
+      }
       isMoving.set(true);
       liveViewport.set(
         withTiming(next, ANIMATION, (isFinished) => {
@@ -73,7 +71,7 @@ export function useViewport(
         }),
       );
     };
-    return { liveViewport, isMoving, commitViewport, animateViewport };
+    return { liveViewport, isMoving, animateViewport };
   }, [liveViewport, isMoving]);
   const frame = useMemo(() => createViewportFrame(viewport, size), [viewport, size]);
 

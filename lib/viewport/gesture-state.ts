@@ -1,6 +1,6 @@
 import type { Point } from '@/lib/geometry/types';
 
-import type { PointerMessage } from './pointer-event';
+import type { PointerMessage, SwipeDirection } from './pointer-event';
 import type { Viewport } from './viewport';
 import type { ViewportBounds } from './viewport-bounds';
 
@@ -47,8 +47,6 @@ export interface GestureContext {
   /** The `pointerSequence` of the latest pointer that the tool did not claim. */
   unclaimedSequence: number;
 }
-
-export type SwipeDirection = 'previous' | 'next';
 
 export interface GestureResult {
   state: GestureState;

@@ -25,23 +25,50 @@ export type PointerMessage =
   | { type: 'move' | 'up' | 'tap'; event: PagePointerEvent }
   | { type: 'cancel' };
 
-/** Calls the handler for `message`, and returns whether the tool holds the pointer afterwards. */
-export function dispatchPointerMessage(
-  message: PointerMessage,
-  handlers: PointerHandlers,
-  isClaimed: boolean,
-): boolean {
-  if (message.type === 'down') {
-    // A stylus displaces the palm that landed before it.
-    if (isClaimed) handlers.onCancel();
-    return handlers.onDown(message.event);
+export type SwipeDirection = 'previous' | 'next';
+
+export interface GestureListeners {
+  /** Without them, one finger always pans. */
+  pointerHandlers?: PointerHandlers;
+  /** One finger pushed the fitted page sideways. */
+  onSwipe?: (direction: SwipeDirection) => void;
+}
+
+/** The JavaScript thread's end of the gesture. */
+export interface PointerDispatcher {
+  setListeners: (listeners: GestureListeners) => void;
+  dispatchMessage: (message: PointerMessage) => void;
+  dispatchSwipe: (direction: SwipeDirection) => void;
+}
+
+/** `onUnclaimed` tells the UI thread that the pointer may pan. */
+export function createPointerDispatcher(onUnclaimed: (pointerSequence: number) => void): PointerDispatcher {
+  let listeners: GestureListeners = {};
+  let isClaimed = false;
+
+  function dispatchMessage(message: PointerMessage): void {
+    const handlers = listeners.pointerHandlers;
+    if (handlers === undefined) return;
+    if (message.type === 'down') {
+      // A stylus displaces the palm that landed before it.
+      if (isClaimed) handlers.onCancel();
+      isClaimed = handlers.onDown(message.event);
+      if (!isClaimed) onUnclaimed(message.pointerSequence);
+    } else if (isClaimed) {
+      isClaimed = message.type === 'move';
+      if (message.type === 'cancel') handlers.onCancel();
+      else if (message.type === 'move') handlers.onMove(message.event);
+      else handlers.onUp(message.event);
+    } else if (message.type === 'tap') {
+      handlers.onTap(message.event);
+    }
   }
-  if (!isClaimed) {
-    if (message.type === 'tap') handlers.onTap(message.event);
-    return false;
-  }
-  if (message.type === 'cancel') handlers.onCancel();
-  else if (message.type === 'move') handlers.onMove(message.event);
-  else handlers.onUp(message.event);
-  return message.type === 'move';
+
+  return {
+    dispatchMessage,
+    dispatchSwipe: (direction) => listeners.onSwipe?.(direction),
+    setListeners: (nextListeners) => {
+      listeners = nextListeners;
+    },
+  };
 }
