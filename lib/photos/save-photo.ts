@@ -1,13 +1,13 @@
-import { MAX_BITMAP_SIDE_PX, MAX_REPORT_PHOTO_WIDTH_PX, MAX_THUMBNAIL_SIDE_PX } from '@/constants/limits';
+import { MAX_BITMAP_SIDE_PX, MAX_REPORT_PHOTO_WIDTH_PX } from '@/constants/limits';
 import { addCapture } from '@/lib/captures/capture-edits';
 import { ignoreFailure } from '@/lib/errors/ignore-failure';
 import { UserFacingError } from '@/lib/errors/user-facing-error';
 import { inspectFile } from '@/lib/images/inspect-file';
-import type { AllocateFile, JobServices } from '@/lib/jobs/job-editor';
-import type { ImageRenderOptions } from '@/lib/services/images';
+import { moveImageIntoJob, storeImage, THUMBNAIL_OPTIONS } from '@/lib/images/store-image';
+import type { JobServices } from '@/lib/jobs/job-editor';
+import type { ImageProcessor, ImageRenderOptions, RenderedImage } from '@/lib/services/images';
 import type { PickedPhoto } from '@/lib/services/pickers';
 import type { PhotoCapture } from '@/lib/storage/schemas/capture';
-import type { StoredImage } from '@/lib/storage/schemas/primitives';
 
 import { parseExifTimestamp } from './exif-time';
 import type { PhotoSource, PhotoTarget } from './pending-photo-target';
@@ -16,12 +16,6 @@ const REPORT_IMAGE_OPTIONS: ImageRenderOptions = {
   maxSize: { width: MAX_REPORT_PHOTO_WIDTH_PX, height: MAX_BITMAP_SIDE_PX },
   format: 'jpeg',
   quality: 0.75,
-};
-
-const THUMBNAIL_OPTIONS: ImageRenderOptions = {
-  maxSize: { width: MAX_THUMBNAIL_SIDE_PX, height: MAX_THUMBNAIL_SIDE_PX },
-  format: 'jpeg',
-  quality: 0.7,
 };
 
 /**
@@ -33,7 +27,7 @@ export async function savePhoto(
   { jobId, workItemId, source }: PhotoTarget,
   pickedPhoto: PickedPhoto,
 ): Promise<string> {
-  const { clock, files, ids, jobs } = services;
+  const { clock, files, ids, imageProcessor, jobs } = services;
   const id = ids.createId();
   const provenance = getProvenance(source, parseExifTimestamp(pickedPhoto), clock.getTimestamp());
   try {
@@ -41,9 +35,10 @@ export async function savePhoto(
       const { extension } = await inspectFile(files, pickedPhoto.uri);
       const original = allocateFile(extension);
       await files.moveFile(pickedPhoto.uri, original.uri);
-      const reportImage = await storeJpegCopy(services, original.uri, REPORT_IMAGE_OPTIONS, allocateFile);
+      const rendered = await renderReportImage(imageProcessor, original.uri);
+      const reportImage = await moveImageIntoJob(files, rendered.uri, allocateFile);
       // The report copy decodes several times faster than the original.
-      const thumbnail = await storeJpegCopy(
+      const thumbnail = await storeImage(
         services,
         files.getUri(reportImage.uri),
         THUMBNAIL_OPTIONS,
@@ -59,30 +54,16 @@ export async function savePhoto(
   return id;
 }
 
-async function storeJpegCopy(
-  { files, imageProcessor }: JobServices,
-  sourceUri: string,
-  options: ImageRenderOptions,
-  allocateFile: AllocateFile,
-): Promise<StoredImage> {
-  const { uri, width, height } = await imageProcessor
-    .renderImage(sourceUri, options)
-    .catch((cause: unknown) => {
-      // The processor reports a source that it cannot decode and an output that it cannot write alike.
-      throw new UserFacingError(
-        `the image at sourceUri ${sourceUri} could not be rendered`,
-        'The file is damaged or in a format that this phone can’t open, or the phone is out of space.',
-        { cause },
-      );
-    });
+async function renderReportImage(imageProcessor: ImageProcessor, uri: string): Promise<RenderedImage> {
   try {
-    const bytes = (await files.getFileSize(uri)) ?? 0;
-    const destination = allocateFile('jpg');
-    await files.moveFile(uri, destination.uri);
-    return { uri: destination.path, width, height, bytes };
-  } catch (error) {
-    await ignoreFailure(files.deleteFile(uri));
-    throw error;
+    return await imageProcessor.renderImage(uri, REPORT_IMAGE_OPTIONS);
+  } catch (cause) {
+    // The processor rejects alike for a source that it cannot decode and an output that it cannot write.
+    throw new UserFacingError(
+      `the image at uri ${uri} could not be rendered`,
+      'The file is damaged or in a format that this phone can’t open, or the phone is out of space.',
+      { cause },
+    );
   }
 }
 

@@ -35,13 +35,13 @@ export function formatWorkItemDetails({ label, captures, locations }: WorkItemSu
   return joinDetails([...counts, formatLocationLabel(label, locations)]);
 }
 
-/** `pin 1`, or `D-01, D-02 and 3 more`. A device that gave the work item its name is not named twice. */
+/** `pin 1`, or `D-01, D-02 and 3 more`. For a work item named after its device, the drawing's name. */
 export function formatLocationLabel(
   workItemName: string,
   locations: readonly WorkItemLocation[] = [],
 ): string | undefined {
   const labels = locations.map(({ label }) => label).filter((label) => label !== workItemName);
-  if (labels.length === 0) return undefined;
+  if (labels.length === 0) return locations[0]?.sourceName;
   const namedLabels = labels.slice(0, MAX_NAMED_LOCATION_COUNT).join(', ');
   const otherCount = labels.length - MAX_NAMED_LOCATION_COUNT;
   return otherCount > 0 ? `${namedLabels} and ${otherCount} more` : namedLabels;
