@@ -4,15 +4,20 @@ import { registerApp } from '@/components/app/register-app';
 
 import { createBrowserServices } from './browser/browser-services';
 import { createPreviewBridge } from './browser/preview-bridge';
-import { PREVIEW_MODE_KEY } from './browser/preview-mode';
+import { selectPreviewMode } from './browser/preview-mode';
 import { startFileServiceWorker } from './browser/private-file-system';
 import { readStoredSettings } from './browser/stored-settings';
+import { renderWorkbench } from './browser/workbench/workbench';
 
-async function startApp(): Promise<void> {
+async function startPreview(): Promise<void> {
+  const mode = selectPreviewMode();
+  // The workbench loads this page again in its frame, where the mode is `bare`.
+  if (mode === 'framed') return renderWorkbench();
+
   await startFileServiceWorker();
   const services = createBrowserServices(readStoredSettings());
   window.previewBridge = createPreviewBridge(services, () => registerApp(services));
-  if (sessionStorage.getItem(PREVIEW_MODE_KEY) !== 'paused') registerApp(services);
+  if (mode === 'bare') registerApp(services);
 }
 
-void startApp();
+void startPreview();

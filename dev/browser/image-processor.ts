@@ -1,10 +1,21 @@
+import type * as HeicDecoder from 'heic-to';
+
+import { HEIC_DECODER_PATH } from '@/dev/server/route-paths';
 import type { ImageProcessor } from '@/lib/services/images';
 
 import { createCanvasContext, writeCanvasToFile } from './canvas';
 import { readFile } from './private-file-system';
 
-async function decodeUprightImage(file: File): Promise<ImageBitmap> {
-  return createImageBitmap(file, { imageOrientation: 'from-image' });
+/** Phones decode HEIC and Chromium does not. The decoder is 3 MB, so it loads only when it is needed. */
+async function decodeHeic(file: File): Promise<ImageBitmap> {
+  const moduleUrl = `${location.origin}${HEIC_DECODER_PATH}/heic-to.js`;
+  const { heicTo, isHeic }: typeof HeicDecoder = await import(/* @metro-ignore */ moduleUrl);
+  if (!(await isHeic(file))) throw new Error(`file ${file.name} cannot be decoded`);
+  return heicTo({ blob: file, type: 'bitmap' });
+}
+
+function decodeUprightImage(file: File): Promise<ImageBitmap> {
+  return createImageBitmap(file, { imageOrientation: 'from-image' }).catch(() => decodeHeic(file));
 }
 
 export function createBrowserImageProcessor(): ImageProcessor {

@@ -1,7 +1,7 @@
 import type { FakeSettings } from '@/dev/fake-settings';
 
 import type { BrowserServices } from './browser-services';
-import { writeSeedData, type SeedData } from './seed-data';
+import { eraseStoredData, writeSeedData, type SeedData } from './seed-data';
 import { updateStoredSettings } from './stored-settings';
 
 /** What the control panel and the Playwright driver call in the app's window. */
@@ -11,6 +11,7 @@ export interface PreviewBridge {
   updateSettings(changes: Partial<FakeSettings>): void;
   /** The app sees the data at its next launch. */
   writeSeedData(seed: SeedData): Promise<void>;
+  eraseStoredData(): Promise<void>;
 }
 
 declare global {
@@ -25,5 +26,6 @@ export function createPreviewBridge(services: BrowserServices, launchApp: () => 
     launchApp,
     updateSettings: (changes) => updateStoredSettings(services.settings, changes),
     writeSeedData: (seed) => writeSeedData(services, seed),
+    eraseStoredData: () => eraseStoredData(services),
   };
 }

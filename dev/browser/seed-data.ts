@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 
+import { loadSampleJobs } from '@/dev/samples/load-sample-jobs';
 import { createFileGenerators } from '@/dev/samples/record-files';
 import { writeJobRecord } from '@/lib/storage/job-storage';
 import { PROFILE_KEY } from '@/lib/storage/keys';
@@ -7,10 +8,13 @@ import type { JobRecord } from '@/lib/storage/schemas/job-record';
 import { EMPTY_PROFILE, type Profile } from '@/lib/storage/schemas/profile';
 
 import type { BrowserServices } from './browser-services';
+import { CACHE_DIRECTORY, DOCUMENT_DIRECTORY } from './private-file-system';
 
 const MAX_CONCURRENT_WRITE_COUNT = 8;
 
 export interface SeedData {
+  /** The jobs of the control panel's "Load sample jobs", with the ids in SAMPLE_JOB_IDS. Takes some seconds. */
+  hasSampleJobs?: boolean;
   records?: JobRecord[];
   /** By path relative to the document directory. Every other file that a record refers to is generated. */
   files?: Record<string, string | Uint8Array>;
@@ -23,6 +27,7 @@ export interface SeedData {
 
 export async function writeSeedData(services: BrowserServices, seed: SeedData): Promise<void> {
   const { files, keyValueStorage } = services;
+  if (seed.hasSampleJobs) await loadSampleJobs(services);
   const limit = pLimit(MAX_CONCURRENT_WRITE_COUNT);
   const { records = [], missingPaths = [] } = seed;
   const generators = createFileGenerators(services, missingPaths === 'all' ? [] : records);
@@ -38,4 +43,10 @@ export async function writeSeedData(services: BrowserServices, seed: SeedData): 
   }
   for (const [key, value] of Object.entries(seed.storedValues ?? {}))
     await keyValueStorage.setItem(key, value);
+}
+
+export async function eraseStoredData({ files, keyValueStorage }: BrowserServices): Promise<void> {
+  await Promise.all((await keyValueStorage.getAllKeys()).map((key) => keyValueStorage.removeItem(key)));
+  await files.deleteDirectory(DOCUMENT_DIRECTORY);
+  await files.deleteDirectory(CACHE_DIRECTORY);
 }

@@ -94,14 +94,7 @@ export async function openPreview(options: PreviewOptions = {}): Promise<Preview
     await preview.setDevice(device);
     await page.goto(path);
     await page.waitForFunction(() => window.previewBridge);
-    const { records, files, missingPaths, profile, storedValues } = options;
-    await page.evaluate((seed) => window.previewBridge.writeSeedData(seed), {
-      records,
-      files,
-      missingPaths,
-      profile,
-      storedValues,
-    });
+    await page.evaluate((seed) => window.previewBridge.writeSeedData(seed), getSeedData(options));
     await preview.updateSettings(settings);
     await page.evaluate((modeKey) => {
       sessionStorage.setItem(modeKey, 'bare');
@@ -115,6 +108,18 @@ export async function openPreview(options: PreviewOptions = {}): Promise<Preview
       cause: error,
     });
   }
+}
+
+/** Playwright cannot send the other options, such as `browser`, to the page. */
+function getSeedData({
+  hasSampleJobs,
+  records,
+  files,
+  missingPaths,
+  profile,
+  storedValues,
+}: SeedData): SeedData {
+  return { hasSampleJobs, records, files, missingPaths, profile, storedValues };
 }
 
 async function waitForScreen(page: Page): Promise<void> {

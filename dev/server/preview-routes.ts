@@ -6,7 +6,7 @@ import sirv from 'sirv';
 import { z } from 'zod';
 
 import { printHtml } from './print-html';
-import { PDFJS_PATH, PRINT_PATH } from './route-paths';
+import { HEIC_DECODER_PATH, PDFJS_PATH, PRINT_PATH } from './route-paths';
 
 type Middleware = (request: IncomingMessage, response: ServerResponse, next?: () => void) => void;
 
@@ -32,13 +32,19 @@ async function handlePrintRequest(request: IncomingMessage, response: ServerResp
 
 /** The routes that the browser fakes call. Every other request goes to `fallback`. */
 export function createPreviewRoutes(fallback: Middleware): Middleware {
-  const servePdfjs = sirv(path.dirname(require.resolve('pdfjs-dist/package.json')), { etag: true });
+  const packageRoutes = [
+    { prefix: PDFJS_PATH, entryPath: require.resolve('pdfjs-dist/package.json') },
+    { prefix: HEIC_DECODER_PATH, entryPath: require.resolve('heic-to') },
+  ].map(({ prefix, entryPath }) => ({ prefix, serveFile: sirv(path.dirname(entryPath), { etag: true }) }));
+
   return (request, response, next) => {
-    if (request.url === PRINT_PATH) {
+    const { url = '' } = request;
+    const packageRoute = packageRoutes.find(({ prefix }) => url.startsWith(`${prefix}/`));
+    if (url === PRINT_PATH) {
       void handlePrintRequest(request, response);
-    } else if (request.url?.startsWith(`${PDFJS_PATH}/`)) {
-      request.url = request.url.slice(PDFJS_PATH.length);
-      servePdfjs(request, response);
+    } else if (packageRoute) {
+      request.url = url.slice(packageRoute.prefix.length);
+      packageRoute.serveFile(request, response);
     } else {
       fallback(request, response, next);
     }
