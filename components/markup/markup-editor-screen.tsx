@@ -5,7 +5,6 @@ import { Screen } from '@/components/ui/screen';
 import type { PageViewportHandle } from '@/components/viewport/page-viewport';
 import { MarkupEditorContext } from '@/context/markup-editor-context';
 import { useStores } from '@/context/stores-context';
-import { useColors } from '@/hooks/use-colors';
 import { useSheet } from '@/hooks/use-sheet';
 import type { LoadedMarkup } from '@/lib/markup-storage/load-markup';
 import type { Annotation, LocationAnnotation, TextAnnotation } from '@/lib/markup/annotation';
@@ -59,7 +58,6 @@ interface EditorLayoutProps {
 }
 
 function EditorLayout({ markup, focusedAnnotation }: EditorLayoutProps): ReactElement {
-  const colors = useColors();
   const windowHeight = useWindowDimensions().height;
   const applyAction = useEditorAction();
   const { captureView, isSaving, flushDraft, leaveGuard, saveAndLeave, discardAndLeave } =
@@ -88,13 +86,13 @@ function EditorLayout({ markup, focusedAnnotation }: EditorLayoutProps): ReactEl
     <Screen
       isFullWidth
       footer={
-        <View style={isSaving && styles.locked}>
+        <View collapsable={false} style={isSaving && styles.locked}>
           <EditorToolbar onOpenAnnotationList={annotationList.open} onOpenDevicePicker={devicePicker.open} />
         </View>
       }
     >
       {captureView}
-      <View style={[styles.editor, { backgroundColor: colors.background }, isSaving && styles.locked]}>
+      <View collapsable={false} style={[styles.editor, isSaving && styles.locked]}>
         <EditorAppBar source={markup.source} isSaving={isSaving} onSave={saveAndLeave} />
         <EditorCanvas
           page={markup.page}
@@ -125,6 +123,7 @@ function EditorLayout({ markup, focusedAnnotation }: EditorLayoutProps): ReactEl
 
 const styles = StyleSheet.create({
   editor: { flex: 1 },
-  // An edit made while the markup is being flattened would not be in what is saved.
+  // An edit made while the markup is being flattened would not be in what is saved. A View that
+  // toggles this is not collapsable, or Fabric would detach and reattach its images and Svgs.
   locked: { pointerEvents: 'none' },
 });

@@ -14,6 +14,7 @@ const UNITLESS_PATTERN = new RegExp(`^(?:${NUMBER})$`);
 const IMPERIAL_PATTERN = new RegExp(
   String.raw`^(?:(${NUMBER}) ?'[ ,-]*)?(?:(${NUMBER})(?![\d/])[ -]*)?(?:(\d+)/(\d+) ?)?("?)$`,
 );
+const SPACED_THOUSANDS_PATTERN = /^(\d{1,3}) (\d{3})(?!\d)/;
 const METERS_PER_METRIC_UNIT: Record<string, number> = { mm: 0.001, cm: 0.01, m: 1 };
 
 /** iOS types curly quotes for ' and ". */
@@ -32,7 +33,7 @@ const UNIT_SPELLINGS: [RegExp, string][] = [
 export function parseLength(text: string, defaultUnitSystem: UnitSystem): ParsedLength | undefined {
   const normalizedText = UNIT_SPELLINGS.reduce(
     (result, [pattern, unit]) => result.replace(pattern, unit),
-    text.trim().toLowerCase().replace(/\s+/g, ' '),
+    text.trim().toLowerCase().replace(/\s+/g, ' ').replace(SPACED_THOUSANDS_PATTERN, '$1$2'),
   );
   const defaultUnit = defaultUnitSystem === 'imperial' ? "'" : 'm';
   const textWithUnit = UNITLESS_PATTERN.test(normalizedText) ? normalizedText + defaultUnit : normalizedText;
