@@ -11,7 +11,7 @@ import { getCaptureDescription } from '@/lib/captures/capture-labels';
 import { MAX_ZOOM_SCALES } from '@/lib/documents/source-page';
 import type { Size } from '@/lib/geometry/types';
 import type { PhotoCapture } from '@/lib/storage/schemas/capture';
-import type { SwipeDirection } from '@/lib/viewport/gesture-state';
+import type { SwipeDirection } from '@/lib/viewport/pointer-event';
 import { createViewportBounds, zoomAboutCenter } from '@/lib/viewport/viewport-bounds';
 
 interface ZoomablePhotoProps {

@@ -83,8 +83,8 @@ function MeasuredViewport({
     () => createViewportBounds(page.size, size, MAX_ZOOM_SCALES[page.type], { top, bottom }),
     [page, size, top, bottom],
   );
-  const { frame, motion } = useViewport(bounds, size, initialFocusRect);
-  const { liveViewport, isMoving, animateViewport } = motion;
+  const { frame, isMoving, motion } = useViewport(bounds, size, initialFocusRect);
+  const { liveViewport, animateViewport } = motion;
   const gesture = useViewportGesture(bounds, motion, gestureOptions);
   const { images, status, retry } = usePageImages(page, frame);
   const { viewport } = frame;
@@ -107,7 +107,6 @@ function MeasuredViewport({
     { translateX: -viewport.offsetX },
     { translateY: -viewport.offsetY },
   ];
-  const overlayStyle = useAnimatedStyle(() => ({ opacity: isMoving.get() ? 0 : 1 }));
   const { x: left, y: pageTop, width, height } = toScreenRect(viewport, getPageRect(page));
 
   return (
@@ -129,7 +128,7 @@ function MeasuredViewport({
         onFit={() => animateViewport(bounds.fitted)}
         onZoom={(factor) => animateViewport(zoomAboutCenter(viewport, factor, bounds))}
       />
-      <Animated.View style={[styles.overlay, overlayStyle]}>{renderOverlay?.(frame, images)}</Animated.View>
+      <View style={[styles.overlay, isMoving && styles.hidden]}>{renderOverlay?.(frame, images)}</View>
       <PageStatus status={status} retry={retry} />
     </>
   );
@@ -140,4 +139,5 @@ const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, transformOrigin: 'top left', pointerEvents: 'none' },
   blankPage: { position: 'absolute', backgroundColor: PAGE_COLOR },
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  hidden: { opacity: 0 },
 });

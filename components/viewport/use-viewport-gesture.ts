@@ -63,7 +63,7 @@ function createPageGesture(
     gestureState,
     unclaimedSequence,
   }: { gestureState: SharedValue<GestureState>; unclaimedSequence: SharedValue<number> },
-  { liveViewport, isMoving, animateViewport }: ViewportMotion,
+  { liveViewport, isUncommitted, showViewport, animateViewport }: ViewportMotion,
   { dispatchMessage, dispatchSwipe }: PointerDispatcher,
 ): ManualGesture {
   const handleTouches = (type: TouchInput['type'], event: GestureTouchEvent): void => {
@@ -80,11 +80,8 @@ function createPageGesture(
     gestureState.set(result.state);
 
     // A touch catches the page in the middle of an animation, and stops it there.
-    if (type === 'down' && result.state.phase === 'pointer' && isMoving.get()) animateViewport(viewport);
-    if (result.viewport) {
-      isMoving.set(true);
-      liveViewport.set(result.viewport);
-    }
+    if (type === 'down' && result.state.phase === 'pointer' && isUncommitted.get()) animateViewport(viewport);
+    if (result.viewport) showViewport(result.viewport);
     if (result.restingViewport) animateViewport(result.restingViewport);
     if (result.message) scheduleOnRN(dispatchMessage, result.message);
     if (result.swipeDirection) scheduleOnRN(dispatchSwipe, result.swipeDirection);

@@ -1,4 +1,11 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import {
+  useEffectEvent,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type Dispatch,
+  type SetStateAction,
+} from 'react';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -14,66 +21,99 @@ import { getFocusViewport, resizeViewport, type ViewportBounds } from '@/lib/vie
 
 const ANIMATION = { duration: DURATION_MS.long, easing: Easing.out(Easing.cubic) };
 
+/** The functions are worklets, which can be called from either thread. */
 export interface ViewportMotion {
   /** What the screen shows. It changes on the UI thread, at every frame of a gesture. */
   liveViewport: SharedValue<Viewport>;
-  /** True from the first movement until the viewport is committed. */
-  isMoving: SharedValue<boolean>;
-  /** A worklet. Replaces any animation, and commits the viewport once the screen shows it. */
+  /** True while `liveViewport` has left the committed viewport. */
+  isUncommitted: SharedValue<boolean>;
+  /** Shows the viewport at once, without committing it. */
+  showViewport: (viewport: Viewport) => void;
+  /** Replaces any animation, and commits the viewport once the screen shows it. */
   animateViewport: (viewport: Viewport) => void;
 }
 
-/** The live viewport, and the committed frame that React renders for. */
+/** The live viewport, and the committed frame that React renders for. `bounds` must keep its identity. */
 export function useViewport(
   bounds: ViewportBounds,
   size: Size,
   initialFocusRect: Rect | undefined,
-): { frame: ViewportFrame; motion: ViewportMotion } {
+): { frame: ViewportFrame; isMoving: boolean; motion: ViewportMotion } {
   const [viewport, setViewport] = useState(() =>
     initialFocusRect ? getFocusViewport(initialFocusRect, bounds) : bounds.fitted,
   );
+  const [isMoving, setIsMoving] = useState(false);
   const [previousBounds, setPreviousBounds] = useState(bounds);
   if (bounds !== previousBounds) {
     setPreviousBounds(bounds);
     setViewport(resizeViewport(viewport, previousBounds, bounds));
+    setIsMoving(false);
   }
 
   const liveViewport = useSharedValue(viewport);
-  const isMoving = useSharedValue(false);
-  const [commitCount, setCommitCount] = useState(0);
+  const isUncommitted = useSharedValue(false);
 
   const showCommittedViewport = useEffectEvent(() => {
     liveViewport.set(viewport);
-    isMoving.set(false);
+    isUncommitted.set(false);
   });
-  useEffect(() => showCommittedViewport(), [bounds]);
-
-  // The overlay shows again only once it has rendered for the new frame.
-  useEffect(() => isMoving.set(false), [isMoving, commitCount]);
+  useLayoutEffect(() => showCommittedViewport(), [bounds]);
 
   // A new `motion` would rebuild the gesture, and a new `frame` would redraw every annotation.
-  const motion = useMemo(() => {
-    const storeViewport = (next: Viewport): void => {
-      setViewport((previous) => (areViewportsEqual(previous, next) ? previous : next));
-      setCommitCount((count) => count + 1);
-    };
-    const animateViewport = (next: Viewport): void => {
-      'worklet';
-      if (areViewportsEqual(liveViewport.get(), next)) {
-        liveViewport.set(next);
-        scheduleOnRN(storeViewport, next);
-        return;
-      }
-      isMoving.set(true);
-      liveViewport.set(
-        withTiming(next, ANIMATION, (isFinished) => {
-          if (isFinished) scheduleOnRN(storeViewport, next);
-        }),
-      );
-    };
-    return { liveViewport, isMoving, animateViewport };
-  }, [liveViewport, isMoving]);
+  const motion = useMemo(
+    () => createMotion(liveViewport, isUncommitted, setViewport, setIsMoving),
+    [liveViewport, isUncommitted],
+  );
   const frame = useMemo(() => createViewportFrame(viewport, size), [viewport, size]);
 
-  return { frame, motion };
+  return { frame, isMoving, motion };
+}
+
+function createMotion(
+  liveViewport: SharedValue<Viewport>,
+  isUncommitted: SharedValue<boolean>,
+  setViewport: Dispatch<SetStateAction<Viewport>>,
+  setIsMoving: (isMoving: boolean) => void,
+): ViewportMotion {
+  const reportMovement = (): void => setIsMoving(true);
+  const storeViewport = (viewport: Viewport): void => {
+    setViewport((previous) => (areViewportsEqual(previous, viewport) ? previous : viewport));
+    setIsMoving(false);
+  };
+
+  const beginMovement = (): void => {
+    'worklet';
+    if (!isUncommitted.get()) scheduleOnRN(reportMovement);
+    isUncommitted.set(true);
+  };
+  const commitViewport = (viewport: Viewport): void => {
+    'worklet';
+    isUncommitted.set(false);
+    scheduleOnRN(storeViewport, viewport);
+  };
+
+  return {
+    liveViewport,
+    isUncommitted,
+    showViewport: (viewport) => {
+      'worklet';
+      beginMovement();
+      liveViewport.set(viewport);
+    },
+    animateViewport: (viewport) => {
+      'worklet';
+      if (areViewportsEqual(liveViewport.get(), viewport)) {
+        // Assigning a value stops the running animation.
+        liveViewport.set(viewport);
+        commitViewport(viewport);
+        return;
+      }
+      beginMovement();
+      liveViewport.set(
+        withTiming(viewport, ANIMATION, (isFinished) => {
+          if (isFinished) commitViewport(viewport);
+        }),
+      );
+    },
+  };
 }
