@@ -7,7 +7,7 @@ export interface SnackbarAction {
   onPress: () => void;
 }
 
-interface SnackbarMessage {
+export interface SnackbarMessage {
   id: number;
   text: string;
   action?: SnackbarAction;

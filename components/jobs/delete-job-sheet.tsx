@@ -22,7 +22,7 @@ export function DeleteJobSheet({ jobId, isOpen, onClose, onDeleted }: DeleteJobS
     await jobsStore.deleteJob(jobId);
     onDeleted?.();
     router.dismissTo('/');
-    showSnackbar('Job deleted.');
+    showSnackbar('Job deleted');
   }, 'That job wasn’t deleted. Try again.');
 
   return (

@@ -4,26 +4,28 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { useJobRecord } from '@/context/job-context';
 import { useCurrentTimestamp } from '@/hooks/use-current-timestamp';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { getSignature } from '@/lib/deliverables/deliverable-labels';
 import { isDeliverableOutdated } from '@/lib/jobs/job-status';
-import { formatRecentTime } from '@/lib/time/format-time';
+import { formatTimePhrase } from '@/lib/time/format-time';
 
 /** The state of the job's newest signed PDF. Nothing before the first signature. */
 export function DeliverableBanner(): ReactElement | null {
   const router = useRouter();
   const record = useJobRecord();
   const currentTimestamp = useCurrentTimestamp();
+  const isShortWindow = useIsShortWindow();
   const jobId = record.job.id;
   const deliverable = record.deliverables.at(-1);
   if (!deliverable) return null;
 
-  const signedTime = formatRecentTime(getSignature(record, deliverable).signedAt, currentTimestamp);
+  const signedTime = formatTimePhrase(getSignature(record, deliverable).signedAt, currentTimestamp);
   if (isDeliverableOutdated(record)) {
     return (
       <Banner
         icon="file-alert-outline"
         title="Deliverable out of date"
-        message={`Changed since it was signed (${signedTime})`}
+        message={isShortWindow ? undefined : `Changed since it was signed ${signedTime}`}
         onPress={() => router.navigate({ pathname: '/jobs/[jobId]/sign', params: { jobId } })}
       />
     );
@@ -33,7 +35,7 @@ export function DeliverableBanner(): ReactElement | null {
       tone="success"
       icon="file-check-outline"
       title={`Signed ${signedTime}`}
-      message="View or share the PDF"
+      message={isShortWindow ? undefined : 'View or share the PDF'}
       onPress={() =>
         router.navigate({
           pathname: '/jobs/[jobId]/delivered',

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/action-button';
 import { AppBar } from '@/components/ui/app-bar';
@@ -8,20 +8,18 @@ import { RoundButton } from '@/components/ui/round-button';
 import { Typography } from '@/components/ui/typography';
 import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useJobRecord } from '@/context/job-context';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useSheet } from '@/hooks/use-sheet';
 import { formatJobSubtitle } from '@/lib/jobs/job-details';
 
 import { JobMenu } from './job-menu';
 import { StatusBadge } from './status-badge';
 
-/** Below this window height, a second title line would take too much from the tab's content. */
-const TWO_LINE_TITLE_MIN_HEIGHT = 700;
-
 export function JobHeader(): ReactElement {
   const router = useRouter();
   const { job } = useJobRecord();
   const menu = useSheet();
-  const titleLineCount = useWindowDimensions().height < TWO_LINE_TITLE_MIN_HEIGHT ? 1 : 2;
+  const titleLineCount = useIsShortWindow() ? 1 : 2;
   return (
     <View>
       <AppBar>

@@ -11,7 +11,6 @@ export function NewJobScreen(): ReactElement {
   const { jobsStore } = useStores();
   return (
     <FreeLimitGate>
-      {' '}
       <JobForm
         saveJob={async (values) => (await jobsStore.createJob(values)).job.id}
         onSaved={(jobId) => router.replace({ pathname: '/jobs/[jobId]', params: { jobId } })}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING, type ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
 import { Icon, type IconName } from './icon';
+import { Spinner } from './spinner';
 import { TONES } from './tones';
 import { Touchable } from './touchable';
 import { Typography } from './typography';
@@ -71,7 +71,7 @@ export function ActionButton({
         style,
       ]}
     >
-      {isBusy && <ActivityIndicator size={18} color={colors[foreground]} />}
+      {isBusy && <Spinner color={foreground} />}
       {icon && !isBusy && <Icon name={icon} color={foreground} size={isLarge ? SIZE.icon : 20} />}
       <Typography
         variant="cardTitle"

@@ -18,14 +18,7 @@ function createPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
   return {
     ...baseTheme,
     fonts,
-    colors: {
-      ...baseTheme.colors,
-      ...colors,
-      // Paper's Snackbar takes these. It is dark in both themes.
-      inverseSurface: DARK_COLORS.surfaceVariant,
-      inverseOnSurface: DARK_COLORS.onSurface,
-      inversePrimary: DARK_COLORS.onPrimaryContainer,
-    },
+    colors: { ...baseTheme.colors, ...colors },
   };
 }
 

@@ -1,14 +1,21 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Snackbar } from 'react-native-paper';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FONT_FAMILY, RADIUS, SIZE, SPACING } from '@/constants/theme';
-import { useSnackbar, useSnackbarMessage } from '@/context/snackbar-context';
+import { DARK_COLORS, DURATION_MS, FLOATING_SHADOW, RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { useSnackbar, useSnackbarMessage, type SnackbarMessage } from '@/context/snackbar-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
-const SNACKBAR_DURATION_MS = 6000;
+import { ActionButton } from './action-button';
+import { DarkThemeScope } from './paper-theme';
+import { Typography } from './typography';
+
+const MIN_VISIBLE_DURATION_MS = 2500;
+const READING_MS_PER_CHARACTER = 50;
+const ACTION_DURATION_MS = 3000;
 
 interface ScreenSnackbarProps {
   edge: 'top' | 'bottom';
@@ -17,42 +24,77 @@ interface ScreenSnackbarProps {
 
 /** Shows the app's current message on the focused screen, clear of its footer, sheets and the keyboard. */
 export function ScreenSnackbar({ edge, bottomOffset }: ScreenSnackbarProps): ReactElement | null {
-  const currentMessage = useSnackbarMessage();
-  const message = useIsFocused() ? currentMessage : null;
-  const { hideSnackbar } = useSnackbar();
+  const message = useSnackbarMessage();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
 
-  useEffect(() => {
-    // Snackbar is a live region, which only Android announces.
-    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message.text);
-  }, [message]);
-
-  if (!message) return null;
-  const isAtTop = edge === 'top' || isKeyboardVisible;
+  if (!message || !isFocused) return null;
+  const position = edge === 'top' || isKeyboardVisible ? { top: insets.top } : { bottom: bottomOffset };
   return (
-    <Snackbar
-      key={message.id}
-      visible
-      duration={SNACKBAR_DURATION_MS}
-      onDismiss={hideSnackbar}
-      action={
-        message.action && { ...message.action, labelStyle: styles.actionLabel, contentStyle: styles.action }
-      }
-      wrapperStyle={[
-        styles.wrapper,
-        isAtTop ? { top: insets.top, bottom: 'auto' } : { bottom: bottomOffset },
-      ]}
-      style={styles.snackbar}
-    >
-      {message.text}
-    </Snackbar>
+    <View style={[styles.area, position]}>
+      <DarkThemeScope>
+        <Snackbar key={message.id} message={message} />
+      </DarkThemeScope>
+    </View>
+  );
+}
+
+function Snackbar({ message: { text, action } }: { message: SnackbarMessage }): ReactElement {
+  const { hideSnackbar } = useSnackbar();
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const durationMs =
+    MIN_VISIBLE_DURATION_MS + text.length * READING_MS_PER_CHARACTER + (action ? ACTION_DURATION_MS : 0);
+
+  useAnnouncement(text);
+
+  useEffect(() => {
+    opacity.set(withTiming(1, { duration: DURATION_MS.short }));
+    const timeout = setTimeout(hideSnackbar, durationMs);
+    return () => clearTimeout(timeout);
+  }, [opacity, hideSnackbar, durationMs]);
+
+  return (
+    <Animated.View style={[styles.snackbar, !action && styles.untouchable, fadeStyle]}>
+      <Typography role="alert" variant="secondary" style={styles.text}>
+        {text}
+      </Typography>
+      {action && (
+        <ActionButton
+          label={action.label}
+          variant="text"
+          size="compact"
+          onPress={() => {
+            hideSnackbar();
+            action.onPress();
+          }}
+        />
+      )}
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  wrapper: { maxWidth: SIZE.maxContentWidth, alignSelf: 'center', paddingBottom: 0 },
-  snackbar: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.field },
-  action: { minHeight: SIZE.touchTarget },
-  actionLabel: { fontFamily: FONT_FAMILY.semibold, fontSize: 15 },
+  area: {
+    position: 'absolute',
+    width: '100%',
+    maxWidth: SIZE.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  snackbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.field,
+    backgroundColor: DARK_COLORS.surfaceVariant,
+    boxShadow: FLOATING_SHADOW,
+  },
+  // A message with nothing to press lets taps through to what it covers.
+  untouchable: { pointerEvents: 'none' },
+  text: { flex: 1, paddingVertical: 14 },
 });

@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { SPACING } from '@/constants/theme';
 
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
+import { Spinner } from './spinner';
 import type { Tone } from './tones';
 import { Typography } from './typography';
 
@@ -46,7 +46,7 @@ export function StateMessage({
 export function LoadingIndicator({ label }: { label: string }): ReactElement {
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={label} size={32} />
+      <Spinner size="large" />
       <Typography variant="secondary" color="onSurfaceVariant" isCentered>
         {label}
       </Typography>

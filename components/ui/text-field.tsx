@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 
 import { FONT_FAMILY, MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
 
 import { useCardColor } from './card';
@@ -38,6 +39,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const restingBorderColor = isFocused ? colors.primary : backgroundColor;
   const footnote = errorMessage ?? hint;
+  useAnnouncement(errorMessage);
   return (
     <View style={containerStyle}>
       <View
@@ -57,7 +59,7 @@ export function TextField({
         </Typography>
         <TextInput
           aria-label={label}
-          placeholderTextColor={colors.outline}
+          placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.primary}
           maxFontSizeMultiplier={MAX_FONT_SCALE.content}
           {...inputProps}

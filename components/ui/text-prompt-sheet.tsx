@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { SAVE_FAILURE_MESSAGE } from '@/hooks/use-edit-job';
 import { formatInteger } from '@/lib/format/format-count';
@@ -10,6 +11,8 @@ import { ActionButton } from './action-button';
 import { BottomSheet, type BottomSheetProps } from './bottom-sheet';
 import { TextField, type TextFieldProps } from './text-field';
 import { Typography } from './typography';
+
+const UNSAVED_TEXT_MESSAGE = 'What you typed isn’t saved yet.';
 
 interface PromptProps extends Pick<
   TextFieldProps,
@@ -94,6 +97,8 @@ function PromptForm({
   const [text, setText] = useState(initialText);
   const [errorMessage, setErrorMessage] = useState<string>();
 
+  useAnnouncement(isAskingToDiscard ? UNSAVED_TEXT_MESSAGE : undefined);
+
   function changeText(nextText: string): void {
     setText(nextText);
     setErrorMessage(undefined);
@@ -128,7 +133,7 @@ function PromptForm({
       />
       {isAskingToDiscard && (
         <Typography role="alert" variant="secondary" color="warning">
-          What you typed isn’t saved yet.
+          {UNSAVED_TEXT_MESSAGE}
         </Typography>
       )}
       <View style={styles.buttons}>

@@ -19,6 +19,12 @@ export function formatRecentTime(timestamp: string, currentTimestamp: string): s
     : formatDateTime(timestamp);
 }
 
+/** `at 9:41 AM` on the day of `currentTimestamp`, otherwise `on Jan 8`. */
+export function formatTimePhrase(timestamp: string, currentTimestamp: string): string {
+  const isToday = countDaysSince(timestamp, currentTimestamp) === 0;
+  return isToday ? `at ${formatTime(timestamp)}` : `on ${getSiteTime(timestamp).format('MMM D')}`;
+}
+
 /** `Today`, `Yesterday`, `Jan 6`, or `Jan 6, 2026` in another year. */
 export function formatDay(timestamp: string, currentTimestamp: string): string {
   const dayCount = countDaysSince(timestamp, currentTimestamp);
