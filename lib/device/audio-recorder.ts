@@ -10,6 +10,7 @@ import {
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { clamp } from '@/lib/geometry/points';
 import type { AudioRecorder, Recording, RecordingListener } from '@/lib/services/audio';
 
 import { CHANNEL_COUNT, PROGRESS_INTERVAL_MS, RECORDING_AUDIO_MODE, SAMPLE_RATE_HZ } from './audio-settings';
@@ -102,5 +103,5 @@ async function stopRecorder(recorder: NativeRecorder): Promise<void> {
 }
 
 function toLevel(meteringDbfs = SILENCE_DBFS): number {
-  return Math.min(1, Math.max(0, 1 - meteringDbfs / SILENCE_DBFS));
+  return clamp(1 - meteringDbfs / SILENCE_DBFS, 0, 1);
 }
