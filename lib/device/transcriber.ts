@@ -23,8 +23,6 @@ import { selectLocale } from './select-locale';
 const MIN_ANDROID_API_LEVEL = 33;
 /** At the default of 15 ms, the recogniser can fall behind and drop audio. */
 const CHUNK_DELAY_MS = 50;
-/** Apple's limit for `contextualStrings`. */
-const MAX_VOCABULARY_SIZE = 100;
 
 export function createDeviceTranscriber(): Transcriber {
   // Starting a session cancels the one that is running.
@@ -100,7 +98,7 @@ function getSessionOptions(
       audioChannels: CHANNEL_COUNT,
       chunkDelayMillis: CHUNK_DELAY_MS,
     },
-    contextualStrings: vocabulary.slice(0, MAX_VOCABULARY_SIZE),
+    contextualStrings: [...vocabulary],
     continuous: true,
     interimResults: true,
     addsPunctuation: true,

@@ -21,7 +21,7 @@ export class TranscriptionError extends Error {
 }
 
 export interface TranscriptionOptions {
-  /** Trade terms and work item names that the recogniser should prefer. */
+  /** Trade terms and work item names that the recogniser should prefer. At most 100. */
   vocabulary?: readonly string[];
   /** Aborting stops the recogniser and rejects the call. */
   signal?: AbortSignal;
