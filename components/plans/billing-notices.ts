@@ -24,13 +24,13 @@ export const BILLING_NOTICES: Record<BillingResult, BillingNotice> = {
   },
   pending: {
     title: 'Purchase pending',
-    message: 'Pro starts once the store has the payment or approval.',
+    message: 'Pro starts once the store confirms it.',
     tone: 'warning',
     icon: 'clock-outline',
   },
   suspended: {
     title: 'Your subscription is on hold',
-    message: 'Resume it or update your payment in your store account.',
+    message: 'Resume it or update your payment.',
     tone: 'warning',
     icon: 'pause-circle-outline',
   },
@@ -42,7 +42,7 @@ export const BILLING_NOTICES: Record<BillingResult, BillingNotice> = {
   },
   failed: {
     title: 'The purchase didn’t go through',
-    message: 'Check your signal and payment method, then try again.',
+    message: 'Check your signal and payment method.',
     tone: 'error',
     icon: 'alert-circle-outline',
   },
@@ -60,7 +60,7 @@ export const BILLING_NOTICES: Record<BillingResult, BillingNotice> = {
   },
   restore_failed: {
     title: 'Purchases weren’t restored',
-    message: 'Check your signal and store sign-in, then try again.',
+    message: 'Check your signal and store sign-in.',
     tone: 'error',
     icon: 'alert-circle-outline',
   },

@@ -38,7 +38,6 @@ export function FreePlanCard(): ReactElement {
 }
 
 export function PaidPlanCard({ planId }: { planId: string }): ReactElement {
-  const { openJobCount } = useFreeLimit();
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
@@ -46,7 +45,7 @@ export function PaidPlanCard({ planId }: { planId: string }): ReactElement {
         <Badge label="Active" tone="success" />
       </View>
       <Typography variant="secondary" color="onSurfaceVariant">
-        {formatCount(openJobCount, 'open job')}, no limit. Your plan works without signal.
+        Keep as many jobs open as you need, with or without signal.
       </Typography>
     </Card>
   );

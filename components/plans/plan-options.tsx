@@ -1,19 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { ActionButton } from '@/components/ui/action-button';
 import { Card } from '@/components/ui/card';
 import { playHaptic } from '@/components/ui/haptics';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
+import { Spinner } from '@/components/ui/spinner';
 import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
 import { RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
 import { getPlanName } from '@/lib/billing/plan-catalog';
 import type { BillingPlan } from '@/lib/services/billing';
 import type { Prices } from '@/stores/billing-store';
+
+const UNAVAILABLE_TITLE = 'Prices unavailable offline';
 
 interface PlanOptionsProps {
   prices: Prices;
@@ -31,6 +34,8 @@ export function PlanOptions({
   onSelect,
   onRetry,
 }: PlanOptionsProps): ReactElement {
+  useAnnouncement(prices.status === 'unavailable' ? UNAVAILABLE_TITLE : undefined);
+
   if (prices.status === 'ready') {
     return (
       <View role="radiogroup" aria-label="Plan" style={styles.options}>
@@ -49,7 +54,7 @@ export function PlanOptions({
   if (prices.status === 'loading') {
     return (
       <Card style={[styles.placeholder, styles.loading]}>
-        <ActivityIndicator aria-label="Loading prices" />
+        <Spinner size="large" accessibilityLabel="Loading prices" />
         <Typography aria-hidden variant="secondary" color="onSurfaceVariant">
           Loading prices…
         </Typography>
@@ -62,7 +67,7 @@ export function PlanOptions({
         <IconTile icon="cloud-off-outline" tone="neutral" />
         <View style={styles.fill}>
           <Typography role="alert" weight="semibold">
-            Prices unavailable offline
+            {UNAVAILABLE_TITLE}
           </Typography>
           <Typography variant="secondary" color="onSurfaceVariant">
             Your jobs still work without signal.

@@ -1,6 +1,6 @@
 import { useIsFocused, useRouter } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ActionButton } from '@/components/ui/action-button';
@@ -14,6 +14,7 @@ import { useBillingStore } from '@/context/billing-context';
 import { useServices } from '@/context/services-context';
 import { useSnackbar } from '@/context/snackbar-context';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useProfile } from '@/hooks/use-profile';
 import { getPlanName } from '@/lib/billing/plan-catalog';
 
@@ -23,36 +24,36 @@ import { PlanOptions } from './plan-options';
 import { PurchaseTerms } from './purchase-terms';
 import { useBillingActions } from './use-billing-actions';
 
-/** In a shorter window, the icon and the large heading would push the prices off the screen. */
-const MIN_TALL_WINDOW_HEIGHT = 800;
-
 /** `isBeforeNewJob` carries on to the Job form once there is a plan. */
 export function PlansScreen({ isBeforeNewJob }: { isBeforeNewJob: boolean }): ReactElement {
   const billingStore = useBillingStore();
   const prices = useStore(billingStore.prices);
   const { planId } = useProfile();
   const { runningOperation, result, buyPlan, restorePurchases } = useBillingActions();
-  const [chosenPlanId, setChosenPlanId] = useState(planId);
+  const [chosenPlanId, setChosenPlanId] = useState<string>();
   const scrollViewRef = useRef<ScrollView>(null);
   const paddingBottom = useBottomPadding() - SPACING.md;
 
   const plans = prices.status === 'ready' ? prices.plans : [];
   const selectedPlan = plans.find(({ id }) => id === (chosenPlanId ?? planId)) ?? plans[0];
   const isSubscribed = planId !== undefined;
-  const canSwitchPlan = isSubscribed && selectedPlan !== undefined && selectedPlan.id !== planId;
-  // The approval of a pending purchase arrives by itself, and ends the wait.
-  const notice = result && !(result === 'pending' && planId === selectedPlan?.id) && BILLING_NOTICES[result];
+  const isOnHold = result === 'suspended';
+  const canSwitchPlan = selectedPlan !== undefined && selectedPlan.id !== planId;
+  const showsBuyButton = !isOnHold && (!isSubscribed || canSwitchPlan);
+  const buyVerb = isSubscribed ? 'Switch to' : 'Buy';
 
   useEffect(() => void billingStore.loadPrices(), [billingStore]);
-  useEffect(() => {
-    if (result) scrollViewRef.current?.scrollToEnd();
-  }, [result]);
   useContinueToNewJob(isBeforeNewJob ? planId : undefined);
 
   return (
     <Screen>
       <AppBar title="Plans" navigationType="close" />
-      <ScrollView ref={scrollViewRef} contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <ScrollView
+        ref={scrollViewRef}
+        // On a small phone, a result's banner would push the buttons off the screen.
+        onContentSizeChange={() => result && scrollViewRef.current?.scrollToEnd()}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
         <PlansHeading isSubscribed={isSubscribed} />
         {isSubscribed ? <PaidPlanCard planId={planId} /> : <FreePlanCard />}
         <PlanOptions
@@ -63,18 +64,16 @@ export function PlansScreen({ isBeforeNewJob }: { isBeforeNewJob: boolean }): Re
           onRetry={billingStore.loadPrices}
         />
         <View style={styles.actions}>
-          {notice && <Banner {...notice} style={styles.notice} />}
-          {(!isSubscribed || canSwitchPlan) && (
+          {result && <Banner {...BILLING_NOTICES[result]} style={styles.notice} />}
+          {showsBuyButton && (
             <ActionButton
-              label={
-                selectedPlan ? `${isSubscribed ? 'Switch to' : 'Buy'} ${getPlanName(selectedPlan.id)}` : 'Buy'
-              }
+              label={selectedPlan ? `${buyVerb} ${getPlanName(selectedPlan.id)}` : 'Buy'}
               isDisabled={!selectedPlan || runningOperation === 'restore'}
               isBusy={runningOperation === 'buy'}
               onPress={() => selectedPlan && buyPlan(selectedPlan.id)}
             />
           )}
-          {(isSubscribed || result === 'suspended') && <ManageSubscriptionButton />}
+          {(isSubscribed || isOnHold) && <ManageSubscriptionButton />}
           <ActionButton
             label="Restore purchases"
             variant="text"
@@ -97,19 +96,19 @@ function useContinueToNewJob(planId: string | undefined): void {
 
   useEffect(() => {
     if (planId === undefined || !isFocused) return;
-    showSnackbar(`You’re on ${getPlanName(planId)}.`);
+    showSnackbar(`You’re on ${getPlanName(planId)}`);
     router.replace('/jobs/new');
   }, [planId, isFocused, router, showSnackbar]);
 }
 
 function PlansHeading({ isSubscribed }: { isSubscribed: boolean }): ReactElement {
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   return (
     <>
-      {isTall && <IconTile icon="infinity" size={64} />}
+      {!isShortWindow && <IconTile icon="infinity" size={64} />}
       <Typography
         role="heading"
-        variant={isTall ? 'screenTitle' : 'heading'}
+        variant={isShortWindow ? 'heading' : 'screenTitle'}
         maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
       >
         {isSubscribed ? 'You’re on Pro' : 'Keep as many jobs open as you need'}

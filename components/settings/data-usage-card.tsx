@@ -101,6 +101,6 @@ const styles = StyleSheet.create({
   bar: { height: 10, flexDirection: 'row', gap: 2, borderRadius: 4 },
   segment: { width: 6, borderRadius: 4 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, rowGap: SPACING.xs },
-  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  legendEntry: { minWidth: '45%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 8, height: 8, borderRadius: RADIUS.round },
 });

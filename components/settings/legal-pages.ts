@@ -19,7 +19,7 @@ export const PRIVACY_PAGE: LegalPage = {
     {
       icon: 'cellphone-lock',
       heading: 'Stored here only',
-      text: 'Jobs are kept in Demarc’s private storage and left out of iCloud and Google backups. Deleting a job deletes its files. Removing the app deletes everything.',
+      text: 'Jobs are kept in Demarc’s private storage and left out of this phone’s backups. Deleting a job deletes its files. Removing the app deletes everything.',
     },
     {
       icon: 'microphone-outline',
@@ -56,7 +56,7 @@ export const TERMS_PAGE: LegalPage = {
     {
       icon: 'calendar-remove-outline',
       heading: 'Cancelling and refunds',
-      text: 'Cancel in your store account; removing the app doesn’t cancel. Pro lasts until the paid period ends, and every job stays open to you after that. The store handles refunds.',
+      text: 'Cancel in your store account; removing the app doesn’t cancel. Pro lasts until the paid period ends, and you keep every job after that. The store handles refunds.',
     },
     {
       icon: 'folder-outline',

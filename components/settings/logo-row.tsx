@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { PermissionSheet } from '@/components/permissions/permission-sheet';
 import { RowCard } from '@/components/ui/card';
 import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
 import { MenuRow } from '@/components/ui/menu-row';
 import { MenuSheet } from '@/components/ui/menu-sheet';
-import { SIZE } from '@/constants/theme';
+import { Spinner } from '@/components/ui/spinner';
 import { useServices } from '@/context/services-context';
 import { useStores } from '@/context/stores-context';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -43,7 +42,7 @@ export function LogoRow(): ReactElement {
         <MenuRow
           label="Logo"
           icon="image-outline"
-          leading={logoChange.isRunning ? <ActivityIndicator size={SIZE.icon} /> : undefined}
+          leading={logoChange.isRunning ? <Spinner /> : undefined}
           value={hasLogo ? 'Change' : 'Add'}
           trailingIcon="chevron-right"
           onPress={menuSheet.open}

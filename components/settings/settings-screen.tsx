@@ -13,6 +13,7 @@ import { TextField } from '@/components/ui/text-field';
 import { SectionLabel, Typography } from '@/components/ui/typography';
 import { SPACING } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useProfile } from '@/hooks/use-profile';
 import { getPlanName } from '@/lib/billing/plan-catalog';
@@ -21,6 +22,8 @@ import { DataUsageCard } from './data-usage-card';
 import { HeaderPreview } from './header-preview';
 import { LogoRow } from './logo-row';
 import { useProfileText } from './use-profile-text';
+
+const FAILED_WRITE_TITLE = 'What you typed isn’t saved';
 
 export function SettingsScreen(): ReactElement {
   const { appInfo } = useServices();
@@ -38,7 +41,7 @@ export function SettingsScreen(): ReactElement {
           tone="neutral"
           icon="cellphone-lock"
           title="Jobs live only on this phone"
-          message="They aren’t backed up. Share each PDF, so that a lost phone doesn’t lose it."
+          message="They aren’t backed up, so share each PDF that you need to keep."
         />
         <Typography variant="caption" color="onSurfaceVariant" isCentered>
           Demarc {appInfo.version}
@@ -58,6 +61,7 @@ function HeaderFields(): ReactElement {
   const leaveGuard = useLeaveGuard(
     hasFailedWrite || fields.some((field) => field.errorMessage !== undefined),
   );
+  useAnnouncement(hasFailedWrite ? FAILED_WRITE_TITLE : undefined);
 
   return (
     <>
@@ -89,8 +93,8 @@ function HeaderFields(): ReactElement {
       {hasFailedWrite && (
         <Banner
           tone="error"
-          title="What you typed isn’t saved"
-          message="Free up some space, then tap here to try again."
+          title={FAILED_WRITE_TITLE}
+          message="Free up space, then tap to try again."
           onPress={() => fields.forEach((field) => field.changeText(field.text))}
         />
       )}

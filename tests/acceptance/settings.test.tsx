@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { createFakeServices } from '@/dev/fake-services';
 import { createJpegBytes } from '@/dev/images.fake';
-import { buildDocument, buildJobRecord } from '@/dev/record-builders';
+import { buildDocument, buildJobRecord, DEFAULT_JOB_ID } from '@/dev/record-builders';
 import { pressControl, renderApp, typeText } from '@/tests/support/render-app';
 import { readStoredProfile } from '@/tests/support/stored-profile';
 
@@ -74,6 +74,31 @@ describe('The report header', () => {
     await pressControl('Back');
 
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('A missing technician name', () => {
+  const signOptions = { url: `/jobs/${DEFAULT_JOB_ID}/sign`, records: [buildJobRecord()] };
+
+  test('Sign & export fills it in', async () => {
+    const services = await renderApp(signOptions);
+    await pressControl('Add your name to the report');
+    await typeText('Technician name', 'Sam Ortiz');
+
+    await pressControl('Save');
+
+    expect((await readStoredProfile(services)).techName).toBe('Sam Ortiz');
+  });
+
+  test('a failed write is shown, and the name stays in the sheet', async () => {
+    await renderApp({ ...signOptions, settings: { storageWrites: 'fail' } });
+    await pressControl('Add your name to the report');
+    await typeText('Technician name', 'Sam Ortiz');
+
+    await pressControl('Save');
+
+    expect(screen.getByText(/wasn’t saved/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Technician name')).toHaveDisplayValue('Sam Ortiz');
   });
 });
 

@@ -30,6 +30,7 @@ function createActionScene(
 export const scenes: Scene[] = [
   { ...PLANS_AT_LIMIT, name: 'limit-reached' },
   { name: 'no-jobs', path: '/plans' },
+  { name: 'plan-ended', path: '/plans', records: buildOpenJobs(12) },
   { ...PLANS_AT_LIMIT, name: 'loading', settings: { billing: 'never' } },
   { ...PLANS_AT_LIMIT, name: 'offline', settings: { network: 'offline' } },
   createActionScene('buying', 'never', 'Buy Pro yearly'),
@@ -51,7 +52,6 @@ export const scenes: Scene[] = [
   {
     name: 'switching',
     path: '/plans',
-    records: buildOpenJobs(12),
     profile: { planId: 'pro_month' },
     prepare: (preview) => preview.tapControl(/^Pro yearly/),
   },

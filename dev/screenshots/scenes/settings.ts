@@ -22,7 +22,7 @@ function createLogoPng(width: number): Uint8Array {
   context.fill();
   context.fillStyle = INK_COLORS.amber;
   [50, 90, 130].forEach((height, index) => context.fillRect(56 + 48 * index, 185 - height, 32, height));
-  return canvas.toBuffer('image/png');
+  return new Uint8Array(canvas.toBuffer('image/png'));
 }
 
 const photo = buildPhoto();
@@ -51,7 +51,8 @@ export const scenes: Scene[] = [
   {
     ...FILLED_SETTINGS,
     name: 'app-data',
-    prepare: (preview) => preview.page.getByText(/^Demarc \d/).scrollIntoViewIfNeeded(),
+    prepare: (preview) =>
+      preview.page.getByText(/^Demarc \d/).evaluate((element) => element.scrollIntoView()),
   },
   {
     name: 'long-text',
