@@ -1,7 +1,6 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/icon';
@@ -41,7 +40,7 @@ export function ReportCover({ cover, hasCheck }: { cover: CoverImage; hasCheck: 
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <ActivityIndicator aria-label="Opening the PDF" />
+        <ActivityIndicator aria-label="Opening the PDF" color={colors.primary} />
       )}
       {hasCheck && (
         <Animated.View

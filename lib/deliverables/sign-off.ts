@@ -16,7 +16,7 @@ export const signOffSchema = z.object({
     .min(1, { error: 'Ask the customer to sign here.', abort: true })
     .refine(
       (strokes) => strokes.flat().length >= MIN_SIGNATURE_POINT_COUNT,
-      'That’s too short for a signature. Ask the customer to sign in full.',
+      'That’s too short. Please sign in full.',
     ),
 });
 
