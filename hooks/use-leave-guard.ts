@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 
@@ -13,7 +13,8 @@ export interface LeaveGuard {
 
 /** Holds every way of leaving the screen (button, swipe, Android's back) while `hasUnsavedWork`. */
 export function useLeaveGuard(hasUnsavedWork: boolean): LeaveGuard {
-  const navigation = useNavigation();
+  // A screen's own `dispatch` adds its route as `source`, and the root stack then ignores a replace.
+  const navigation = useNavigationContainerRef();
   const [heldAction, setHeldAction] = useState<NavigationAction>();
   const isAllowedRef = useRef(false);
 

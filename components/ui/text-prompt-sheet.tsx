@@ -26,6 +26,7 @@ interface PromptProps extends Pick<
   requiredMessage?: string;
   /** Returns the message for trimmed text that cannot be accepted. */
   validateText?: (text: string) => string | undefined;
+  onTextChange?: (text: string) => void;
   /** Receives trimmed text, and resolves to whether it was saved. Unsaved text stays in the field. */
   onSubmit: (text: string) => Promise<boolean> | boolean;
   /** Clears the field after a save instead of closing, for adding several entries. */
@@ -87,6 +88,7 @@ function PromptForm({
   maxLength,
   requiredMessage,
   validateText,
+  onTextChange,
   onSubmit,
   staysOpen = false,
   isAskingToDiscard,
@@ -101,6 +103,7 @@ function PromptForm({
 
   function changeText(nextText: string): void {
     setText(nextText);
+    onTextChange?.(nextText);
     setErrorMessage(undefined);
     onUnsavedTextChange(nextText.trim() !== initialText.trim());
   }
