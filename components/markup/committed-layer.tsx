@@ -9,21 +9,18 @@ import type { Rect } from '@/lib/geometry/types';
 import type { Annotation, DeviceAnnotation } from '@/lib/markup/annotation';
 import { getSymbolScale } from '@/lib/markup/annotation-metrics';
 import { getContent } from '@/lib/markup/editor-state';
+import { getReplacedIds } from '@/lib/markup/tools/tool-state';
 import type { ViewportFrame } from '@/lib/viewport/viewport';
 
 import { getLocalTransform } from './annotation-graphic';
 import { AnnotationLayer } from './annotation-layer';
 import { useEditorState } from './use-editor';
 
-/** The committed annotations, without those that are being dragged. A pointer move does not change them. */
+/** The committed annotations, without those that are being dragged or typed. A pointer move does not change them. */
 export function useRestingAnnotations(): readonly Annotation[] {
   const annotations = useEditorState((state) => getContent(state).annotations);
-  const draggedIds = useEditorState(
-    useShallow(({ toolState }) =>
-      toolState.status === 'dragging' ? toolState.previews.map(({ id }) => id) : [],
-    ),
-  );
-  return draggedIds.length === 0 ? annotations : annotations.filter(({ id }) => !draggedIds.includes(id));
+  const replacedIds = useEditorState(useShallow(({ toolState }) => getReplacedIds(toolState)));
+  return replacedIds.length === 0 ? annotations : annotations.filter(({ id }) => !replacedIds.includes(id));
 }
 
 export const CommittedLayer = memo(function CommittedLayer({

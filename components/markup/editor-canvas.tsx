@@ -2,20 +2,19 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PageViewport, type PageViewportHandle } from '@/components/viewport/page-viewport';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { RADIUS } from '@/constants/theme';
 import type { SourcePage } from '@/lib/documents/source-page';
 import type { Rect } from '@/lib/geometry/types';
-import { activateTool } from '@/lib/markup/editor-actions';
-import { getContent, getSelectedAnnotation, type EditorState } from '@/lib/markup/editor-state';
+import { getSelectedAnnotation, type EditorState } from '@/lib/markup/editor-state';
 import type { ToolRequest } from '@/lib/markup/tools/tool';
 import { TAP_TOOL_NAMES } from '@/lib/markup/tools/tools';
 
 import { CommittedLayer } from './committed-layer';
-import { FloatingBar, FloatingButton } from './floating-bar';
 import { LiveLayer } from './live-layer';
 import { Magnifier } from './magnifier';
 import { SelectionBar } from './selection-bar';
-import { useEditorAction, useEditorState } from './use-editor';
+import { ToolShortcut } from './tool-shortcut';
+import { useEditorState } from './use-editor';
 import { usePointerHandlers } from './use-pointer-handlers';
 
 /** The page continues behind the rounded corners of the toolbar. */
@@ -54,7 +53,7 @@ export function EditorCanvas({
         )}
         renderOverlay={(frame, pageImages) => (
           <>
-            <CalibrationButton />
+            <ToolShortcut onRequest={onRequest} />
             <SelectionBar frame={frame} onRequest={onRequest} />
             <Magnifier frame={frame} pageImages={pageImages} />
           </>
@@ -72,26 +71,6 @@ function canDoubleTapZoom(state: EditorState): boolean {
   );
 }
 
-function CalibrationButton(): ReactElement | null {
-  const isShown = useEditorState(
-    ({ toolName, toolState }) => toolName === 'cable_run' && toolState.status === 'idle',
-  );
-  const isCalibrated = useEditorState((state) => getContent(state).calibration !== undefined);
-  const applyAction = useEditorAction();
-  if (!isShown) return null;
-  return (
-    <FloatingBar style={styles.calibrationButton}>
-      <FloatingButton
-        label={isCalibrated ? 'Change scale' : 'Set scale'}
-        icon="ruler"
-        color={isCalibrated ? 'onSurface' : 'onPrimaryContainer'}
-        onPress={() => applyAction((state) => activateTool(state, 'calibration'))}
-      />
-    </FloatingBar>
-  );
-}
-
 const styles = StyleSheet.create({
   canvas: { flex: 1, marginBottom: -TOOLBAR_OVERLAP },
-  calibrationButton: { position: 'absolute', top: SPACING.md, left: SPACING.md },
 });

@@ -1,15 +1,16 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Screen } from '@/components/ui/screen';
 import type { PageViewportHandle } from '@/components/viewport/page-viewport';
 import { MarkupEditorContext } from '@/context/markup-editor-context';
 import { useStores } from '@/context/stores-context';
+import { useDisabledSwipeBack } from '@/hooks/use-disabled-swipe-back';
 import { useSheet } from '@/hooks/use-sheet';
 import type { LoadedMarkup } from '@/lib/markup-storage/load-markup';
 import type { Annotation, LocationAnnotation, TextAnnotation } from '@/lib/markup/annotation';
 import { getAnnotationBounds } from '@/lib/markup/annotation-bounds';
-import { selectAnnotation } from '@/lib/markup/editor-actions';
+import { previewText, selectAnnotation } from '@/lib/markup/editor-actions';
 import { createEditorState } from '@/lib/markup/editor-state';
 import type { ToolRequest } from '@/lib/markup/tools/tool';
 import { createMarkupEditorStore } from '@/stores/markup-editor-store';
@@ -27,7 +28,7 @@ import { useEditorAction } from './use-editor';
 import { useEditorPersistence } from './use-editor-persistence';
 
 /** How much of the drawing a sheet covers, as a fraction of the window's height. Text adds the keyboard. */
-const COVERED_FRACTIONS = { edit_text: 0.58, edit_location: 0.42 };
+const COVERED_FRACTIONS = { edit_text: 0.58, edit_location: 0.45 };
 
 interface MarkupEditorScreenProps {
   markup: LoadedMarkup;
@@ -69,12 +70,30 @@ function EditorLayout({ markup, focusedAnnotation }: EditorLayoutProps): ReactEl
   const devicePicker = useSheet();
   const annotationList = useSheet();
 
+  const restoreViewportRef = useRef<() => void>(undefined);
+  const isEditingAnnotation = textSheet.isOpen || locationSheet.isOpen;
+
+  useDisabledSwipeBack();
+
+  useEffect(() => {
+    if (isEditingAnnotation) return;
+    restoreViewportRef.current?.();
+    restoreViewportRef.current = undefined;
+  }, [isEditingAnnotation]);
+
   function handleRequest(request: ToolRequest): void {
     if (request.type === 'enter_length') return calibrationSheet.open(request);
-    if (request.type === 'edit_text') textSheet.open(request.annotation);
-    else locationSheet.open(request.annotation);
+    if (request.type === 'edit_location') {
+      locationSheet.open(request.annotation);
+    } else {
+      textSheet.open(request.annotation);
+      applyAction((state) => previewText(state, request.annotation, request.annotation.text));
+    }
     const coveredHeight = windowHeight * COVERED_FRACTIONS[request.type];
-    viewportRef.current?.revealRect(getAnnotationBounds(request.annotation), coveredHeight);
+    restoreViewportRef.current = viewportRef.current?.revealRect(
+      getAnnotationBounds(request.annotation),
+      coveredHeight,
+    );
   }
 
   function showAnnotation(annotation: Annotation): void {

@@ -13,6 +13,7 @@ import { getHandles, getSelectionRect } from '@/lib/markup/handles';
 import { TOUCH_RADIUS } from '@/lib/markup/hit-test';
 import { getEditRequest } from '@/lib/markup/tools/drag-annotation';
 import type { ToolRequest } from '@/lib/markup/tools/tool';
+import { getPreviews } from '@/lib/markup/tools/tool-state';
 import { toScreenRect, type ViewportFrame } from '@/lib/viewport/viewport';
 
 import { FloatingBar, FloatingButton } from './floating-bar';
@@ -29,7 +30,7 @@ interface SelectionBarProps {
 /** The actions on the selected annotation, next to it. */
 export function SelectionBar({ frame, onRequest }: SelectionBarProps): ReactElement | null {
   const annotation = useEditorState((state) =>
-    state.toolState.status === 'dragging' ? undefined : getSelectedAnnotation(state),
+    getPreviews(state.toolState).length > 0 ? undefined : getSelectedAnnotation(state),
   );
   const applyAction = useEditorAction();
   const otherLocations = useOtherLocations();

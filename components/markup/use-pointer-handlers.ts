@@ -1,6 +1,7 @@
 import { playHaptic } from '@/components/ui/haptics';
 import { useMarkupEditor } from '@/context/markup-editor-context';
 import { useServices } from '@/context/services-context';
+import { useSnackbar } from '@/context/snackbar-context';
 import type { EditorState } from '@/lib/markup/editor-state';
 import type { ToolEvent, ToolRequest } from '@/lib/markup/tools/tool';
 import { isPointerClaimed } from '@/lib/markup/tools/tool-state';
@@ -12,6 +13,7 @@ import { useOtherLocations, useRefusalSnackbar } from './use-editor';
 export function usePointerHandlers(onRequest: (request: ToolRequest) => void): PointerHandlers {
   const { store } = useMarkupEditor();
   const { ids } = useServices();
+  const { hideSnackbar } = useSnackbar();
   const otherLocations = useOtherLocations();
   const reportRefusal = useRefusalSnackbar();
 
@@ -30,6 +32,8 @@ export function usePointerHandlers(onRequest: (request: ToolRequest) => void): P
 
   return {
     onDown: (event) => {
+      // The snackbar covers the bottom of the page.
+      hideSnackbar();
       sendPointerEvent('down', event);
       return isPointerClaimed(store.state.getState().toolState);
     },

@@ -1,7 +1,7 @@
 import { joinDetails } from '@/lib/format/join-details';
 import { getRectCenter } from '@/lib/geometry/rects';
 
-import type { Annotation, AnnotationType } from './annotation';
+import { isLocation, type Annotation, type AnnotationType } from './annotation';
 import { getAnnotationFrame } from './annotation-bounds';
 import { DEVICE_SYMBOLS } from './device-symbols';
 import { INK_COLOR_NAMES } from './ink-colors';
@@ -21,6 +21,7 @@ export const ANNOTATION_TYPE_NAMES: Record<AnnotationType, string> = {
   cable_run: 'Cable run',
 };
 
+const MAX_EXCERPT_LENGTH = 48;
 const REGION_NAMES = [
   ['top left', 'top', 'top right'],
   ['left', 'middle', 'right'],
@@ -45,10 +46,17 @@ export function getAnnotationDetails(
     REGION_NAMES[getThirdIndex(center.y, pageSize.height)]?.[getThirdIndex(center.x, pageSize.width)];
   return joinDetails([
     `${INK_COLOR_NAMES[annotation.color]}, ${regionName}`,
-    annotation.type === 'text' && annotation.text,
-    'note' in annotation && annotation.note,
+    annotation.type === 'text' && abbreviateText(annotation.text),
+    isLocation(annotation) && abbreviateText(annotation.note ?? ''),
     annotation.type === 'cable_run' && calibration && formatRunLength(annotation.points, calibration),
   ]);
+}
+
+function abbreviateText(text: string): string {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  return (
+    characters.slice(0, MAX_EXCERPT_LENGTH).join('') + (characters.length > MAX_EXCERPT_LENGTH ? '…' : '')
+  );
 }
 
 function getThirdIndex(coordinate: number, length: number): number {

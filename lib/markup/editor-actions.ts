@@ -1,7 +1,7 @@
 import { getDistanceToRect } from '@/lib/geometry/rects';
 import type { AnnotationStyle, DeviceType } from '@/lib/storage/schemas/markup';
 
-import type { ShapeAnnotation } from './annotation';
+import type { ShapeAnnotation, TextAnnotation } from './annotation';
 import { assertAnnotationCapacity, putAnnotations } from './annotation-edits';
 import {
   canFinishRun,
@@ -17,6 +17,9 @@ import { SNAP_ANGLE, snapRotation } from './snapping';
 import { removeLastPoint } from './tools/pick-points';
 import { IDLE_STATE, type ToolContext, type ToolEvent, type ToolRequest } from './tools/tool';
 import { TOOLS, type ToolName } from './tools/tools';
+import { keepOnPage } from './transforms';
+
+const EMPTY_TEXT_PREVIEW = '…';
 
 export type PointerContext = Pick<ToolContext, 'scale' | 'createId' | 'otherLocations'>;
 
@@ -46,6 +49,15 @@ export function applyToolEvent(
   const selectedId = result.selection ? result.selection.id : state.selectedId;
   const nextState = { ...state, toolState: result.state, selectedId };
   return { state: putAnnotations(nextState, result.changes ?? []), request: result.request };
+}
+
+/** Shows `text` on the page while it is typed. */
+export function previewText(state: EditorState, annotation: TextAnnotation, text: string): EditorState {
+  const preview = { ...annotation, text: text.trim() === '' ? EMPTY_TEXT_PREVIEW : text.trim() };
+  return {
+    ...state,
+    toolState: { status: 'typing', annotation: keepOnPage(preview, getContent(state).pageSize) },
+  };
 }
 
 export function cancelTool(state: EditorState): EditorState {

@@ -30,9 +30,7 @@ export function CalibrationSheet({ sheet }: { sheet: SheetState<CalibrationLine>
     const line = sheet.subject;
     if (!length || !line) return false;
     applyAction((state) => setCalibration(state, { start: line.start, end: line.end, ...length }));
-    showSnackbar(
-      `Scale set from ${formatLength(length.lengthMeters, length.unitSystem)}. Runs now show their length.`,
-    );
+    showSnackbar(`Scale set from ${formatLength(length.lengthMeters, length.unitSystem)}`);
     return true;
   }
 

@@ -5,6 +5,7 @@ import { TextPromptSheet } from '@/components/ui/text-prompt-sheet';
 import type { SheetState } from '@/hooks/use-sheet';
 import type { TextAnnotation } from '@/lib/markup/annotation';
 import { setText } from '@/lib/markup/annotation-edits';
+import { cancelTool, previewText } from '@/lib/markup/editor-actions';
 
 const MAX_TEXT_LENGTH = 500;
 
@@ -17,7 +18,10 @@ export function TextSheet({ sheet }: { sheet: SheetState<TextAnnotation> }): Rea
     <TextPromptSheet
       key={annotation.id}
       isOpen={sheet.isOpen}
-      onClose={sheet.close}
+      onClose={() => {
+        sheet.close();
+        applyAction(cancelTool);
+      }}
       title={isNew ? 'Add text' : 'Edit text'}
       label="Text on the drawing"
       placeholder="Moved 3 ft: duct in the way"
@@ -25,6 +29,9 @@ export function TextSheet({ sheet }: { sheet: SheetState<TextAnnotation> }): Rea
       initialText={annotation.text}
       maxLength={MAX_TEXT_LENGTH}
       submitLabel={isNew ? 'Add' : 'Done'}
+      onTextChange={(text) =>
+        applyAction((state) => previewText(state, annotation, text.slice(0, MAX_TEXT_LENGTH)))
+      }
       onSubmit={(text) => {
         applyAction((state) => setText(state, annotation, text));
         return true;

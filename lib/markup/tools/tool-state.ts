@@ -7,7 +7,7 @@ export function isPointerClaimed(state: ToolState): boolean {
   return state.status === 'picking' ? state.pointer !== undefined : state.status !== 'idle';
 }
 
-/** What the live layer draws. A preview stands in for the committed annotation with its id. */
+/** What the live layer draws. */
 export function getPreviews(state: ToolState): Annotation[] {
   switch (state.status) {
     case 'idle':
@@ -20,6 +20,13 @@ export function getPreviews(state: ToolState): Annotation[] {
     default:
       return [state.annotation];
   }
+}
+
+/** The ids of the committed annotations that a preview stands in for. */
+export function getReplacedIds(state: ToolState): string[] {
+  return state.status === 'dragging' || state.status === 'typing'
+    ? getPreviews(state).map(({ id }) => id)
+    : [];
 }
 
 /** Includes the point under a pointer that is still down. */

@@ -46,6 +46,7 @@ export type ToolState =
   | { status: 'drawing'; rawPoints: Point[]; annotation: PolylineAnnotation }
   | { status: 'sizing'; origin: Point; annotation: PolylineAnnotation | ShapeAnnotation }
   | { status: 'placing'; annotation: LocationAnnotation }
+  | { status: 'typing'; annotation: Annotation }
   | PickingState
   | PressingState
   | DraggingState;
