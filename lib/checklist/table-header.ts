@@ -9,7 +9,7 @@ export const SAMPLE_ROW_COUNT = 50;
 /** "Task" and "Description" are never tasks themselves. The words of higher ranks, such as "Test", can be. */
 const MAX_CERTAIN_RANK = 1;
 const DIGIT = /\d/;
-const CODE_OR_NUMBER = /^\S*\d\S*$/;
+const CODE_OR_NUMBER = /^[^\s\d]*\d\S*$/;
 /** `Task status` and `Item type` describe the task, and are not it. */
 const ATTRIBUTE_NAME = /(status|type|owner|category|result|notes?|date)$/i;
 /** A column of shorter values, such as ticks and initials, holds no tasks. */
