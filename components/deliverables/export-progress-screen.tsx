@@ -7,7 +7,10 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { StateMessage } from '@/components/ui/state-message';
 import { useAndroidBackButton } from '@/hooks/use-android-back-button';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { ExportStatus } from '@/lib/deliverables/export-status';
+
+const TITLE = 'Generating the PDF';
 
 interface ExportProgressScreenProps {
   status: ExportStatus;
@@ -16,6 +19,7 @@ interface ExportProgressScreenProps {
 
 export function ExportProgressScreen({ status, onCancel }: ExportProgressScreenProps): ReactElement {
   useAndroidBackButton(true, onCancel);
+  useAnnouncement(TITLE);
   return (
     <Screen
       footer={
@@ -24,7 +28,7 @@ export function ExportProgressScreen({ status, onCancel }: ExportProgressScreenP
         </ScreenFooter>
       }
     >
-      <StateMessage icon="file-pdf-box" title="Generating the PDF" message={status.label}>
+      <StateMessage icon="file-pdf-box" title={TITLE} message={status.label}>
         <ProgressTrack progress={status.fraction} accessibilityLabel="PDF progress" style={styles.track} />
       </StateMessage>
     </Screen>

@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/icon';
+import { Spinner } from '@/components/ui/spinner';
 import { DURATION_MS, FLOATING_SHADOW, INK_COLORS, PAGE_COLOR, RADIUS, SPACING } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
 import { useColors } from '@/hooks/use-colors';
@@ -40,7 +41,7 @@ export function ReportCover({ cover, hasCheck }: { cover: CoverImage; hasCheck: 
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <ActivityIndicator aria-label="Opening the PDF" color={colors.primary} />
+        <Spinner color="primary" accessibilityLabel="Opening the PDF" />
       )}
       {hasCheck && (
         <Animated.View

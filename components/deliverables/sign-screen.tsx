@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Stack, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -7,6 +7,7 @@ import { Keyboard } from 'react-native';
 import { ConfirmationSheet, DiscardChangesSheet } from '@/components/ui/confirmation-sheet';
 import { playHaptic } from '@/components/ui/haptics';
 import { useJobRecord } from '@/context/job-context';
+import { useDisabledSwipeBack } from '@/hooks/use-disabled-swipe-back';
 import { useEditJob } from '@/hooks/use-edit-job';
 import { useLandscape } from '@/hooks/use-landscape';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
@@ -26,9 +27,6 @@ import { useExport } from './use-export';
 
 const FAILURE_MESSAGE = 'Something went wrong while making it. Nothing in the job has changed.';
 
-/** A swipe that starts on the pad must draw, not go back. */
-const SCREEN_OPTIONS = { gestureEnabled: false };
-
 export function SignScreen(): ReactElement {
   const router = useRouter();
   const record = useJobRecord();
@@ -45,6 +43,7 @@ export function SignScreen(): ReactElement {
   const failureSheet = useSheet<string>();
   const pendingNoteCount = listPendingNotes(record).length;
   useLandscape();
+  useDisabledSwipeBack();
 
   const { status, startExport, cancelExport } = useExport({
     onFailed: (error) => failureSheet.open(getUserMessage(error, FAILURE_MESSAGE)),
@@ -68,6 +67,8 @@ export function SignScreen(): ReactElement {
     const signOff = pendingNotesSheet.subject;
     if ((await editJob(cancelTranscriptions)) && signOff) await startExport(signOff, imageQuality);
   }
+
+  if (status) return <ExportProgressScreen status={status} onCancel={cancelExport} />;
 
   const sheets = (
     <>
@@ -99,17 +100,10 @@ export function SignScreen(): ReactElement {
   );
 
   return (
-    <>
-      <Stack.Screen options={SCREEN_OPTIONS} />
-      {status ? (
-        <ExportProgressScreen status={status} onCancel={cancelExport} />
-      ) : (
-        <SignOffForm control={control} onSubmit={submit} sheets={sheets}>
-          <JobSummaryCard />
-          <SignOffNotices onPendingNotesPress={() => pendingNotesSheet.open(undefined)} />
-          <ImageQualityPicker value={imageQuality} onChange={setImageQuality} />
-        </SignOffForm>
-      )}
-    </>
+    <SignOffForm control={control} onSubmit={submit} sheets={sheets}>
+      <JobSummaryCard />
+      <SignOffNotices onPendingNotesPress={() => pendingNotesSheet.open(undefined)} />
+      <ImageQualityPicker value={imageQuality} onChange={setImageQuality} />
+    </SignOffForm>
   );
 }

@@ -6,6 +6,7 @@ import { ActionButton } from '@/components/ui/action-button';
 import { LightThemeScope } from '@/components/ui/paper-theme';
 import { SectionLabel, Typography } from '@/components/ui/typography';
 import { LIGHT_COLORS, PAGE_COLOR, RADIUS, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { CONFIRMATION_STATEMENT, type SignOff } from '@/lib/deliverables/sign-off';
 import { PAD_SIZE } from '@/lib/signature/signature-geometry';
 
@@ -21,6 +22,7 @@ interface SignatureCardProps {
 export function SignatureCard({ control, fillsParent = false }: SignatureCardProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'strokes' });
   const errorMessage = fieldState.error?.message;
+  useAnnouncement(errorMessage);
   return (
     <LightThemeScope>
       <View

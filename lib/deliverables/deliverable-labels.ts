@@ -4,8 +4,7 @@ import { joinDetails } from '@/lib/format/join-details';
 import { isDeliverableOutdated } from '@/lib/jobs/job-status';
 import type { Deliverable, Signature } from '@/lib/storage/schemas/deliverable';
 import type { JobRecord } from '@/lib/storage/schemas/job-record';
-import { formatDateTime, formatTime } from '@/lib/time/format-time';
-import { getSiteDate } from '@/lib/time/timestamp';
+import { formatTimePhrase } from '@/lib/time/format-time';
 
 /** `outdated`: the newest PDF, of a job that has changed since. `replaced`: a newer PDF exists. */
 export type DeliverableState = 'current' | 'outdated' | 'replaced';
@@ -23,15 +22,14 @@ export function getSignature(
   return signature ?? { signerName: 'the customer', signedAt: deliverable.createdAt };
 }
 
-/** `Signed by Dana Reyes at 2:41 PM`, or `… on Jan 8, 2:41 PM` on a later day. */
+/** `Signed by Dana Reyes at 2:41 PM`, or `… on Jan 8` on a later day. */
 export function describeSigning(
   record: JobRecord,
   deliverable: Deliverable,
   currentTimestamp: string,
 ): string {
   const { signerName, signedAt } = getSignature(record, deliverable);
-  const isToday = getSiteDate(signedAt) === getSiteDate(currentTimestamp);
-  return `Signed by ${signerName} ${isToday ? `at ${formatTime(signedAt)}` : `on ${formatDateTime(signedAt)}`}`;
+  return `Signed by ${signerName} ${formatTimePhrase(signedAt, currentTimestamp)}`;
 }
 
 /** `11 pages · 6.2 MB` */
