@@ -14,6 +14,7 @@ import { TextField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
 import { useJobRecord } from '@/context/job-context';
 import { useSnackbar } from '@/context/snackbar-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { SAVE_FAILURE_MESSAGE } from '@/hooks/use-edit-job';
 import { useJobServices } from '@/hooks/use-job-services';
@@ -48,6 +49,7 @@ export function ImportChecklistScreen(): ReactElement {
   const { preview, showSource, editRows } = tab === 'file' ? fileState : pasteState;
   const guard = useLeaveGuard(pastedText.trim() !== '' || fileState.preview?.isEdited === true);
   const notices = preview ? listPreviewNotices(preview.rows, preview.table) : [];
+  useAnnouncement(fileError);
   const selectedRows = preview?.rows.filter((row) => row.isSelected) ?? [];
 
   const filePick = useAsyncAction(
@@ -75,7 +77,7 @@ export function ImportChecklistScreen(): ReactElement {
     const blockingNotice = notices.find((notice) => notice.severity === 'error');
     if (blockingNotice) return showSnackbar(`${blockingNotice.title}. ${blockingNotice.message}`);
     await importTasks(services, jobId, selectedRows);
-    showSnackbar(`${formatCount(selectedRows.length, 'task')} added.`);
+    showSnackbar(`${formatCount(selectedRows.length, 'task')} added`);
     guard.allowLeave();
     router.dismissTo({ pathname: '/jobs/[jobId]', params: { jobId, tab: 'tasks' } });
   }, SAVE_FAILURE_MESSAGE);

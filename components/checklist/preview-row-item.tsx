@@ -60,7 +60,7 @@ export const PreviewRowItem = memo(function PreviewRowItem({
       >
         <Icon
           name={row.isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          color={row.isSelected ? 'primary' : 'outline'}
+          color={row.isSelected ? 'onPrimaryContainer' : 'outline'}
           size={24}
         />
       </Touchable>

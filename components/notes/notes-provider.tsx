@@ -11,7 +11,7 @@ import { createRecorderStore, type StopReason } from '@/stores/recorder-store';
 import { startTranscriptionQueue } from '@/stores/transcription-queue';
 
 const SAVED_MESSAGES: Record<StopReason, string> = {
-  user: 'Voice note saved.',
+  user: 'Voice note saved',
   time_limit: `Voice note saved. Recording stops at ${formatDuration(MAX_RECORDING_DURATION_MS)}.`,
   interruption: 'A call or another app stopped the recording. Your note is saved up to there.',
   background: 'Recording stopped when you left the app. Your note is saved up to there.',

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { ActionButton } from '@/components/ui/action-button';
+import { Spinner } from '@/components/ui/spinner';
 import { Typography } from '@/components/ui/typography';
 import { SPACING } from '@/constants/theme';
 import { useSnackbar } from '@/context/snackbar-context';
@@ -29,7 +29,7 @@ export function TranscriptStatus({ note }: { note: VoiceCapture }): ReactElement
   const restingMessage = hasFailed ? FAILURE_MESSAGES[note.transcriptFailure ?? 'error'] : 'No transcript';
   return (
     <View style={styles.status}>
-      {isPending && <ActivityIndicator aria-hidden size={14} />}
+      {isPending && <Spinner />}
       <Typography
         variant="secondary"
         color={hasFailed ? 'warning' : 'onSurfaceVariant'}
@@ -76,7 +76,13 @@ export function TranscriptActions({ note, onTypeText }: TranscriptActionsProps):
   return (
     <View style={styles.actions}>
       {canDownload && (
-        <ActionButton label="Download language" variant="text" size="compact" onPress={download.run} />
+        <ActionButton
+          label="Download"
+          accessibilityLabel="Download language"
+          variant="text"
+          size="compact"
+          onPress={download.run}
+        />
       )}
       {note.transcriptStatus !== 'pending' && (
         <ActionButton

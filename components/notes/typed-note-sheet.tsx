@@ -15,7 +15,7 @@ export function TypedNoteSheet({ isOpen, onClose }: { isOpen: boolean; onClose: 
   async function saveNote(text: string): Promise<boolean> {
     const note = { id: ids.createId(), capturedAt: clock.getTimestamp(), text };
     const isSaved = await editJob((record) => addTextNote(record, note));
-    if (isSaved) showSnackbar('Note saved.');
+    if (isSaved) showSnackbar('Note saved');
     return isSaved;
   }
 

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { playHaptic } from '@/components/ui/haptics';
 import { useServices } from '@/context/services-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useEditJob } from '@/hooks/use-edit-job';
 import { formatCount } from '@/lib/format/format-count';
 import { addTasks } from '@/lib/tasks/task-edits';
@@ -19,6 +20,8 @@ export function AddTaskSheet({ isOpen, onClose, onAdded }: AddTaskSheetProps): R
   const { ids } = useServices();
   const editJob = useEditJob();
   const [addedCount, setAddedCount] = useState(0);
+  const addedMessage = addedCount === 0 ? undefined : `${formatCount(addedCount, 'task')} added`;
+  useAnnouncement(addedMessage);
 
   async function addTask(text: string): Promise<boolean> {
     const id = ids.createId();
@@ -38,11 +41,7 @@ export function AddTaskSheet({ isOpen, onClose, onAdded }: AddTaskSheetProps): R
       }}
       title="New task"
       placeholder={addedCount === 0 ? 'Label both ends of each drop' : 'Next task'}
-      hint={
-        addedCount === 0
-          ? 'Add as many as you need, one by one.'
-          : `${formatCount(addedCount, 'task')} added.`
-      }
+      hint={addedMessage ?? 'Add as many as you need, one by one.'}
       submitLabel="Add"
       staysOpen
       onSubmit={addTask}

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import {
   StyleSheet,
   type AccessibilityActionEvent,
@@ -6,6 +6,7 @@ import {
   type FlatList,
   type FlatListProps,
 } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { playHaptic } from '@/components/ui/haptics';
@@ -34,8 +35,11 @@ export function ReorderableRows<Item extends { id: string }>({
   listRef,
   ...listProps
 }: ReorderableRowsProps<Item>): ReactElement {
+  // The list's own pan also takes sideways swipes, which blocks swiping back on iOS.
+  const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-SPACING.sm, SPACING.sm]));
   return (
     <ReorderableList
+      panGesture={panGesture}
       {...listProps}
       ref={listRef}
       data={items}

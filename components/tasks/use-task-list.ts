@@ -38,7 +38,7 @@ export function useTaskList(): TaskList {
     const nextDoneAt = done ? undefined : clock.getTimestamp();
     applyEdit(
       (record) => setTaskDoneAt(record, id, nextDoneAt),
-      done ? { message: 'Task reopened.', edit: (record) => setTaskDoneAt(record, id, doneAt) } : undefined,
+      done ? { message: 'Task reopened', edit: (record) => setTaskDoneAt(record, id, doneAt) } : undefined,
     );
   }
 
@@ -49,7 +49,7 @@ export function useTaskList(): TaskList {
   function remove(task: Task): void {
     playHaptic('warning');
     applyEdit((record) => deleteTask(record, task.id), {
-      message: 'Task deleted.',
+      message: 'Task deleted',
       edit: (record) => restoreTask(record, task),
     });
   }

@@ -50,14 +50,14 @@ function getLengthNotice(selectedRows: readonly PreviewRow[]): PreviewNotice | u
 }
 
 function getCountNotice(rows: readonly PreviewRow[], selectedCount: number): PreviewNotice | undefined {
-  if (selectedCount < MAX_IMPORTED_TASK_COUNT) return undefined;
   const limitMessage = `One import adds up to ${formatInteger(MAX_IMPORTED_TASK_COUNT)} tasks.`;
   if (selectedCount > MAX_IMPORTED_TASK_COUNT) {
     const excessCount = selectedCount - MAX_IMPORTED_TASK_COUNT;
     return { severity: 'error', title: `Untick ${formatCount(excessCount, 'task')}`, message: limitMessage };
   }
-  const rowCount = rows.filter((row) => !row.isSelected && isTaskRow(row)).length;
-  if (rowCount === 0) return undefined;
+  const taskRows = rows.filter(isTaskRow);
+  if (taskRows.length <= MAX_IMPORTED_TASK_COUNT) return undefined;
+  const rowCount = taskRows.filter((row) => !row.isSelected).length;
   return {
     severity: 'warning',
     title: `${formatCount(rowCount, 'more task is', 'more tasks are')} not ticked`,
@@ -128,7 +128,7 @@ function getCheckboxNotice(
   return {
     severity: 'suggestion',
     title: 'Keep only the checkbox lines',
-    message: `${formatCount(otherCount, 'ticked line has', 'ticked lines have')} no checkbox in the list.`,
+    message: `Tap here to untick the ${formatCount(otherCount, 'line')} without a checkbox.`,
     fix: (latestRows) => selectRows(latestRows, isCheckboxRow),
   };
 }
