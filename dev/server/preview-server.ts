@@ -78,6 +78,10 @@ export async function startProductionServer(): Promise<PreviewServer> {
   const cliArguments = [require.resolve('expo/bin/cli'), 'export', PROJECT_DIRECTORY, '--platform', 'web'];
   await promisify(execFile)(process.execPath, cliArguments, { env: { ...process.env, EXPO_OFFLINE: '1' } });
   const serveBundle = sirv(path.join(PROJECT_DIRECTORY, 'dist'), { single: true, etag: true });
-  const server = createServer(createPreviewRoutes(serveBundle));
+  return startServer(createServer(createPreviewRoutes(serveBundle)));
+}
+
+/** Listens on a free port of the loopback interface. */
+export async function startServer(server: Server): Promise<PreviewServer> {
   return { url: `http://localhost:${await listenOnFreePort(server)}`, stop: () => closeServer(server) };
 }

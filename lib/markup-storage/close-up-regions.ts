@@ -20,14 +20,14 @@ const PRINT_SCALE_TOLERANCE = 1.5;
 const MAX_COVERAGE = 1 / 3;
 /** The annotations take at most this much of a close-up's width and height. The rest is their surroundings. */
 const CONTENT_RATIO = 0.84;
-/** A close-up of one small annotation still shows this much of a full window. */
-const MIN_WINDOW_RATIO = 0.5;
+/** A close-up of one small annotation still shows this much of the largest area that prints readably. */
+const MIN_READABLE_RATIO = 0.5;
 const MAX_ASPECT_RATIO = 1.5;
-const WINDOW_GROWTH = 1.2;
+const CLUSTER_GROWTH = 1.2;
 
 /**
- * The page regions to print enlarged, in reading order. Each holds a cluster of annotations that covers less
- * than a third of the page. On a large sheet, a cluster is no larger than prints with its text readable.
+ * The page regions to print enlarged, in reading order. A page that is readable whole gets one, when its
+ * annotations cover less than a third of it. A larger sheet gets one for each cluster of annotations.
  */
 export function getCloseUpRegions(
   page: Pick<SourcePage, 'type' | 'size'>,
@@ -35,55 +35,57 @@ export function getCloseUpRegions(
 ): Rect[] {
   if (annotations.length === 0) return [];
   const rects = annotations.map(getAnnotationBounds).sort(compareReadingOrder);
-  let windowSize = getWindowSize(page, annotations);
-  let clusters = clusterRects(rects, windowSize);
-  while (clusters.length > MAX_CLOSE_UP_COUNT) {
-    windowSize = scaleSize(windowSize, WINDOW_GROWTH);
-    clusters = clusterRects(rects, windowSize);
-  }
-  return clusters
-    .filter((cluster) => getArea(cluster) < getArea(page.size) * MAX_COVERAGE)
-    .map((cluster) => frameCluster(cluster, windowSize, page.size))
-    .sort(compareReadingOrder);
+  const requiredScale = getRequiredPrintScale(page.type, annotations);
+  const pageScale = Math.min(PRINT_AREA.width / page.size.width, PRINT_AREA.height / page.size.height);
+  const readableSize = scaleSize(PRINT_AREA, 1 / requiredScale);
+
+  const clusters =
+    pageScale * PRINT_SCALE_TOLERANCE >= requiredScale
+      ? uniteIfCompact(rects, page.size)
+      : findClusters(rects, scaleSize(readableSize, CONTENT_RATIO), page.size);
+  return clusters.map((cluster) => frameCluster(cluster, readableSize, page.size)).sort(compareReadingOrder);
 }
 
-/** The largest part of the page that prints readably. Infinite when the whole page does. */
-function getWindowSize(page: Pick<SourcePage, 'type' | 'size'>, annotations: readonly Annotation[]): Size {
+function getRequiredPrintScale(pageType: SourcePage['type'], annotations: readonly Annotation[]): number {
   const scales = annotations.map(({ scale }) => scale).sort((first, second) => first - second);
   const medianScale = scales[Math.floor(scales.length / 2)] ?? 1;
-  const requiredScale = Math.max(
-    page.type === 'pdf' ? PDF_PRINT_SCALE : 0,
-    ANNOTATION_PRINT_RATIO / medianScale,
-  );
-  const pageScale = Math.min(PRINT_AREA.width / page.size.width, PRINT_AREA.height / page.size.height);
-  return scaleSize(
-    PRINT_AREA,
-    pageScale * PRINT_SCALE_TOLERANCE >= requiredScale ? Infinity : 1 / requiredScale,
-  );
+  return Math.max(pageType === 'pdf' ? PDF_PRINT_SCALE : 0, ANNOTATION_PRINT_RATIO / medianScale);
+}
+
+/** The union of `rects`, unless it covers so much of the page that enlarging it would show nothing new. */
+function uniteIfCompact(rects: readonly Rect[], pageSize: Size): Rect[] {
+  if (rects.length === 0) return [];
+  const union = uniteRects(rects);
+  return getArea(union) < getArea(pageSize) * MAX_COVERAGE ? [union] : [];
 }
 
 /**
- * Each rect joins the first cluster that still fits the window with it. Rects that exceed the window by
- * themselves, such as long cable runs, form one more cluster, so that they do not dilute the others.
+ * Each rect joins the first cluster that still fits `maxSize` with it. Rects that exceed `maxSize` alone, such
+ * as long cable runs, are kept apart so that they do not dilute the others. Clusters grow until they are few.
  */
-function clusterRects(rects: readonly Rect[], windowSize: Size): Rect[] {
-  const maxSize = scaleSize(windowSize, CONTENT_RATIO);
-  const fitsWindow = ({ width, height }: Size): boolean => width <= maxSize.width && height <= maxSize.height;
+function findClusters(rects: readonly Rect[], maxSize: Size, pageSize: Size): Rect[] {
+  const fitsMaxSize = ({ width, height }: Size): boolean =>
+    width <= maxSize.width && height <= maxSize.height;
+  const oversizedClusters = uniteIfCompact(
+    rects.filter((rect) => !fitsMaxSize(rect)),
+    pageSize,
+  );
   const clusters: Rect[] = [];
-  for (const rect of rects.filter(fitsWindow)) {
-    const index = clusters.findIndex((cluster) => fitsWindow(uniteRects([cluster, rect])));
+  for (const rect of rects.filter(fitsMaxSize)) {
+    const index = clusters.findIndex((cluster) => fitsMaxSize(uniteRects([cluster, rect])));
     const cluster = clusters[index];
     if (cluster) clusters[index] = uniteRects([cluster, rect]);
     else clusters.push(rect);
-    if (clusters.length > MAX_CLOSE_UP_COUNT) return clusters;
+    if (clusters.length + oversizedClusters.length > MAX_CLOSE_UP_COUNT) {
+      return findClusters(rects, scaleSize(maxSize, CLUSTER_GROWTH), pageSize);
+    }
   }
-  const oversizedRects = rects.filter((rect) => !fitsWindow(rect));
-  return oversizedRects.length === 0 ? clusters : [...clusters, uniteRects(oversizedRects)];
+  return [...clusters, ...oversizedClusters];
 }
 
 /** Adds the cluster's surroundings, and keeps the result on the page. */
-function frameCluster(cluster: Rect, windowSize: Size, pageSize: Size): Rect {
-  const minSide = Math.min(windowSize.width, pageSize.width, pageSize.height) * MIN_WINDOW_RATIO;
+function frameCluster(cluster: Rect, readableSize: Size, pageSize: Size): Rect {
+  const minSide = Math.min(readableSize.width, pageSize.width, pageSize.height) * MIN_READABLE_RATIO;
   const padded = scaleSize(cluster, 1 / CONTENT_RATIO);
   const width = Math.min(
     pageSize.width,
