@@ -15,7 +15,6 @@ export function LowSpaceSheet({ isOpen, freeBytes, onAnswer }: LowSpaceSheetProp
   return (
     <BottomSheet isOpen={isOpen} title="Storage is almost full" onClose={() => onAnswer(false)}>
       <Banner
-        icon="harddisk-remove"
         title={`${formatBytes(freeBytes)} left on this phone`}
         message="New photos, recordings and the PDF may not save. Delete delivered jobs or other files to make room."
       />

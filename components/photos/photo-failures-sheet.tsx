@@ -6,7 +6,6 @@ import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { RowCard } from '@/components/ui/card';
 import { Typography } from '@/components/ui/typography';
 import { SPACING } from '@/constants/theme';
-import { formatCount } from '@/lib/format/format-count';
 import type { PhotoBatch } from '@/lib/photos/add-photos';
 import { getFailureTitle } from '@/lib/photos/describe-failures';
 
@@ -23,7 +22,7 @@ export function PhotoFailuresSheet({ isOpen, onClose, batch }: PhotoFailuresShee
     <BottomSheet isOpen={isOpen} title={getFailureTitle(batch)} onClose={onClose}>
       {savedCount > 0 && (
         <Typography color="onSurfaceVariant">
-          {formatCount(savedCount, 'photo is', 'photos are')} saved. Only what is listed here was left out.
+          {savedCount === 1 ? 'The other one is' : `The other ${savedCount} are`} saved.
         </Typography>
       )}
       <RowCard>

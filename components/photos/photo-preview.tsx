@@ -15,13 +15,12 @@ interface PhotoPreviewProps {
   onDelete: () => void;
 }
 
-/** A photo that was just saved, uncropped, so that the technician can check it before moving on. */
+/** A photo that was just saved, large enough to check before moving on. */
 export function PhotoPreview({ photo, onDelete }: PhotoPreviewProps): ReactElement {
   return (
     <View style={styles.preview}>
       <StoredImage
         path={photo.reportImage.uri}
-        contentFit="contain"
         accessibilityLabel={photo.caption ?? 'Saved photo'}
         style={styles.image}
       />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
+import { RoundButton } from '@/components/ui/round-button';
 import { BottomBar } from '@/components/ui/screen-footer';
 import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
@@ -13,6 +14,10 @@ import { formatDateTime } from '@/lib/time/format-time';
 
 interface PhotoViewerBarProps {
   photo: PhotoCapture;
+  /** Undefined at the first photo. */
+  onPrevious: (() => void) | undefined;
+  /** Undefined at the last photo. */
+  onNext: (() => void) | undefined;
   onCaption: () => void;
   onMarkUp: () => void;
   onMove: () => void;
@@ -21,6 +26,8 @@ interface PhotoViewerBarProps {
 
 export function PhotoViewerBar({
   photo,
+  onPrevious,
+  onNext,
   onCaption,
   onMarkUp,
   onMove,
@@ -29,17 +36,33 @@ export function PhotoViewerBar({
   return (
     <BottomBar>
       <View style={styles.details}>
-        <Typography
-          weight="medium"
-          color={photo.caption === undefined ? 'onSurfaceVariant' : 'onSurface'}
-          numberOfLines={3}
-          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
-        >
-          {photo.caption ?? 'No caption'}
-        </Typography>
-        <Typography variant="secondary" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
-          {joinDetails([formatDateTime(photo.capturedAt), getPhotoOriginLabel(photo)])}
-        </Typography>
+        <View style={styles.texts}>
+          <Typography
+            weight="medium"
+            color={photo.caption === undefined ? 'onSurfaceVariant' : 'onSurface'}
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+          >
+            {photo.caption ?? 'No caption'}
+          </Typography>
+          <Typography variant="secondary" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
+            {joinDetails([formatDateTime(photo.capturedAt), getPhotoOriginLabel(photo)])}
+          </Typography>
+        </View>
+        <RoundButton
+          icon="chevron-left"
+          accessibilityLabel="Previous photo"
+          background="surfaceVariant"
+          isDisabled={!onPrevious}
+          onPress={() => onPrevious?.()}
+        />
+        <RoundButton
+          icon="chevron-right"
+          accessibilityLabel="Next photo"
+          background="surfaceVariant"
+          isDisabled={!onNext}
+          onPress={() => onNext?.()}
+        />
       </View>
       <View style={styles.buttons}>
         <BarButton label="Caption" icon="text-short" onPress={onCaption} />
@@ -71,7 +94,8 @@ function BarButton({
 }
 
 const styles = StyleSheet.create({
-  details: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xs },
+  details: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm, paddingHorizontal: SPACING.md },
+  texts: { flex: 1, alignSelf: 'center', paddingLeft: SPACING.sm },
   buttons: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.md },
   button: {
     flex: 1,

@@ -6,9 +6,9 @@ import { NotFoundScreen } from '@/components/app/not-found-screen';
 import { useCaptureActions } from '@/components/captures/use-capture-actions';
 import { AppBar } from '@/components/ui/app-bar';
 import { DarkThemeScope } from '@/components/ui/paper-theme';
-import { RoundButton } from '@/components/ui/round-button';
 import { Screen } from '@/components/ui/screen';
 import { useJobRecord } from '@/context/job-context';
+import { useDisabledSwipeBack } from '@/hooks/use-disabled-swipe-back';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useOpenMarkup } from '@/hooks/use-open-markup';
 import { formatInteger } from '@/lib/format/format-count';
@@ -22,6 +22,7 @@ import { PhotoViewerBar } from './photo-viewer-bar';
 /** The job's photos in the report's order and with its numbers, on black in both themes. */
 export function PhotoViewerScreen({ initialPhotoId }: { initialPhotoId: string }): ReactElement {
   const record = useJobRecord();
+  useDisabledSwipeBack();
   const goBack = useGoBack();
   const isFocused = useIsFocused();
   const openMarkup = useOpenMarkup();
@@ -42,6 +43,8 @@ export function PhotoViewerScreen({ initialPhotoId }: { initialPhotoId: string }
   const bar = photo && (
     <PhotoViewerBar
       photo={photo}
+      onPrevious={index > 0 ? () => showPhoto(index - 1) : undefined}
+      onNext={index < lastIndex ? () => showPhoto(index + 1) : undefined}
       onCaption={() => actions.editCaption(photo)}
       onMarkUp={() => openMarkup({ photoId: photo.id })}
       onMove={() => actions.chooseDestination([photo])}
@@ -58,20 +61,7 @@ export function PhotoViewerScreen({ initialPhotoId }: { initialPhotoId: string }
             <AppBar
               title={getWorkItemLabel(record, photo.workItemId)}
               subtitle={`Photo ${formatInteger(index + 1)} of ${formatInteger(photos.length)}`}
-            >
-              <RoundButton
-                icon="arrow-left"
-                accessibilityLabel="Previous photo"
-                isDisabled={index === 0}
-                onPress={() => showPhoto(index - 1)}
-              />
-              <RoundButton
-                icon="arrow-right"
-                accessibilityLabel="Next photo"
-                isDisabled={index === lastIndex}
-                onPress={() => showPhoto(index + 1)}
-              />
-            </AppBar>
+            />
             <PhotoPager photos={photos} index={index} onIndexChange={showPhoto} />
           </>
         )}

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ProgressTrack } from '@/components/ui/progress-track';
-import { LoadingIndicator } from '@/components/ui/state-message';
-import { SPACING } from '@/constants/theme';
+import { LoadingIndicator, StateMessage } from '@/components/ui/state-message';
 import type { PhotoBatch } from '@/lib/photos/add-photos';
 
 export function SavingProgress({ batch }: { batch: PhotoBatch }): ReactElement {
@@ -11,20 +10,20 @@ export function SavingProgress({ batch }: { batch: PhotoBatch }): ReactElement {
   const finishedCount = savedIds.length + failures.length;
   if (totalCount === 1) return <LoadingIndicator label="Saving photo…" />;
   return (
-    <View style={styles.container}>
-      <View>
-        <LoadingIndicator label={`Saving photo ${finishedCount + 1} of ${totalCount}…`} />
-      </View>
+    <StateMessage
+      icon="image-multiple-outline"
+      title={`Saving ${finishedCount + 1} of ${totalCount}`}
+      message="Tap Done to keep working. Saving carries on while Demarc is open."
+    >
       <ProgressTrack
         progress={finishedCount / totalCount}
         accessibilityLabel="Photos saved"
         style={styles.track}
       />
-    </View>
+    </StateMessage>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
-  track: { width: 220 },
+  track: { width: 240 },
 });

@@ -12,7 +12,7 @@ import { MAX_ZOOM_SCALES } from '@/lib/documents/source-page';
 import type { Size } from '@/lib/geometry/types';
 import type { PhotoCapture } from '@/lib/storage/schemas/capture';
 import type { SwipeDirection } from '@/lib/viewport/pointer-event';
-import { createViewportBounds, zoomAboutCenter } from '@/lib/viewport/viewport-bounds';
+import { createViewportBounds, isFitted, zoomAboutCenter } from '@/lib/viewport/viewport-bounds';
 
 interface ZoomablePhotoProps {
   photo: PhotoCapture;
@@ -57,12 +57,14 @@ export function ZoomablePhoto({ photo, size, onSwipe }: ZoomablePhotoProps): Rea
           </Animated.View>
         </View>
       </GestureDetector>
-      <FitButton
-        zoomRatio={frame.viewport.zoomScale / bounds.fitted.zoomScale}
-        topInset={0}
-        onFit={() => animateViewport(bounds.fitted)}
-        onZoom={(factor) => animateViewport(zoomAboutCenter(frame.viewport, factor, bounds))}
-      />
+      {!isFitted(frame.viewport, bounds) && (
+        <FitButton
+          zoomRatio={frame.viewport.zoomScale / bounds.fitted.zoomScale}
+          topInset={0}
+          onFit={() => animateViewport(bounds.fitted)}
+          onZoom={(factor) => animateViewport(zoomAboutCenter(frame.viewport, factor, bounds))}
+        />
+      )}
     </>
   );
 }

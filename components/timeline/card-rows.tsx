@@ -15,7 +15,7 @@ import type { CardRow } from '@/lib/timeline/timeline-rows';
 
 import { MarkupPreview } from './markup-preview';
 import { PhotoGridRow } from './photo-grid-row';
-import { CHECK_SIZE, SelectionCheck, SelectionOverlay } from './selection-overlay';
+import { SelectionCheck, SelectionOverlay } from './selection-overlay';
 import { TimeLabel } from './time-label';
 import type { TimelineInteraction } from './timeline-interaction';
 
@@ -87,53 +87,51 @@ export function CardBodyRow({ row, columnCount, interaction }: CardBodyRowProps)
     );
   }
 
-  const isSelecting = interaction?.selectedIds !== undefined;
-  const canEdit = interaction !== undefined && !isSelecting;
+  const { capture } = row;
   return (
     <View style={rowStyle}>
-      {canEdit ? (
-        <MenuButton capture={row.capture} interaction={interaction} />
-      ) : (
-        <TimeLabel timestamp={row.timestamp} />
-      )}
-      <View style={[styles.content, isSelecting && row.type === 'note' && styles.selectableNote]}>
-        {row.type === 'note' ? (
-          <NoteContent
-            key={row.key}
-            capture={row.capture}
-            isReadOnly={!canEdit}
-            onLongPress={interaction && (() => interaction.toggleSelection([row.capture]))}
-          />
+      <TimeColumn capture={capture} interaction={interaction} />
+      <View style={styles.content}>
+        {capture.type === 'markup' ? (
+          <MarkupPreview markup={capture} interaction={interaction} />
         ) : (
-          <MarkupPreview markup={row.capture} interaction={interaction} />
+          <NoteContent
+            key={capture.id}
+            capture={capture}
+            isReadOnly={interaction === undefined}
+            onLongPress={interaction && (() => interaction.toggleSelection([capture]))}
+          />
         )}
-        {row.capture.caption !== undefined && (
+        {capture.caption !== undefined && (
           <Typography variant="secondary" color="onSurfaceVariant">
-            {row.capture.caption}
+            {capture.caption}
           </Typography>
         )}
-        {row.type === 'note' && <SelectionOverlay capture={row.capture} interaction={interaction} />}
       </View>
+      {capture.type !== 'markup' && <SelectionOverlay capture={capture} interaction={interaction} />}
     </View>
   );
 }
 
-/** The time column doubles as the menu button, which leaves the card's width to the capture. */
-function MenuButton({
-  capture,
-  interaction,
-}: {
+interface TimeColumnProps {
   capture: Capture;
-  interaction: TimelineInteraction;
-}): ReactElement {
+  interaction: TimelineInteraction | undefined;
+}
+
+/** The time doubles as the menu button, which leaves the card's width to the note or markup. */
+function TimeColumn({ capture, interaction }: TimeColumnProps): ReactElement {
+  const time = <TimeLabel timestamp={capture.capturedAt} />;
+  if (!interaction) return time;
+  if (interaction.selectedIds) return <View style={styles.timeColumn}>{time}</View>;
   return (
     <Touchable
       aria-label={`Options for ${getCaptureTitle(capture)}`}
       onPress={() => interaction.openCaptureMenu(capture)}
       onLongPress={() => interaction.toggleSelection([capture])}
+      style={styles.timeColumn}
     >
-      <TimeLabel timestamp={capture.capturedAt} />
-      <Icon name="dots-horizontal" color="onSurfaceVariant" size={20} />
+      {time}
+      <Icon name="dots-horizontal" color="onSurfaceVariant" />
     </Touchable>
   );
 }
@@ -158,5 +156,5 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: RADIUS.card,
   },
   content: { flex: 1, gap: SPACING.xs },
-  selectableNote: { minHeight: SIZE.touchTarget, padding: SPACING.sm, paddingRight: CHECK_SIZE + SPACING.md },
+  timeColumn: { minHeight: 58, gap: 2 },
 });

@@ -10,17 +10,23 @@ import type { Capture } from '@/lib/storage/schemas/capture';
 
 import type { TimelineInteraction } from './timeline-interaction';
 
-export const CHECK_SIZE = 24;
+const CHECK_SIZE = 22;
 
-export function SelectionCheck({ isSelected }: { isSelected: boolean }): ReactElement {
+interface SelectionCheckProps {
+  isSelected: boolean;
+  /** A white ring on a tint, which shows on any photo. */
+  isOnImage?: boolean;
+}
+
+export function SelectionCheck({ isSelected, isOnImage = false }: SelectionCheckProps): ReactElement {
   const colors = useColors();
   return (
     <View
       style={[
         styles.check,
-        isSelected
-          ? { backgroundColor: colors.primary, borderColor: colors.onPrimary }
-          : { backgroundColor: colors.surface, borderColor: colors.outline },
+        { borderColor: isSelected ? colors.primary : colors.outline },
+        isOnImage && { backgroundColor: colors.backdrop, borderColor: colors.onPrimary },
+        isSelected && { backgroundColor: colors.primary },
       ]}
     >
       {isSelected && <Icon name="check-bold" color="onPrimary" size={14} />}
@@ -38,6 +44,7 @@ export function SelectionOverlay({ capture, interaction }: SelectionOverlayProps
   const colors = useColors();
   if (!interaction?.selectedIds) return null;
   const isSelected = interaction.selectedIds.has(capture.id);
+  const isOnImage = capture.type === 'photo' || capture.type === 'markup';
   return (
     <Touchable
       role="checkbox"
@@ -46,17 +53,24 @@ export function SelectionOverlay({ capture, interaction }: SelectionOverlayProps
       onPress={() => interaction.toggleSelection([capture])}
       style={[
         StyleSheet.absoluteFill,
-        styles.overlay,
+        isOnImage ? styles.imageOverlay : styles.noteOverlay,
         { borderColor: isSelected ? colors.primary : 'transparent' },
       ]}
     >
-      <SelectionCheck isSelected={isSelected} />
+      <SelectionCheck isSelected={isSelected} isOnImage={isOnImage} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { alignItems: 'flex-end', padding: SPACING.xs, borderWidth: 2.5, borderRadius: RADIUS.thumbnail },
+  // The check takes the position of the note's menu icon, so that selecting moves no text.
+  noteOverlay: { paddingTop: 38, paddingLeft: SPACING.md },
+  imageOverlay: {
+    alignItems: 'flex-end',
+    padding: SPACING.xs,
+    borderWidth: 2.5,
+    borderRadius: RADIUS.thumbnail,
+  },
   check: {
     width: CHECK_SIZE,
     height: CHECK_SIZE,

@@ -58,6 +58,7 @@ export function TimelineTab(): ReactElement {
       ) : (
         <DayToolbar
           timestamp={topRow.timestamp}
+          groupLabel={'groupLabel' in topRow && !filter ? topRow.groupLabel : undefined}
           hasCaptures={record.captures.length > 0}
           filterLabel={filter && getWorkItemLabel(record, filter.workItemId)}
           onFilter={filterSheet.open}

@@ -8,11 +8,14 @@ import { Typography } from '@/components/ui/typography';
 import { MAX_FONT_SCALE, SIZE, SPACING } from '@/constants/theme';
 import { useCurrentTimestamp } from '@/hooks/use-current-timestamp';
 import { formatInteger } from '@/lib/format/format-count';
+import { joinDetails } from '@/lib/format/join-details';
 import { formatDay } from '@/lib/time/format-time';
 
 interface DayToolbarProps {
   /** A time on the day that is at the top of the list. */
   timestamp: string;
+  /** The work item of the card at the top, once the card's own heading has scrolled away. */
+  groupLabel: string | undefined;
   hasCaptures: boolean;
   /** The name of the work item that the list is filtered to. */
   filterLabel: string | undefined;
@@ -24,6 +27,7 @@ interface DayToolbarProps {
 /** The heading of the day in view, which stays in place while the list scrolls, with Filter and Select. */
 export function DayToolbar({
   timestamp,
+  groupLabel,
   hasCaptures,
   filterLabel,
   onFilter,
@@ -34,13 +38,13 @@ export function DayToolbar({
   return (
     <View style={styles.toolbar}>
       <Typography
-        role="heading"
         variant="sectionLabel"
         color="onSurfaceVariant"
         maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+        numberOfLines={2}
         style={styles.day}
       >
-        {formatDay(timestamp, currentTimestamp)}
+        {joinDetails([formatDay(timestamp, currentTimestamp), groupLabel])}
       </Typography>
       {filterLabel !== undefined && (
         <Chip
@@ -120,12 +124,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.lg,
-    marginTop: -SPACING.xs,
-    marginBottom: 2,
+    marginTop: -6,
+    marginBottom: SPACING.xs,
     paddingHorizontal: SPACING.lg,
   },
   selectionToolbar: { gap: SPACING.sm },
-  day: { flexGrow: 1 },
+  day: { flex: 1, minWidth: 80 },
   filterChip: { flexShrink: 1 },
   count: { flex: 1 },
 });

@@ -59,7 +59,7 @@ export function ActiveWorkItemChip(): ReactElement {
     <WorkItemChip
       workItemId={activeWorkItemId}
       accessibilityPrefix="Filing to"
-      sheetTitle="File new captures to"
+      sheetTitle="File photos and notes to"
       onSelect={(workItemId) => editJob((record) => setActiveWorkItem(record, workItemId))}
     />
   );

@@ -6,7 +6,8 @@ import { MenuSheet } from '@/components/ui/menu-sheet';
 import { useEditJob } from '@/hooks/use-edit-job';
 import { useOpenMarkup } from '@/hooks/use-open-markup';
 import { useSheet } from '@/hooks/use-sheet';
-import { describeCaptures } from '@/lib/captures/count-captures';
+import { countCaptures, formatCaptureCounts } from '@/lib/captures/count-captures';
+import { joinDetails } from '@/lib/format/join-details';
 import type { WorkItem } from '@/lib/storage/schemas/work-item';
 import { deleteWorkItem } from '@/lib/work-items/work-item-edits';
 import type { WorkItemSummary } from '@/lib/work-items/work-item-summaries';
@@ -33,7 +34,7 @@ export function WorkItemMenu({ isOpen, onClose, subject }: WorkItemMenuProps): R
 
   const locationItems = locations.map(({ markupId, annotationId, label, sourceName }): MenuRowProps => ({
     label: 'Show on plan',
-    description: `${label} on ${sourceName}`,
+    description: joinDetails([sourceName, label]),
     icon: 'floor-plan',
     onPress: () => openMarkup({ markupId, annotationId }),
   }));
@@ -67,6 +68,6 @@ function getDeletionMessage({ captures, locations }: WorkItemSummary): string {
   const captureMessage =
     captures.length === 0
       ? 'Nothing is filed to it.'
-      : `Its ${describeCaptures(captures)} will move to General.`;
+      : `What is filed to it (${formatCaptureCounts(countCaptures(captures)).join(', ')}) moves to General.`;
   return locations.length === 0 ? captureMessage : `${captureMessage} Its marks stay on the plan, unlinked.`;
 }

@@ -90,6 +90,8 @@ async function savePhotos(
   onProgress?: (batch: PhotoBatch) => void,
 ): Promise<PhotoBatch> {
   let batch: PhotoBatch = { totalCount: pickedPhotos.length, savedIds: [], failures: [] };
+  // A phone that locks suspends the app, and may end it with photos still unsaved.
+  const allowSleep = services.display.keepAwake();
   for (const pickedPhoto of pickedPhotos) {
     onProgress?.(batch);
     try {
@@ -102,5 +104,6 @@ async function savePhotos(
       batch = { ...batch, failures: [...batch.failures, failure] };
     }
   }
+  allowSleep();
   return batch;
 }

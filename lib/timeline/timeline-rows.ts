@@ -29,7 +29,7 @@ type CaptureRow =
   | (RowBase & { type: 'markup'; capture: MarkupCapture });
 
 /** A row inside a work item's card. The last one rounds the card's bottom corners. */
-export type CardRow = CaptureRow & { isLast: boolean };
+export type CardRow = CaptureRow & { groupLabel: string; isLast: boolean };
 
 export type TimelineRow =
   | (RowBase & { type: 'day' })
@@ -60,7 +60,7 @@ function buildEntryRows(entry: TimelineEntry, columnCount: number): TimelineRow[
   const rows = buildCaptureRows(entry.captures, columnCount);
   return [
     { type: 'heading', key: `heading:${rows[0]?.key}`, timestamp: entry.timestamp, group: entry },
-    ...rows.map((row, index) => ({ ...row, isLast: index === rows.length - 1 })),
+    ...rows.map((row, index) => ({ ...row, groupLabel: entry.label, isLast: index === rows.length - 1 })),
   ];
 }
 

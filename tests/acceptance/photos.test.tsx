@@ -3,7 +3,8 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { createFakeServices } from '@/dev/fake-services';
 import { buildJobRecord, buildPhoto, buildWorkItem, DEFAULT_JOB_ID } from '@/dev/record-builders';
 import { buildPickedPhoto } from '@/tests/support/photo-fixtures';
-import { advanceTime, pressControl, readStoredJob, renderApp, typeText } from '@/tests/support/render-app';
+import { readCaptureField } from '@/tests/support/read-capture-field';
+import { advanceTime, pressControl, renderApp, typeText } from '@/tests/support/render-app';
 
 const JOB_URL = `/jobs/${DEFAULT_JOB_ID}`;
 const rack = buildWorkItem({ name: 'Rack A' });
@@ -16,10 +17,6 @@ async function openCamera({ photoCount = 1, settings = {} } = {}) {
   services.photoPicker.queuedPhotos.push(...Array.from({ length: photoCount }, () => buildPickedPhoto()));
   await pressControl('Photo');
   return services;
-}
-
-async function readCaptureField(services, fieldName) {
-  return (await readStoredJob(services, DEFAULT_JOB_ID)).captures.map((capture) => capture[fieldName]);
 }
 
 async function emitLifecycleState(services, state) {

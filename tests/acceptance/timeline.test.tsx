@@ -10,7 +10,8 @@ import {
   DEFAULT_JOB_ID,
 } from '@/dev/record-builders';
 import { buildLargeTimelineRecord } from '@/dev/samples/timeline-records';
-import { pressControl, readStoredJob, renderApp, typeText } from '@/tests/support/render-app';
+import { readCaptureField } from '@/tests/support/read-capture-field';
+import { pressControl, renderApp, typeText } from '@/tests/support/render-app';
 
 const JOB_URL = `/jobs/${DEFAULT_JOB_ID}`;
 const rack = buildWorkItem({ name: 'Rack A' });
@@ -23,10 +24,6 @@ const record = buildJobRecord({
     buildTextNote({ text: 'Dock door is open.' }),
   ],
 });
-
-async function readCaptureField(services, fieldName) {
-  return (await readStoredJob(services, DEFAULT_JOB_ID)).captures.map((capture) => capture[fieldName]);
-}
 
 describe('the Timeline tab', () => {
   const openTimeline = (jobRecord = record) => renderApp({ url: JOB_URL, records: [jobRecord] });
@@ -194,7 +191,7 @@ describe('the Work items tab', () => {
     await openWorkItems({ ...record, captures: [markup] });
 
     await pressControl('Options for Rack A');
-    await pressControl('Show on plan, pin 3 on Level 2 plan');
+    await pressControl('Show on plan, Level 2 plan · pin 3');
 
     expect(screen).toHavePathnameWithParams(`${JOB_URL}/markup/${markup.id}?annotationId=pin-3`);
   });

@@ -50,7 +50,7 @@ export const scenes: Scene[] = [
     ...job,
     async prepare(preview) {
       await pickFromLibrary(preview, Array.from({ length: 50 }, () => photos).flat());
-      await preview.waitForText(/Saving photo \d\d of/);
+      await preview.waitForText(/Saving \d\d of/);
     },
   },
   {
