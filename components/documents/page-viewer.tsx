@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppBar } from '@/components/ui/app-bar';
 import { RoundButton } from '@/components/ui/round-button';
@@ -8,14 +8,13 @@ import { BottomBar } from '@/components/ui/screen-footer';
 import { PageViewport } from '@/components/viewport/page-viewport';
 import { RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useAndroidBackButton } from '@/hooks/use-android-back-button';
+import { useDisabledSwipeBack } from '@/hooks/use-disabled-swipe-back';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import type { SourcePage } from '@/lib/documents/source-page';
 import { formatCount } from '@/lib/format/format-count';
 import { clamp } from '@/lib/geometry/points';
 
 import { PageGrid } from './page-grid';
-
-/** In a window this short, the controls move to the app bar to leave the height to the page. */
-const MAX_SHORT_WINDOW_HEIGHT = 500;
 
 interface PageViewerProps {
   title: string;
@@ -39,7 +38,9 @@ export function PageViewer({
 }: PageViewerProps): ReactElement {
   const [pageIndex, setPageIndex] = useState(0);
   const [isGridOpen, setIsGridOpen] = useState(false);
-  const isShortWindow = useWindowDimensions().height <= MAX_SHORT_WINDOW_HEIGHT;
+  // In a short window the controls move to the app bar, which leaves the height to the page.
+  const isShortWindow = useIsShortWindow();
+  useDisabledSwipeBack();
   useAndroidBackButton(isGridOpen, () => setIsGridOpen(false));
 
   const page = pages[pageIndex];

@@ -66,7 +66,7 @@ function ContentLoader({ origin, pages, renderEditor }: ContentLoaderProps): Rea
   useEffect(() => {
     void loadMarkup(files, origin, pages).then((loaded) => {
       setResult(loaded);
-      if (loaded.status === 'ready' && origin.isDraft) showSnackbar('Your unsaved marks are back.');
+      if (loaded.status === 'ready' && origin.isDraft) showSnackbar('Unsaved marks restored');
     });
   }, [files, origin, pages, showSnackbar]);
 

@@ -1,4 +1,13 @@
-import { useImperativeHandle, useMemo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -12,6 +21,7 @@ import {
   createViewportBounds,
   getFocusViewport,
   getRevealViewport,
+  resizeViewport,
   zoomAboutCenter,
   type ViewportInsets,
 } from '@/lib/viewport/viewport-bounds';
@@ -24,11 +34,13 @@ import { useViewport } from './use-viewport';
 import { useViewportGesture, type ViewportGestureOptions } from './use-viewport-gesture';
 
 export interface PageViewportHandle {
-  fitPage(): void;
   /** Zooms to `pageRect`, and centres it. */
   focusRect(pageRect: Rect): void;
-  /** Pans as little as it takes to show `pageRect`, above the view's last `bottomInset` points. */
-  revealRect(pageRect: Rect, bottomInset?: number): void;
+  /**
+   * Pans as little as it takes to show `pageRect`, above the view's last `bottomInset` points. Returns the
+   * function that pans back.
+   */
+  revealRect(pageRect: Rect, bottomInset?: number): () => void;
 }
 
 interface PageViewportProps extends ViewportGestureOptions {
@@ -89,11 +101,19 @@ function MeasuredViewport({
   const { images, status, retry } = usePageImages(page, frame);
   const { viewport } = frame;
 
+  // The phone can rotate between a reveal and its reversal.
+  const latestBoundsRef = useRef(bounds);
+  useEffect(() => {
+    latestBoundsRef.current = bounds;
+  }, [bounds]);
+
   useImperativeHandle(ref, () => ({
-    fitPage: () => animateViewport(bounds.fitted),
     focusRect: (pageRect) => animateViewport(getFocusViewport(pageRect, bounds)),
-    revealRect: (pageRect, bottomInset = 0) =>
-      animateViewport(getRevealViewport(liveViewport.get(), pageRect, size.height - bottomInset, bounds)),
+    revealRect: (pageRect, bottomInset = 0) => {
+      const previousViewport = liveViewport.get();
+      animateViewport(getRevealViewport(previousViewport, pageRect, size.height - bottomInset, bounds));
+      return () => animateViewport(resizeViewport(previousViewport, bounds, latestBoundsRef.current));
+    },
   }));
 
   // The outer layer applies the live viewport, and the inner one undoes the committed viewport. The inner
