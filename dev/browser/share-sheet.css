@@ -10,6 +10,7 @@
   color: light-dark(#11181c, #f5f5f7);
   font-family: Inter_400Regular, system-ui, sans-serif;
   text-align: center;
+  outline: none;
 }
 .share-sheet::backdrop {
   background: #00000080;

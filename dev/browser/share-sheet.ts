@@ -31,6 +31,7 @@ async function showShareDialog(pdfRenderer: PdfRenderer, uri: string, fileName: 
   ]);
   document.body.append(dialog);
   dialog.showModal();
+  dialog.focus();
   await new Promise((resolve) => dialog.addEventListener('close', resolve));
   dialog.remove();
   URL.revokeObjectURL(downloadUrl);

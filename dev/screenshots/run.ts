@@ -1,8 +1,10 @@
 // Usage: npm run screenshots -- [FILTER...] [--device small|phone|tablet|landscape]...
 import { mkdir, readdir, writeFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import pLimit from 'p-limit';
 import type { Browser } from 'playwright-core';
 
 import type { DeviceName } from '@/dev/devices';
@@ -18,6 +20,8 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '..', '..', 'screenshots');
 const DEVICE_NAMES: DeviceName[] = ['phone', 'small', 'tablet', 'landscape'];
 const SHEET_WIDTH_PX = 2460;
 const SCENES_PER_OVERVIEW = 6;
+/** A page keeps about two cores busy while it loads. */
+const MAX_CONCURRENT_SCENE_COUNT = Math.ceil(availableParallelism() / 2);
 
 const { positionals: filters, values: options } = parseArgs({
   allowPositionals: true,
@@ -48,24 +52,33 @@ async function captureOnDevices(scene: Scene, browser: Browser, serverUrl: strin
   const capture: SceneCapture = { shots: [], problems: [] };
   for (const device of DEVICE_NAMES.filter((name) => options.device.includes(name))) {
     if (device === 'landscape' && !scene.supportsLandscape) continue;
-    const { shots, problems } = await captureScene(scene, device, browser, serverUrl);
+    const { shots, problems } = await captureScene(scene, device, browser, serverUrl).catch(
+      (error: unknown) => ({ shots: [], problems: [String(error)] }),
+    );
     capture.shots.push(...shots);
     capture.problems.push(...problems.map((problem) => `${device}: ${problem}`));
   }
   return capture;
 }
 
+/** Resolves to the shots of the scene's first device. */
+async function saveScene(
+  scenePath: string,
+  { shots, problems }: SceneCapture,
+): Promise<SceneCapture['shots']> {
+  for (const shot of shots) await writeOutput(`${scenePath}/${shot.device}-${shot.colorScheme}`, shot.png);
+  await writeContactSheet(scenePath, shots);
+  console.log([`${problems.length > 0 ? 'FAIL' : 'ok  '} ${scenePath}`, ...problems].join('\n     '));
+  if (problems.length > 0) process.exitCode = 1;
+  return shots.filter((shot) => shot.device === shots[0]?.device);
+}
+
 async function captureGroup(groupName: string, browser: Browser, serverUrl: string): Promise<void> {
-  const overviewShots: SceneCapture['shots'][] = [];
-  for (const scene of await loadScenes(groupName)) {
-    const { shots, problems } = await captureOnDevices(scene, browser, serverUrl);
-    const scenePath = `${groupName}/${scene.name}`;
-    for (const shot of shots) await writeOutput(`${scenePath}/${shot.device}-${shot.colorScheme}`, shot.png);
-    await writeContactSheet(scenePath, shots);
-    overviewShots.push(shots.filter((shot) => shot.device === shots[0]?.device));
-    console.log([`${problems.length > 0 ? 'FAIL' : 'ok  '} ${scenePath}`, ...problems].join('\n     '));
-    if (problems.length > 0) process.exitCode = 1;
-  }
+  const overviewShots = await pLimit(MAX_CONCURRENT_SCENE_COUNT).map(
+    await loadScenes(groupName),
+    async (scene) =>
+      saveScene(`${groupName}/${scene.name}`, await captureOnDevices(scene, browser, serverUrl)),
+  );
   for (let sheetNumber = 1; overviewShots.length > 0; sheetNumber += 1) {
     await writeContactSheet(
       `${groupName}-${sheetNumber}`,

@@ -1,7 +1,7 @@
 import type { Size } from '@/lib/geometry/types';
 
 /** The part of a 2D context that both the browser's canvas and @napi-rs/canvas have. */
-export type DrawingContext = CanvasFillStrokeStyles &
+export type DrawingContext = Omit<CanvasFillStrokeStyles, 'createPattern'> &
   CanvasPath &
   CanvasPathDrawingStyles &
   CanvasRect &
