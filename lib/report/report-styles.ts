@@ -166,19 +166,18 @@ export function renderStyles(contentSize: Size): Html {
       margin-top: 12pt;
     }
 
+    /* A float or a positioned box would be drawn, and therefore selected and read aloud, out of order. */
     .entry {
-      position: relative;
-      padding: 4pt 0 4pt 56pt;
+      display: table;
+      width: 100%;
+      table-layout: fixed;
+    }
+    .entry > div {
+      display: table-cell;
+      padding: 4pt 0;
     }
     .entry-time {
-      float: left;
-      width: 52pt;
-      margin-left: -56pt;
-    }
-    .entry::after {
-      content: '';
-      display: block;
-      clear: both;
+      width: 56pt;
     }
     .note {
       padding-left: 9pt;

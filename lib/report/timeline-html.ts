@@ -91,7 +91,7 @@ function renderTime(timestamp: string, { report }: TimelineContext): Html {
 function renderEntry(timestamp: string, content: HtmlContent, context: TimelineContext): Html {
   return html`<div class="entry">
     <div class="entry-time">${renderTime(timestamp, context)}</div>
-    ${content}
+    <div>${content}</div>
   </div>`;
 }
 

@@ -9,15 +9,16 @@ import { interpolatePoints } from '@/dev/driver/touch-input';
 import { buildJobRecord } from '@/dev/record-builders';
 import { getBoundingRect } from '@/lib/geometry/rects';
 import { openTestPreview } from '@/tests/support/open-test-preview';
+import { listPhrases } from '@/tests/support/pdf-phrases';
 
 /** The space between the signature's line and the labels under it, with the line. */
 const SIGNATURE_LINE_CLEARANCE_PT = 18;
 
 /** In points: the ink between the confirmation and the signature's line, on the last page. */
 async function measureSignatureInk(pdfBytes) {
-  const { textRuns } = (await readPdf(pdfBytes)).pages.at(-1);
-  const statement = textRuns.find((run) => run.text.startsWith('I confirm')).bounds;
-  const label = textRuns.find((run) => run.bounds.y > statement.y + statement.height).bounds;
+  const phrases = listPhrases((await readPdf(pdfBytes)).pages.at(-1));
+  const statement = phrases.find(({ text }) => text.startsWith('Iconfirm')).bounds;
+  const label = phrases.find(({ text }) => text === 'SIGNEDBY').bounds;
   const pixels = await readImagePixels((await renderPdfPages(pdfBytes, 1)).at(-1));
   const inkPoints = [];
   for (

@@ -19,6 +19,7 @@ import { launchChromium } from '@/dev/server/launch-chromium';
 import { getContentSize, PAGE_MARGINS } from '@/lib/report/page-layout';
 import { EMPTY_PROFILE } from '@/lib/storage/schemas/profile';
 import { exportSignedPdf } from '@/tests/support/export-signed-pdf';
+import { listPhrases } from '@/tests/support/pdf-phrases';
 import { createPrintingServices } from '@/tests/support/printing-services';
 
 const PORTRAIT_SIZE = { width: 450, height: 600 };
@@ -40,7 +41,7 @@ function getColor(index) {
   return `#${Buffer.from(channels.map((level) => level * 60)).toString('hex')}`;
 }
 
-/** Photos of one colour each, with the captions `Caption 1.` and so on. */
+/** Photos of one colour each, with the captions `Caption-1` and so on. */
 function createPhotos(photoCount, size) {
   const files = {};
   const captures = Array.from({ length: photoCount }, (_, index) => {
@@ -50,7 +51,7 @@ function createPhotos(photoCount, size) {
     const uri = `jobs/job-1/report-image-${index}.jpg`;
     files[uri] = context.canvas.encodeSync('jpeg');
     return buildPhoto({
-      caption: `Caption ${index + 1}.`,
+      caption: `Caption-${index + 1}`,
       reportImage: { ...size, uri, bytes: files[uri].length },
     });
   });
@@ -84,7 +85,7 @@ function listBodyTextRuns(page) {
 function listCaptionedImages(pdf) {
   return pdf.pages.flatMap((page) =>
     page.images.map(({ bounds, getColor: getPixelColor }) => {
-      const caption = page.textRuns.find(
+      const caption = listPhrases(page).find(
         (run) =>
           run.text.startsWith('Caption') && Math.abs(run.bounds.x - bounds.x) < 2 && run.bounds.y > bounds.y,
       );
@@ -113,7 +114,7 @@ test('acceptance check 10: the PDF has its entries in time order and the signatu
 
   assert.match(
     pdf.text,
-    /WO-48213\.pdf.*Caption 2\..*Task done: Mount the rack.*Ground bar added\..*Caption 1\./,
+    /WO-48213\.pdf.*Caption-2.*Task done: Mount the rack.*Ground bar added\..*Caption-1/,
   );
   assert.match(pdf.pages.at(-1).text, /^Customer sign-off.*Dana Reyes/s);
 });
