@@ -21,6 +21,9 @@ import { TaskRow } from './task-row';
 import { TaskTextSheet } from './task-text-sheet';
 import { useTaskList } from './use-task-list';
 
+/** The end of a longer list is not laid out yet, so `scrollToEnd` would stop at an arbitrary row. */
+const MAX_SCROLL_TO_END_COUNT = 25;
+
 export function TasksTab(): ReactElement {
   const { tasks, toggle, move, remove } = useTaskList();
   const currentTimestamp = useCurrentTimestamp();
@@ -59,7 +62,9 @@ export function TasksTab(): ReactElement {
       <AddTaskSheet
         isOpen={addSheet.isOpen}
         onClose={addSheet.close}
-        onAdded={() => listRef.current?.scrollToEnd()}
+        onAdded={() => {
+          if (tasks.length <= MAX_SCROLL_TO_END_COUNT) listRef.current?.scrollToEnd();
+        }}
       />
       {menuTask && (
         <MenuSheet
