@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppBar } from '@/components/ui/app-bar';
 import { RoundButton } from '@/components/ui/round-button';
@@ -38,8 +38,9 @@ export function PageViewer({
 }: PageViewerProps): ReactElement {
   const [pageIndex, setPageIndex] = useState(0);
   const [isGridOpen, setIsGridOpen] = useState(false);
-  // In a short window the controls move to the app bar, which leaves the height to the page.
-  const isShortWindow = useIsShortWindow();
+  // On a phone in landscape the controls move to the app bar, which leaves the height to the page.
+  const { width, height } = useWindowDimensions();
+  const isPhoneLandscape = useIsShortWindow() && width > height;
   useDisabledSwipeBack();
   useAndroidBackButton(isGridOpen, () => setIsGridOpen(false));
 
@@ -70,7 +71,7 @@ export function PageViewer({
     );
   }
 
-  const buttonBackground = isShortWindow ? 'surface' : 'surfaceVariant';
+  const buttonBackground = isPhoneLandscape ? 'surface' : 'surfaceVariant';
   const controls = (
     <>
       {hasSeveralPages && (
@@ -91,7 +92,7 @@ export function PageViewer({
           />
         </>
       )}
-      <View style={!isShortWindow && styles.action}>{renderAction(pageIndex)}</View>
+      <View style={!isPhoneLandscape && styles.action}>{renderAction(pageIndex)}</View>
     </>
   );
   const bottomBar = (
@@ -101,7 +102,7 @@ export function PageViewer({
   );
 
   return (
-    <Screen isFullWidth footer={!isShortWindow && bottomBar}>
+    <Screen isFullWidth footer={!isPhoneLandscape && bottomBar}>
       <AppBar title={title} subtitle={hasSeveralPages ? pageLabel : subtitle}>
         {hasSeveralPages && (
           <RoundButton
@@ -110,14 +111,14 @@ export function PageViewer({
             onPress={() => setIsGridOpen(true)}
           />
         )}
-        {isShortWindow && controls}
+        {isPhoneLandscape && controls}
       </AppBar>
-      <View style={[styles.page, !isShortWindow && styles.pageUnderBar]}>
+      <View style={[styles.page, !isPhoneLandscape && styles.pageUnderBar]}>
         {page && (
           <PageViewport
             page={page}
             label={hasSeveralPages ? `${title}, ${pageLabel}` : title}
-            insets={{ bottom: isShortWindow ? 0 : RADIUS.bottomBar }}
+            insets={{ bottom: isPhoneLandscape ? 0 : RADIUS.bottomBar }}
             onSwipe={(direction) => turnPage(direction === 'next' ? 1 : -1)}
           />
         )}
