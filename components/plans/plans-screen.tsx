@@ -63,6 +63,7 @@ export function PlansScreen({ isBeforeNewJob }: { isBeforeNewJob: boolean }): Re
           onSelect={setChosenPlanId}
           onRetry={billingStore.loadPrices}
         />
+        <View style={styles.spacer} />
         <View style={styles.actions}>
           {result && <Banner {...BILLING_NOTICES[result]} style={styles.notice} />}
           {showsBuyButton && (
@@ -135,7 +136,15 @@ function ManageSubscriptionButton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
-  actions: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.sm },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+  },
+  // Holds the buttons at the bottom of a phone, and near the prices on a tablet.
+  spacer: { flexGrow: 1, maxHeight: 180, marginTop: -SPACING.md },
+  actions: { gap: SPACING.sm },
   notice: { marginBottom: SPACING.xs },
 });

@@ -76,7 +76,7 @@ export function DataUsageCard(): ReactElement {
           {segments.map(({ label, color, bytes }) => (
             <View key={label} style={styles.legendEntry}>
               <View style={[styles.swatch, { backgroundColor: color }]} />
-              <Typography variant="secondary" color="onSurfaceVariant" isTabular>
+              <Typography variant="caption" color="onSurfaceVariant">
                 {label} {formatBytes(bytes)}
               </Typography>
             </View>
@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
   bar: { height: 10, flexDirection: 'row', gap: 2, borderRadius: 4 },
   segment: { width: 6, borderRadius: 4 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, rowGap: SPACING.xs },
-  legendEntry: { minWidth: '45%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6 },
+  legendEntry: { minWidth: '50%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 8, height: 8, borderRadius: RADIUS.round },
 });

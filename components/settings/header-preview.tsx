@@ -61,7 +61,7 @@ function LogoImage({ path }: { path: string }): ReactElement {
       allowDownscaling={false}
       onLoad={({ source }) => setAspectRatio(source.width / source.height)}
       onError={() => setHasFailed(true)}
-      style={{ width, height: MAX_LOGO_SIZE.height }}
+      style={[styles.logo, { width }]}
     />
   );
 }
@@ -69,6 +69,7 @@ function LogoImage({ path }: { path: string }): ReactElement {
 const styles = StyleSheet.create({
   page: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADIUS.card, backgroundColor: PAGE_COLOR },
   header: { minHeight: MAX_LOGO_SIZE.height, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  logo: { maxWidth: '30%', height: MAX_LOGO_SIZE.height },
   lines: { flex: 1 },
   rule: { height: 3, backgroundColor: LIGHT_COLORS.primary },
 });
