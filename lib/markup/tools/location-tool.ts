@@ -1,11 +1,7 @@
-import { getDistance } from '@/lib/geometry/points';
-import { containsPoint } from '@/lib/geometry/rects';
 import type { Point } from '@/lib/geometry/types';
-import type { Annotation, LocationAnnotation } from '@/lib/markup/annotation';
-import { getAnnotationFrame } from '@/lib/markup/annotation-bounds';
-import { getSymbolScale } from '@/lib/markup/annotation-metrics';
+import type { LocationAnnotation } from '@/lib/markup/annotation';
 import { clampToPage } from '@/lib/markup/coordinates';
-import { SYMBOL_SIZE } from '@/lib/markup/device-symbols';
+import { findSmallestWithin } from '@/lib/markup/hit-test';
 import { getNextDeviceLabel, getNextPinNumber } from '@/lib/markup/numbering';
 
 import { dragOrOpenAnnotation, isHoldingAnnotation } from './drag-annotation';
@@ -19,9 +15,9 @@ export function createLocationTool(type: LocationAnnotation['type']): Tool {
     if (event.type === 'cancel') return IDLE_RESULT;
     const position = clampToPage(event.point, context.content.pageSize);
     if (event.type === 'down') {
-      const existing = context.content.annotations
-        .filter((annotation) => annotation.type === type && isOnSymbol(annotation, position))
-        .at(-1);
+      const locations = context.content.annotations.filter((annotation) => annotation.type === type);
+      // Without a tolerance, so that a neighbour can be placed right beside it.
+      const existing = findSmallestWithin(locations, position, 0);
       if (existing) return { state: { status: 'pressing', origin: event.point, annotation: existing } };
       return { state: { status: 'placing', annotation: createLocation(type, position, context) } };
     }
@@ -32,12 +28,6 @@ export function createLocationTool(type: LocationAnnotation['type']): Tool {
       ? { state: { ...state, annotation } }
       : { state: IDLE_STATE, changes: [annotation] };
   };
-}
-
-/** Without a tolerance or the label, so that a neighbour can be placed right beside it. */
-function isOnSymbol(annotation: Annotation, point: Point): boolean {
-  if (annotation.type !== 'device') return containsPoint(getAnnotationFrame(annotation), point);
-  return getDistance(annotation.position, point) <= (SYMBOL_SIZE / 2) * getSymbolScale(annotation);
 }
 
 function createLocation(
