@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { NoteRecorderSheet } from '@/components/notes/note-recorder-sheet';
 import { ActionButton } from '@/components/ui/action-button';
-import { Icon, type IconName } from '@/components/ui/icon';
+import { BarButton } from '@/components/ui/bar-button';
 import { BottomBar } from '@/components/ui/screen-footer';
-import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
 import { ActiveWorkItemChip } from '@/components/work-items/work-item-chip';
-import { DARK_COLORS, MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useJobRecord } from '@/context/job-context';
 import { useSheet } from '@/hooks/use-sheet';
 
@@ -34,18 +33,13 @@ export function CaptureBar(): ReactElement {
         <ActiveWorkItemChip />
       </View>
       <View style={styles.buttons}>
-        <CaptureButton label="Add" icon="paperclip" onPress={addMenu.open} />
-        <CaptureButton
+        <BarButton label="Add" icon="paperclip" onPress={addMenu.open} />
+        <BarButton
           label="Markup"
           icon="floor-plan"
           onPress={() => router.navigate({ pathname: '/jobs/[jobId]/markup', params: { jobId } })}
         />
-        <CaptureButton
-          label="Note"
-          accessibilityLabel="Record note"
-          icon="microphone"
-          onPress={recorder.open}
-        />
+        <BarButton label="Note" accessibilityLabel="Record note" icon="microphone" onPress={recorder.open} />
         <ActionButton
           label="Photo"
           icon="camera"
@@ -62,45 +56,8 @@ export function CaptureBar(): ReactElement {
   );
 }
 
-interface CaptureButtonProps {
-  label: string;
-  accessibilityLabel?: string;
-  icon: IconName;
-  onPress: () => void;
-}
-
-function CaptureButton({
-  label,
-  accessibilityLabel = label,
-  icon,
-  onPress,
-}: CaptureButtonProps): ReactElement {
-  return (
-    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.button}>
-      <Icon name={icon} />
-      <Typography
-        variant="caption"
-        weight="semibold"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
-      >
-        {label}
-      </Typography>
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
   filingRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: 18 },
   buttons: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.md },
-  button: {
-    flex: 1,
-    minHeight: SIZE.row,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    borderRadius: RADIUS.card,
-    backgroundColor: DARK_COLORS.surfaceVariant,
-  },
   photoButton: { flex: 1.75, paddingHorizontal: 0, gap: 6 },
 });

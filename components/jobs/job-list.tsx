@@ -7,6 +7,7 @@ import { ActionButton } from '@/components/ui/action-button';
 import { Banner } from '@/components/ui/banner';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { useBottomPadding } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
 import { StateMessage } from '@/components/ui/state-message';
 import { SIZE, SPACING } from '@/constants/theme';
 import { useCurrentTimestamp } from '@/hooks/use-current-timestamp';
@@ -15,7 +16,6 @@ import { filterJobs, searchJobs, sortJobs, type StatusFilter } from '@/lib/jobs/
 import type { JobSummary } from '@/lib/storage/schemas/job-summary';
 
 import { JobCard } from './job-card';
-import { SearchField } from './search-field';
 import { STATUS_LABELS } from './status-badge';
 import { UNREADABLE_JOB_TEXTS } from './unreadable-job-screen';
 
@@ -47,7 +47,12 @@ export function JobList(): ReactElement {
 
   return (
     <View style={styles.container}>
-      <SearchField query={query} onChangeQuery={(nextQuery) => changeCriteria(nextQuery, statusFilter)} />
+      <SearchField
+        label="Search jobs or customers"
+        style={styles.search}
+        query={query}
+        onChangeQuery={(nextQuery) => changeCriteria(nextQuery, statusFilter)}
+      />
       <ChipRow>
         {STATUS_FILTERS.map((filter) => (
           <Chip
@@ -111,5 +116,6 @@ export function JobList(): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flex: 1, gap: SPACING.md },
+  search: { marginHorizontal: SPACING.lg },
   row: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
 });

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -96,6 +96,7 @@ function PromptForm({
   onFinish,
   ...fieldProps
 }: PromptFormProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(initialText);
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -118,13 +119,15 @@ function PromptForm({
     const message = getErrorMessage(text.trim());
     setErrorMessage(message);
     if (message !== undefined || !(await onSubmit(text.trim()))) return;
-    if (staysOpen) changeText('');
-    else onFinish();
+    if (!staysOpen) return onFinish();
+    changeText('');
+    inputRef.current?.focus();
   }, SAVE_FAILURE_MESSAGE);
 
   return (
     <>
       <TextField
+        ref={inputRef}
         autoFocus
         submitBehavior={fieldProps.multiline ? 'newline' : 'submit'}
         returnKeyType={fieldProps.multiline ? 'default' : 'done'}

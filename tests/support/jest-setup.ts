@@ -14,3 +14,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 56 }),
 }));
+
+// @exodus/bytes takes Node's Buffer as proof that TextDecoder is native, but Expo's decodes only UTF-8. Loading it
+// without Buffer, as on a phone, selects the decoders that ship.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+jest.requireActual('@exodus/bytes/encoding-lite.js');
+globalThis.Buffer = nodeBuffer;

@@ -1,27 +1,30 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { RoundButton } from '@/components/ui/round-button';
 import { FONT_FAMILY, MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
-const SEARCH_LABEL = 'Search jobs or customers';
+import { useCardColor } from './card';
+import { Icon } from './icon';
+import { RoundButton } from './round-button';
 
 interface SearchFieldProps {
+  label: string;
   query: string;
   onChangeQuery: (query: string) => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactElement {
+export function SearchField({ label, query, onChangeQuery, style }: SearchFieldProps): ReactElement {
   const colors = useColors();
+  const backgroundColor = useCardColor();
   return (
-    <View style={[styles.field, { backgroundColor: colors.surface }]}>
+    <View style={[styles.field, { backgroundColor }, style]}>
       <Icon name="magnify" color="onSurfaceVariant" />
       <TextInput
         role="searchbox"
-        aria-label={SEARCH_LABEL}
-        placeholder={SEARCH_LABEL}
+        aria-label={label}
+        placeholder={label}
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         autoCorrect={false}
@@ -49,7 +52,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    marginHorizontal: SPACING.lg,
     paddingLeft: 14,
     borderRadius: RADIUS.field,
   },
