@@ -28,6 +28,7 @@ export function PhotoStrip({ photos, selectedId, onSelect }: PhotoStripProps): R
       <FlatList
         ref={listRef}
         horizontal
+        style={styles.list}
         data={photos}
         extraData={selectedId}
         showsHorizontalScrollIndicator={false}
@@ -64,6 +65,7 @@ export function PhotoStrip({ photos, selectedId, onSelect }: PhotoStripProps): R
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  list: { flex: 1 },
   item: {
     width: ITEM_SIZE,
     height: ITEM_SIZE,

@@ -1,7 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 
+import { DURATION_MS } from '@/constants/theme';
 import type { Capture } from '@/lib/storage/schemas/capture';
 import { findCaptureRowIndex, type TimelineRow } from '@/lib/timeline/timeline-rows';
 
@@ -16,15 +17,23 @@ export function useRevealAddedCapture(
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
   const knownCountRef = useRef(captures.length);
   const isFocused = useIsFocused();
+  const captureCount = captures.length;
+
+  const revealLastCapture = useEffectEvent(() => {
+    const capture = captures.at(-1);
+    const index = capture ? findCaptureRowIndex(rows, capture.id) : -1;
+    if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+  });
 
   useEffect(() => {
-    // A covered screen may have no layout to scroll in.
     if (!isFocused) return;
-    const addedCapture = captures.length > knownCountRef.current ? captures.at(-1) : undefined;
-    knownCountRef.current = captures.length;
-    const index = addedCapture ? findCaptureRowIndex(rows, addedCapture.id) : -1;
-    if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
-  }, [captures, rows, isFocused]);
+    const hasAddedCapture = captureCount > knownCountRef.current;
+    knownCountRef.current = captureCount;
+    if (!hasAddedCapture) return;
+    // A screen that has just been uncovered measures its rows again first.
+    const timeout = setTimeout(() => revealLastCapture(), DURATION_MS.long);
+    return () => clearTimeout(timeout);
+  }, [captureCount, isFocused]);
 
   return listRef;
 }
