@@ -6,7 +6,8 @@ import type { Page } from 'playwright-core';
 /** A path on this computer, or a file in memory. */
 export type ChosenFile = string | { name: string; contents: string | Uint8Array };
 
-const EXPORT_TIMEOUT_MS = 180_000;
+/** Longer than an action's timeout, so that a failure names the action. It also covers an export. */
+const SYSTEM_UI_TIMEOUT_MS = 180_000;
 
 async function createFilePayload(
   file: ChosenFile,
@@ -21,7 +22,10 @@ export async function answerFileChooser(
   openChooser: () => Promise<unknown>,
   files: ChosenFile[],
 ): Promise<void> {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openChooser()]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser', { timeout: SYSTEM_UI_TIMEOUT_MS }),
+    openChooser(),
+  ]);
   // Playwright limits files in memory to 50 MB, and does not mix them with paths.
   const paths = files.filter((file) => typeof file === 'string');
   await chooser.setFiles(
@@ -31,7 +35,7 @@ export async function answerFileChooser(
 
 export async function downloadSharedPdf(page: Page): Promise<{ fileName: string; bytes: Uint8Array }> {
   const shareSheet = page.locator('dialog.share-sheet');
-  await shareSheet.waitFor({ timeout: EXPORT_TIMEOUT_MS });
+  await shareSheet.waitFor({ timeout: SYSTEM_UI_TIMEOUT_MS });
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     shareSheet.getByText('Download', { exact: true }).tap(),

@@ -4,6 +4,8 @@ import type { Point } from '@/lib/geometry/types';
 
 const DEFAULT_STEP_COUNT = 12;
 const LONG_PRESS_DURATION_MS = 700;
+/** Chromium takes a finger that lifts within 80 ms of moving as a fling, and drops the next tap to stop it. */
+const LIFT_DELAY_MS = 100;
 
 /** Real touch events, at points in the window. Each event is followed by one animation frame. */
 export interface TouchInput {
@@ -29,10 +31,14 @@ export function interpolatePoints(start: Point, end: Point, stepCount = DEFAULT_
 }
 
 export function createTouchInput(page: Page, session: CDPSession): TouchInput {
+  let isMoving = false;
+
   async function dispatchTouch(
     type: 'touchStart' | 'touchMove' | 'touchEnd',
     points: Point[],
   ): Promise<void> {
+    if (type === 'touchEnd' && isMoving) await page.waitForTimeout(LIFT_DELAY_MS);
+    isMoving = type === 'touchMove';
     const touchPoints = points.map(({ x, y }, id) => ({ x, y, id }));
     await session.send('Input.dispatchTouchEvent', { type, touchPoints });
     await page.evaluate(() => new Promise(requestAnimationFrame));
