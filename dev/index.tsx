@@ -7,6 +7,7 @@ import { createPreviewBridge } from './browser/preview-bridge';
 import { selectPreviewMode } from './browser/preview-mode';
 import { startFileServiceWorker } from './browser/private-file-system';
 import { readStoredSettings } from './browser/stored-settings';
+import { suppressEmulatedClicks } from './browser/touch-behavior';
 import { renderWorkbench } from './browser/workbench/workbench';
 
 async function startPreview(): Promise<void> {
@@ -14,6 +15,7 @@ async function startPreview(): Promise<void> {
   // The workbench loads this page again in its frame, where the mode is `bare`.
   if (mode === 'framed') return renderWorkbench();
 
+  suppressEmulatedClicks();
   await startFileServiceWorker();
   const services = createBrowserServices(readStoredSettings());
   window.previewBridge = createPreviewBridge(services, () => registerApp(services));

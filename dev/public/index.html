@@ -31,6 +31,10 @@
         -webkit-tap-highlight-color: transparent;
         scrollbar-width: none;
       }
+      /* Chromium would scroll the list instead of passing the drag on. */
+      [aria-label='Drag to reorder'] {
+        touch-action: none;
+      }
     </style>
   </head>
   <body>

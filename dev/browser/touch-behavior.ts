@@ -1,0 +1,23 @@
+/**
+ * Chromium follows a touch with a click on whatever is under the finger by then, such as the backdrop of a
+ * sheet that the touch opened. A phone presses only the view where the touch began.
+ */
+export function suppressEmulatedClicks(): void {
+  let touchedElement: Element | undefined;
+
+  function handleTouchStart(event: TouchEvent): void {
+    if (!(event.target instanceof Element)) return;
+    touchedElement = event.target;
+    // A gesture handler's view reads pointer events, which still arrive. Emulated ones would move the focus.
+    if (getComputedStyle(touchedElement).touchAction === 'none') event.preventDefault();
+  }
+
+  function handleClick(event: PointerEvent): void {
+    if (event.pointerType !== 'touch' || !(event.target instanceof Element)) return;
+    const control = event.target.closest('[role]');
+    if (control && touchedElement?.isConnected && !control.contains(touchedElement)) event.stopPropagation();
+  }
+
+  document.addEventListener('touchstart', handleTouchStart, { passive: false });
+  document.addEventListener('click', handleClick, { capture: true });
+}
