@@ -139,7 +139,7 @@ export function renderStyles(contentSize: Size): Html {
     .totals {
       display: flex;
       margin-top: 16pt;
-      padding: 10pt 16pt;
+      padding: 11pt 16pt 8pt;
       border-radius: 9pt;
       background: ${background};
     }
@@ -177,7 +177,7 @@ export function renderStyles(contentSize: Size): Html {
       padding: 4pt 0;
     }
     .entry-time {
-      width: 56pt;
+      width: 60pt;
     }
     .note {
       padding-left: 9pt;
