@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/icon';
+import { BarButton } from '@/components/ui/bar-button';
 import { RoundButton } from '@/components/ui/round-button';
 import { BottomBar } from '@/components/ui/screen-footer';
-import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
-import { DARK_COLORS, MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { getPhotoOriginLabel } from '@/lib/captures/capture-labels';
 import { joinDetails } from '@/lib/format/join-details';
 import type { PhotoCapture } from '@/lib/storage/schemas/capture';
@@ -68,28 +67,9 @@ export function PhotoViewerBar({
         <BarButton label="Caption" icon="text-short" onPress={onCaption} />
         <BarButton label="Mark up" icon="draw" onPress={onMarkUp} />
         <BarButton label="Move" icon="map-marker-right-outline" onPress={onMove} />
-        <BarButton label="Delete" icon="trash-can-outline" onPress={onDelete} />
+        <BarButton label="Delete" icon="trash-can-outline" color="error" onPress={onDelete} />
       </View>
     </BottomBar>
-  );
-}
-
-function BarButton({
-  label,
-  icon,
-  onPress,
-}: {
-  label: string;
-  icon: IconName;
-  onPress: () => void;
-}): ReactElement {
-  return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
-      <Icon name={icon} />
-      <Typography variant="caption" weight="semibold" maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
-        {label}
-      </Typography>
-    </Touchable>
   );
 }
 
@@ -97,13 +77,4 @@ const styles = StyleSheet.create({
   details: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm, paddingHorizontal: SPACING.md },
   texts: { flex: 1, alignSelf: 'center', paddingLeft: SPACING.sm },
   buttons: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.md },
-  button: {
-    flex: 1,
-    minHeight: SIZE.row,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    borderRadius: RADIUS.card,
-    backgroundColor: DARK_COLORS.surfaceVariant,
-  },
 });

@@ -88,10 +88,11 @@ export function CardBodyRow({ row, columnCount, interaction }: CardBodyRowProps)
   }
 
   const { capture } = row;
+  const isNote = row.type === 'note';
   return (
     <View style={rowStyle}>
       <TimeColumn capture={capture} interaction={interaction} />
-      <View style={styles.content}>
+      <View aria-hidden={isNote && interaction?.selectedIds !== undefined} style={styles.content}>
         {capture.type === 'markup' ? (
           <MarkupPreview markup={capture} interaction={interaction} />
         ) : (
@@ -108,7 +109,7 @@ export function CardBodyRow({ row, columnCount, interaction }: CardBodyRowProps)
           </Typography>
         )}
       </View>
-      {capture.type !== 'markup' && <SelectionOverlay capture={capture} interaction={interaction} />}
+      {isNote && <SelectionOverlay capture={capture} interaction={interaction} />}
     </View>
   );
 }

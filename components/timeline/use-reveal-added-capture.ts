@@ -30,7 +30,7 @@ export function useRevealAddedCapture(
     const hasAddedCapture = captureCount > knownCountRef.current;
     knownCountRef.current = captureCount;
     if (!hasAddedCapture) return;
-    // A screen that has just been uncovered measures its rows again first.
+    // Waits for the covering screen or sheet to leave, so that the scroll can be seen.
     const timeout = setTimeout(() => revealLastCapture(), DURATION_MS.long);
     return () => clearTimeout(timeout);
   }, [captureCount, isFocused]);

@@ -6,12 +6,13 @@ import { useCardColor } from '@/components/ui/card';
 import { playHaptic } from '@/components/ui/haptics';
 import type { IconName } from '@/components/ui/icon';
 import { MenuRow } from '@/components/ui/menu-row';
-import { TextField } from '@/components/ui/text-field';
+import { SearchField } from '@/components/ui/search-field';
 import { Typography } from '@/components/ui/typography';
-import { RADIUS } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { filterByLabel } from '@/lib/work-items/work-item-names';
 
-/** More options than this do not fit a small phone, so the list gets a search field. */
-const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8;
+/** More work items than this do not fit a phone, so their list gets a search field. */
+export const MAX_COUNT_WITHOUT_SEARCH = 8;
 
 export interface WorkItemOption {
   key: string;
@@ -31,25 +32,16 @@ interface WorkItemOptionListProps {
 /** The content of a sheet that lists work items. Give the sheet `isScrollable={false}`. */
 export function WorkItemOptionList({ options, onCreate }: WorkItemOptionListProps): ReactElement {
   const cardStyle = [styles.card, { backgroundColor: useCardColor() }];
-  const [searchText, setSearchText] = useState('');
-  const query = searchText.trim();
-  const matches = options.filter(({ label }) => label.toLowerCase().includes(query.toLowerCase()));
+  const [query, setQuery] = useState('');
+  const matches = filterByLabel(options, query);
 
   return (
     <>
-      {options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH && (
-        <TextField
-          label="Search work items"
-          autoCorrect={false}
-          returnKeyType="search"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+      {options.length > MAX_COUNT_WITHOUT_SEARCH && (
+        <SearchField label="Search work items" query={query} onChangeQuery={setQuery} />
       )}
       {matches.length === 0 ? (
-        <Typography color="onSurfaceVariant" isCentered>
-          No work item matches “{query}”.
-        </Typography>
+        <NoMatchMessage query={query} />
       ) : (
         // Unlike FlashList, FlatList takes its height from its content, so a short list gives a short sheet.
         <FlatList
@@ -81,14 +73,23 @@ export function WorkItemOptionList({ options, onCreate }: WorkItemOptionListProp
           icon="plus"
           variant="primary"
           style={cardStyle}
-          onPress={() => onCreate(matches.length === 0 ? query : undefined)}
+          onPress={() => onCreate(matches.length === 0 ? query.trim() : undefined)}
         />
       )}
     </>
   );
 }
 
+export function NoMatchMessage({ query }: { query: string }): ReactElement {
+  return (
+    <Typography color="onSurfaceVariant" isCentered style={styles.noMatch}>
+      No work item matches “{query.trim()}”.
+    </Typography>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.card },
+  noMatch: { padding: SPACING.lg },
   list: { flexGrow: 0 },
 });

@@ -31,3 +31,9 @@ export function validateWorkItemName(
   if (duplicate && duplicate.id !== renamedWorkItemId) return `This job already has “${duplicate.name}”.`;
   return undefined;
 }
+
+/** The items whose `label` contains `query`, ignoring letter case and the spaces around `query`. */
+export function filterByLabel<Item extends { label: string }>(items: readonly Item[], query: string): Item[] {
+  const lowerCaseQuery = query.trim().toLowerCase();
+  return items.filter(({ label }) => label.toLowerCase().includes(lowerCaseQuery));
+}

@@ -196,8 +196,16 @@ describe('the Work items tab', () => {
     expect(screen).toHavePathnameWithParams(`${JOB_URL}/markup/${markup.id}?annotationId=pin-3`);
   });
 
-  test('a search finds one of 500 work items in the picker', async () => {
+  test('a search finds one of 500 work items in the tab', async () => {
     await openWorkItems(buildLargeTimelineRecord(0, 500));
+
+    await typeText('Search work items', 'drop 487');
+
+    expect(screen.getByRole('radio')).toHaveAccessibleName(/^Drop 487/);
+  });
+
+  test('a search finds one of 500 work items in the picker', async () => {
+    await renderApp({ url: JOB_URL, records: [buildLargeTimelineRecord(0, 500)] });
 
     await pressControl('Filing to General');
     await typeText('Search work items', 'drop 487');
