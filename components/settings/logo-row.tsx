@@ -34,6 +34,7 @@ export function LogoRow(): ReactElement {
     if (file) await saveLogo(services, editProfile, file);
   }, 'That logo wasn’t saved. Free up some space, or try another image.');
   const logoRemoval = useAsyncAction(() => removeLogo(services, editProfile), SAVE_FAILURE_MESSAGE);
+  const actionLabel = hasLogo ? 'Change' : 'Add';
   const chooseFile = { label: 'Choose a file', onPress: () => logoChange.run('files') };
 
   return (
@@ -43,9 +44,9 @@ export function LogoRow(): ReactElement {
           label="Logo"
           icon="image-outline"
           leading={logoChange.isRunning ? <Spinner /> : undefined}
-          value={hasLogo ? 'Change' : 'Add'}
+          value={logoChange.isRunning ? 'Saving…' : actionLabel}
           trailingIcon="chevron-right"
-          onPress={menuSheet.open}
+          onPress={() => !logoChange.isRunning && menuSheet.open()}
         />
       </RowCard>
       <MenuSheet
