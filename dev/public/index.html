@@ -35,6 +35,11 @@
       [aria-label='Drag to reorder'] {
         touch-action: none;
       }
+      /* A phone keeps a covered screen's layout. Under display: none, its lists would lose their scroll position. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
