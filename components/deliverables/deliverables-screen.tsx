@@ -42,11 +42,7 @@ export function DeliverablesScreen(): ReactElement {
     <Screen>
       <AppBar title="Signed PDFs" />
       {deliverables.length === 0 ? (
-        <StateMessage
-          icon="file-sign"
-          title="Nothing signed yet"
-          message="Each PDF that the customer signs is kept here."
-        >
+        <StateMessage icon="file-sign" title="Nothing signed yet" message="Every signed PDF is kept here.">
           <ActionButton
             label="Sign & export"
             onPress={() => router.replace({ pathname: '/jobs/[jobId]/sign', params: { jobId: job.id } })}

@@ -77,6 +77,8 @@ function DeliverableDetails({
     return () => clearTimeout(timeout);
   }, [opensShareSheet]);
 
+  const openSignScreen = (): void => router.replace({ pathname: '/jobs/[jobId]/sign', params: { jobId } });
+
   if (cover.status === 'failed') {
     return (
       <Screen>
@@ -85,12 +87,9 @@ function DeliverableDetails({
           icon="file-alert-outline"
           tone="error"
           title="This PDF can’t be opened"
-          message="Its file is missing or damaged. The job is still here, so the customer can sign a new one."
+          message="Its file is missing or damaged. Ask the customer to sign a new one."
         >
-          <ActionButton
-            label="Sign & export"
-            onPress={() => router.replace({ pathname: '/jobs/[jobId]/sign', params: { jobId } })}
-          />
+          <ActionButton label="Sign & export" onPress={openSignScreen} />
         </StateMessage>
       </Screen>
     );
@@ -113,7 +112,11 @@ function DeliverableDetails({
         </ScreenFooter>
       }
     >
-      <AppBar navigationType="close" />
+      <AppBar navigationType="close">
+        {state === 'outdated' && (
+          <ActionButton label="Sign again" variant="tonal" size="compact" onPress={openSignScreen} />
+        )}
+      </AppBar>
       <ScrollView contentContainerStyle={styles.content}>
         <ReportCover cover={cover} hasCheck={state === 'current'} />
         <View style={styles.texts}>

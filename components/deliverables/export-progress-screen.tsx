@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/ui/action-button';
 import { ProgressTrack } from '@/components/ui/progress-track';
 import { Screen } from '@/components/ui/screen';
-import { ScreenFooter } from '@/components/ui/screen-footer';
 import { StateMessage } from '@/components/ui/state-message';
+import { SPACING } from '@/constants/theme';
 import { useAndroidBackButton } from '@/hooks/use-android-back-button';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { ExportStatus } from '@/lib/deliverables/export-status';
@@ -17,24 +17,20 @@ interface ExportProgressScreenProps {
   onCancel: () => void;
 }
 
+/** Cancel is not in the footer, where the second tap of a double tap on Generate PDF would land. */
 export function ExportProgressScreen({ status, onCancel }: ExportProgressScreenProps): ReactElement {
   useAndroidBackButton(true, onCancel);
   useAnnouncement(TITLE);
   return (
-    <Screen
-      footer={
-        <ScreenFooter>
-          <ActionButton label="Cancel" variant="secondary" onPress={onCancel} />
-        </ScreenFooter>
-      }
-    >
+    <Screen>
       <StateMessage icon="file-pdf-box" title={TITLE} message={status.label}>
         <ProgressTrack progress={status.fraction} accessibilityLabel="PDF progress" style={styles.track} />
+        <ActionButton label="Cancel" variant="secondary" onPress={onCancel} />
       </StateMessage>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { width: 240 },
+  track: { width: 240, marginBottom: SPACING.xxl },
 });

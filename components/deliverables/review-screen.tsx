@@ -12,6 +12,7 @@ import { Typography } from '@/components/ui/typography';
 import { SPACING } from '@/constants/theme';
 import { useJobRecord } from '@/context/job-context';
 import { useGoBack } from '@/hooks/use-go-back';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useLandscape } from '@/hooks/use-landscape';
 import { formatJobSubtitle } from '@/lib/jobs/job-details';
 
@@ -26,14 +27,17 @@ const SECTIONS = [
 export function ReviewScreen(): ReactElement {
   const { tasks } = useJobRecord();
   const goBack = useGoBack();
+  const isShortWindow = useIsShortWindow();
   const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('timeline');
   useLandscape();
   return (
     <Screen
       footer={
-        <ScreenFooter>
-          <ActionButton label="Back to signing" icon="draw-pen" onPress={goBack} />
-        </ScreenFooter>
+        !isShortWindow && (
+          <ScreenFooter>
+            <ActionButton label="Back to signing" icon="draw-pen" onPress={goBack} />
+          </ScreenFooter>
+        )
       }
     >
       <AppBar title="What’s included" />

@@ -55,7 +55,7 @@ export function SignOffForm({ control, onSubmit, sheets, children }: SignOffForm
             {children}
             {!isSideBySide && (
               <>
-                <SignerNameField control={control} />
+                <SignerNameField control={control} onDone={() => scrollViewRef.current?.scrollToEnd()} />
                 <SignatureCard control={control} />
               </>
             )}
@@ -72,7 +72,13 @@ export function SignOffForm({ control, onSubmit, sheets, children }: SignOffForm
   );
 }
 
-function SignerNameField({ control }: Pick<SignOffFormProps, 'control'>): ReactElement {
+function SignerNameField({
+  control,
+  onDone,
+}: {
+  control: Control<SignOff>;
+  onDone?: () => void;
+}): ReactElement {
   return (
     <Controller
       control={control}
@@ -88,6 +94,7 @@ function SignerNameField({ control }: Pick<SignOffFormProps, 'control'>): ReactE
           autoCorrect={false}
           returnKeyType="done"
           onChangeText={field.onChange}
+          onSubmitEditing={onDone}
         />
       )}
     />

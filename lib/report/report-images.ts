@@ -83,7 +83,7 @@ export function createUnreadableImageError(images: readonly ReportImage[], cause
     names.slice(0, MAX_NAMED_CAPTURE_COUNT).join(', ') +
     (unnamedCount > 0 ? ` and ${unnamedCount} more` : '');
   const remedies = [
-    images.some(({ type }) => type === 'photo') && 'delete the photo or take it again',
+    images.some(({ type }) => type === 'photo') && 'delete the photo and take it again',
     images.some(({ type }) => type === 'markup') && 'open the markup and save it again',
   ];
   return new UserFacingError(

@@ -317,6 +317,14 @@ describe('a signed job', () => {
     expect(await readStoredJob(services, DEFAULT_JOB_ID)).toEqual(record);
   });
 
+  test('View PDF opens it in the viewer', async () => {
+    await openSignedJob('/delivered?deliverableId=pdf-1');
+
+    await pressControl('View PDF');
+
+    expect(screen).toHavePathnameWithParams(`${JOB_URL}/viewer?deliverableId=pdf-1`);
+  });
+
   test('an earlier PDF is shared from the list', async () => {
     const { services, deliverables } = await openSignedJob('/deliverables');
 
