@@ -138,7 +138,7 @@ function NoTasksMessage({ onAddTask }: { onAddTask: () => void }): ReactElement 
     <StateMessage
       icon="format-list-checks"
       title="No tasks yet"
-      message="Tick off the work as you go. The PDF shows when each task was done."
+      message="Tick off work as you go, and the PDF shows when it was done."
     >
       <ActionButton
         label="Import checklist"
