@@ -7,7 +7,9 @@ const ANDROID_9_API_LEVEL = 28;
 module.exports = function withAndroidStoragePermissionLimit(config) {
   return withAndroidManifest(config, (modConfig) => {
     const { manifest } = modConfig.modResults;
-    const otherPermissions = manifest['uses-permission'].filter(({ $ }) => $['android:name'] !== PERMISSION_NAME);
+    const otherPermissions = manifest['uses-permission'].filter(
+      ({ $ }) => $['android:name'] !== PERMISSION_NAME,
+    );
     const attributes = {
       'android:name': PERMISSION_NAME,
       'android:maxSdkVersion': String(ANDROID_9_API_LEVEL),

@@ -22,7 +22,9 @@ function withRulesFile(config) {
   return withDangerousMod(config, [
     'android',
     async (modConfig) => {
-      const resourceDirectory = await AndroidConfig.Paths.getResourceFolderAsync(modConfig.modRequest.projectRoot);
+      const resourceDirectory = await AndroidConfig.Paths.getResourceFolderAsync(
+        modConfig.modRequest.projectRoot,
+      );
       const exclusions = { exclude: DOMAINS.map((domain) => ({ $: { domain, path: '.' } })) };
       await XML.writeXMLAsync({
         path: path.join(resourceDirectory, 'xml', `${RESOURCE_NAME}.xml`),
