@@ -32,8 +32,7 @@ export function usePhotoSession(initialSource: PhotoSource): PhotoSession {
   const failuresSheet = useSheet<PhotoBatch>();
   const isMountedRef = useRef(true);
 
-  async function addPhotosWith(adder: PhotoAdder): Promise<void> {
-    const batch = await adder.addPhotosTo(job.activeWorkItemId);
+  function showBatch(batch: PhotoBatch | undefined): void {
     if (!batch) return;
     setAddedIds((previousIds) => new Set([...previousIds, ...batch.savedIds]));
     setSelectedId(undefined);
@@ -44,6 +43,10 @@ export function usePhotoSession(initialSource: PhotoSource): PhotoSession {
     else showSnackbar(failureSummary);
   }
 
+  function addPhotosWith(adder: PhotoAdder): void {
+    void adder.addPhotosTo(job.activeWorkItemId).then(showBatch);
+  }
+
   const library = useAddPhotos('library');
   const camera = useAddPhotos('camera', {
     label: 'Choose from library',
@@ -51,7 +54,7 @@ export function usePhotoSession(initialSource: PhotoSource): PhotoSession {
   });
 
   function openSource(source: PhotoSource): void {
-    void addPhotosWith(source === 'camera' ? camera : library);
+    addPhotosWith(source === 'camera' ? camera : library);
   }
 
   const openInitialSource = useEffectEvent(() => openSource(initialSource));

@@ -7,6 +7,8 @@ import { signAndGenerate } from '@/dev/driver/draw-signature';
 import { isColorNear, readImagePixels } from '@/dev/driver/read-image';
 import { readPdf } from '@/dev/driver/read-pdf';
 import { buildJobRecord, buildPhoto, DEFAULT_JOB_ID } from '@/dev/record-builders';
+import { createSitePhoto } from '@/dev/samples/site-photo';
+import { buildLargeTimelineRecord } from '@/dev/samples/timeline-records';
 import { openTestPreview } from '@/tests/support/open-test-preview';
 import { addExifSegment } from '@/tests/support/photo-fixtures';
 
@@ -76,6 +78,21 @@ test('field fault: portrait photos are upright in the timeline, the editor and t
 
     assert.equal(pages.flatMap((page) => page.images).filter(isUpright).length, 4);
   });
+});
+
+test('the Timeline scrolls back to a library photo that was taken before everything else', async (context) => {
+  const preview = await openTestPreview(context, {
+    path: JOB_PATH,
+    records: [buildLargeTimelineRecord(100, 1)],
+  });
+  const contents = addExifSegment(createSitePhoto(), { dateTime: '2020:01:08 09:00:00' });
+  await preview.chooseFiles(() => preview.tapControl('Photo'), []);
+  await preview.chooseFiles(() => preview.tapControl('Library'), [{ name: 'old.jpg', contents }]);
+  await preview.waitForText('1 photo');
+
+  await preview.tapControl('Done');
+
+  await preview.waitForText('From library');
 });
 
 test('the viewer swipes to the next photo, and pans instead once it is zoomed', async (context) => {

@@ -16,6 +16,7 @@ function createTapSequence(...names: (string | RegExp)[]): (preview: Preview) =>
 export const scenes: Scene[] = [
   { name: 'empty', ...timeline, records: [buildJobRecord()] },
   { name: 'newest', ...timeline },
+  { name: 'missing-files', ...timeline, missingPaths: 'all' },
   { name: 'filter-sheet', ...timeline, prepare: createTapSequence('Filter by work item') },
   { name: 'filtered', ...timeline, prepare: createTapSequence('Filter by work item', 'Reception, 2') },
   { name: 'selection', ...timeline, prepare: createTapSequence('Select', /Panel A/) },
