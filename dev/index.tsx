@@ -8,6 +8,7 @@ import { selectPreviewMode } from './browser/preview-mode';
 import { startFileServiceWorker } from './browser/private-file-system';
 import { readStoredSettings } from './browser/stored-settings';
 import { suppressEmulatedClicks } from './browser/touch-behavior';
+import { emulatePinchWithWheel } from './browser/wheel-pinch';
 import { renderWorkbench } from './browser/workbench/workbench';
 
 async function startPreview(): Promise<void> {
@@ -16,6 +17,7 @@ async function startPreview(): Promise<void> {
   if (mode === 'framed') return renderWorkbench();
 
   suppressEmulatedClicks();
+  emulatePinchWithWheel();
   await startFileServiceWorker();
   const services = createBrowserServices(readStoredSettings());
   window.previewBridge = createPreviewBridge(services, () => registerApp(services));

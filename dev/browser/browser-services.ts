@@ -47,7 +47,7 @@ export function createBrowserServices(settings: FakeSettings): BrowserServices {
     pdfRenderer,
     photoPicker: createBrowserPhotoPicker(settings),
     printer: createFakePrinter(settings, writeTemporaryFile, printOnServer),
-    shareSheet: createBrowserShareSheet(pdfRenderer),
+    shareSheet: createBrowserShareSheet({ files, pdfRenderer }),
     viewCapture: createBrowserViewCapture(),
   };
 }

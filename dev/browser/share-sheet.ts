@@ -1,7 +1,7 @@
 import { createFakeShareSheet, type FakeShareSheet } from '@/dev/system.fake';
 import { formatBytes } from '@/lib/format/format-bytes';
 import { formatCount } from '@/lib/format/format-count';
-import type { PdfRenderer } from '@/lib/services/pdf-renderer';
+import type { Services } from '@/lib/services/services';
 
 import './share-sheet.css';
 import { createElement } from './create-element';
@@ -9,7 +9,13 @@ import { readFile } from './private-file-system';
 
 const THUMBNAIL_WIDTH_PX = 480;
 
-async function showShareDialog(pdfRenderer: PdfRenderer, uri: string, fileName: string): Promise<void> {
+type ShareSheetServices = Pick<Services, 'files' | 'pdfRenderer'>;
+
+async function showShareDialog(
+  { files, pdfRenderer }: ShareSheetServices,
+  uri: string,
+  fileName: string,
+): Promise<void> {
   const file = await readFile(uri);
   const pageSizes = await pdfRenderer.getPageSizes(uri);
   const region = { x: 0, y: 0, width: 1, height: 1, ...pageSizes[0] };
@@ -35,16 +41,17 @@ async function showShareDialog(pdfRenderer: PdfRenderer, uri: string, fileName: 
   await new Promise((resolve) => dialog.addEventListener('close', resolve));
   dialog.remove();
   URL.revokeObjectURL(downloadUrl);
+  await files.deleteFile(thumbnail.uri);
 }
 
 /** Shows the PDF with a Download button, and resolves when the dialog closes. */
-export function createBrowserShareSheet(pdfRenderer: PdfRenderer): FakeShareSheet {
+export function createBrowserShareSheet(services: ShareSheetServices): FakeShareSheet {
   const { sharedFiles, sharePdf } = createFakeShareSheet();
   return {
     sharedFiles,
     async sharePdf(uri, fileName) {
       await sharePdf(uri, fileName);
-      await showShareDialog(pdfRenderer, uri, fileName);
+      await showShareDialog(services, uri, fileName);
     },
   };
 }

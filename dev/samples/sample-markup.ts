@@ -87,9 +87,9 @@ export function createSampleMarkup({ rackId, receptionId, openOfficeId }: WorkIt
     createDevice('fixed_camera', 'CAM-01', green, 4.5, 23.3),
     createDevice('dome_camera', 'CAM-02', green, 90, 23.3),
     {
-      ...createBase('office-run', blue),
+      ...createBase('access-point-run', blue),
       type: 'cable_run',
-      points: [getPagePoint(12, 9.5), getPagePoint(12, 24), getPagePoint(43, 24), getPagePoint(43, 9.5)],
+      points: [getPagePoint(7, 8), getPagePoint(12, 8), getPagePoint(12, 23.3), getPagePoint(51, 23.3)],
     },
   ];
   const calibration = {

@@ -36,7 +36,7 @@ function Workbench(): ReactElement {
       <aside className="control-panel" aria-label="Control panel">
         <header>
           <h1>Demarc preview</h1>
-          <p>The phone app, with stand-ins for the phone.</p>
+          <p>Scroll over a drawing to pinch. The camera opens a file chooser.</p>
         </header>
         <OptionGroup label="Device" options={DEVICE_LABELS} value={deviceName} onChange={setDeviceName} />
         <OptionGroup

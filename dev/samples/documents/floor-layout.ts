@@ -57,7 +57,7 @@ function drawFurniture(page: PageDrawer, { x, y, width, height, furniture }: Roo
       for (const top of [y + 4.8, y + 11.2]) drawChair(page, left, top);
     }
   } else {
-    const rowTops = height > 20 ? [y + 7, y + 17] : [y + 2];
+    const rowTops = height > 20 ? [y + 7, y + 18] : [y + 2];
     for (let left = x + 5; left + 9 < x + width; left += 10) {
       for (const top of rowTops) {
         page.drawRect(getPageRect({ x: left, y: top, width: 6.5, height: 2.6 }), FURNITURE_STYLE);

@@ -1,5 +1,9 @@
+import { readViewport } from '@/dev/driver/read-viewport';
+import { getPagePoint } from '@/dev/samples/documents/floor-layout';
+import { FLOOR_PLAN_PAGE_SIZE } from '@/dev/samples/documents/floor-plan';
 import { SAMPLE_JOB_IDS } from '@/dev/samples/sample-job-ids';
 import type { Scene } from '@/dev/screenshots/scene';
+import { toScreenPoint } from '@/lib/viewport/viewport';
 
 export const scenes: Scene[] = [
   { name: 'jobs', hasSampleJobs: true },
@@ -12,7 +16,10 @@ export const scenes: Scene[] = [
     async prepare(preview) {
       const { captures } = await preview.readRecord(SAMPLE_JOB_IDS.cabling);
       const markupId = captures.find((capture) => capture.type === 'markup')?.id;
-      await preview.relaunch(`/jobs/${SAMPLE_JOB_IDS.cabling}/markup/${markupId}?annotationId=D-02`);
+      await preview.relaunch(`/jobs/${SAMPLE_JOB_IDS.cabling}/markup/${markupId}`);
+      const viewport = await readViewport(preview.page, FLOOR_PLAN_PAGE_SIZE);
+      await preview.touch.pinch(toScreenPoint(viewport, getPagePoint(-6, 26)), 30, 75);
+      // The second image is the sharp rendering of the visible region.
       await preview.page.getByTestId('page-viewport').locator('img').nth(1).waitFor();
     },
   },
