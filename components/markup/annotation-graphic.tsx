@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { G, Path, Rect, Text, type TextProps } from 'react-native-svg';
+import { G, Path, Rect, Text, type ColumnMajorTransformMatrix, type TextProps } from 'react-native-svg';
 
 import { FONT_FAMILY, PAGE_COLOR } from '@/constants/theme';
 import type { Point } from '@/lib/geometry/types';
@@ -68,8 +68,8 @@ export const AnnotationGraphic = memo(function AnnotationGraphic({
 });
 
 /** Text is laid out at its nominal size and then scaled, because tiny font sizes get coarse glyph spacing. */
-export function getLocalTransform({ x, y }: Point, scale: number): string {
-  return `translate(${x} ${y}) scale(${scale})`;
+export function getLocalTransform({ x, y }: Point, scale: number): ColumnMajorTransformMatrix {
+  return [scale, 0, 0, scale, x, y];
 }
 
 function LineGraphic({ annotation }: { annotation: PolylineAnnotation | ShapeAnnotation }): ReactElement {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ActionButton } from '@/components/ui/action-button';
 import { AppBar } from '@/components/ui/app-bar';
@@ -11,6 +12,8 @@ import type { MarkupSource } from '@/lib/storage/schemas/markup';
 
 import { useEditorAction, useEditorState } from './use-editor';
 
+const MIN_FULL_SUBTITLE_WIDTH = 375;
+
 interface EditorAppBarProps {
   source: MarkupSource;
   isSaving: boolean;
@@ -22,8 +25,9 @@ export function EditorAppBar({ source, isSaving, onSave }: EditorAppBarProps): R
   const isUndoable = useEditorState(canUndo);
   const isRedoable = useEditorState(canRedo);
   const applyAction = useEditorAction();
+  const hasRoomForPageNumber = useWindowDimensions().width >= MIN_FULL_SUBTITLE_WIDTH;
   const subtitle = joinDetails([
-    source.pageCount > 1 && `Page ${source.pageIndex + 1}`,
+    source.pageCount > 1 && hasRoomForPageNumber && `Page ${source.pageIndex + 1}`,
     annotationCount === 0 ? 'No marks' : formatCount(annotationCount, 'mark'),
   ]);
   return (

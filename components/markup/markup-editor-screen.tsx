@@ -9,7 +9,7 @@ import { useDisabledSwipeBack } from '@/hooks/use-disabled-swipe-back';
 import { useSheet } from '@/hooks/use-sheet';
 import type { LoadedMarkup } from '@/lib/markup-storage/load-markup';
 import type { Annotation, LocationAnnotation, TextAnnotation } from '@/lib/markup/annotation';
-import { getAnnotationBounds } from '@/lib/markup/annotation-bounds';
+import { getAnnotationBounds, getFocusRect } from '@/lib/markup/annotation-bounds';
 import { previewText, selectAnnotation } from '@/lib/markup/editor-actions';
 import { createEditorState } from '@/lib/markup/editor-state';
 import type { ToolRequest } from '@/lib/markup/tools/tool';
@@ -98,7 +98,7 @@ function EditorLayout({ markup, focusedAnnotation }: EditorLayoutProps): ReactEl
 
   function showAnnotation(annotation: Annotation): void {
     applyAction((state) => selectAnnotation(state, annotation.id));
-    viewportRef.current?.focusRect(getAnnotationBounds(annotation));
+    viewportRef.current?.focusRect(getFocusRect(annotation));
   }
 
   return (
@@ -115,7 +115,7 @@ function EditorLayout({ markup, focusedAnnotation }: EditorLayoutProps): ReactEl
         <EditorAppBar source={markup.source} isSaving={isSaving} onSave={saveAndLeave} />
         <EditorCanvas
           page={markup.page}
-          initialFocusRect={focusedAnnotation && getAnnotationBounds(focusedAnnotation)}
+          initialFocusRect={focusedAnnotation && getFocusRect(focusedAnnotation)}
           onRequest={handleRequest}
           viewportRef={viewportRef}
         />

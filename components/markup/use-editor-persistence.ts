@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import {
   useMarkupPersistence,
@@ -30,6 +30,7 @@ export function useEditorPersistence(markup: LoadedMarkup): EditorPersistence {
   const { showSnackbar } = useSnackbar();
   const goBack = useGoBack();
   const applyAction = useEditorAction();
+  const hasLeftRef = useRef(false);
   const isNew = !useJobRecord().captures.some(({ id }) => id === markup.id);
   const { captureView, isSaving, flushDraft, scheduleDraft, discardDraft, saveMarkup } =
     useMarkupPersistence(markup);
@@ -56,6 +57,9 @@ export function useEditorPersistence(markup: LoadedMarkup): EditorPersistence {
   );
 
   function leave(): void {
+    // A double tap must not pop a second screen.
+    if (hasLeftRef.current) return;
+    hasLeftRef.current = true;
     leaveGuard.allowLeave();
     if (leaveGuard.isAsking) leaveGuard.confirmLeave();
     else goBack();

@@ -1,16 +1,12 @@
 import { arePointsEqual } from '@/lib/geometry/points';
 import type { Point, Size } from '@/lib/geometry/types';
+import { toScreenPoint } from '@/lib/viewport/viewport';
 
 import type { Preview } from './open-preview';
+import { readViewport } from './read-viewport';
 
-/** Where `pagePoint` is in the window now. It waits for the viewport's first image, which covers the page. */
 export async function getWindowPoint({ page }: Preview, pagePoint: Point, pageSize: Size): Promise<Point> {
-  const bounds = await page.getByTestId('page-viewport').locator('img').first().boundingBox();
-  if (!bounds) throw new Error('the page image is not visible');
-  return {
-    x: bounds.x + (pagePoint.x * bounds.width) / pageSize.width,
-    y: bounds.y + (pagePoint.y * bounds.height) / pageSize.height,
-  };
+  return toScreenPoint(await readViewport(page, pageSize), pagePoint);
 }
 
 /** Waits until no sheet covers the page and the page is at rest, then taps `pagePoint`. */

@@ -1,5 +1,11 @@
 import { getDistance, interpolatePoints, listSegments } from '@/lib/geometry/points';
-import { getBoundingRect, getCenteredRect, inflateRect, uniteRects } from '@/lib/geometry/rects';
+import {
+  getBoundingRect,
+  getCenteredRect,
+  getRectCenter,
+  inflateRect,
+  uniteRects,
+} from '@/lib/geometry/rects';
 import type { Point, Rect } from '@/lib/geometry/types';
 
 import type { Annotation, DeviceAnnotation, PinAnnotation, TextAnnotation } from './annotation';
@@ -22,6 +28,8 @@ import { layOutText, measureText } from './text-layout';
 /** Holds a length of up to `9,999 ft 11 in`. */
 const MAX_RUN_LABEL_WIDTH = 104;
 const LABEL_DESCENT = 3;
+/** In screen points at the zoom where the annotation was made. */
+const MIN_FOCUS_SIDE = 140;
 
 /** The page rectangle that holds everything drawn for the annotation. */
 export const getAnnotationBounds = memoizeByReference((annotation: Annotation): Rect => {
@@ -42,6 +50,12 @@ export const getAnnotationBounds = memoizeByReference((annotation: Annotation): 
       return inflateRect(frame, halfStrokeWidth);
   }
 });
+
+/** What to zoom to for the annotation. A small one shows at about the size that it was made at. */
+export function getFocusRect(annotation: Annotation): Rect {
+  const bounds = getAnnotationBounds(annotation);
+  return uniteRects([bounds, getCenteredRect(getRectCenter(bounds), MIN_FOCUS_SIDE * annotation.scale)]);
+}
 
 /** The page rectangle of the annotation's geometry, without the width of its line. */
 export const getAnnotationFrame = memoizeByReference((annotation: Annotation): Rect => {

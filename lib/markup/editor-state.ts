@@ -5,6 +5,7 @@ import type { Annotation } from './annotation';
 import { DEVICE_SYMBOLS } from './device-symbols';
 import { createHistory, type History } from './history';
 import type { Calibration, MarkupContent } from './markup-content';
+import { memoizeByReference } from './memoize';
 import { IDLE_STATE, type ToolState } from './tools/tool';
 import type { ToolName } from './tools/tools';
 
@@ -47,9 +48,10 @@ export function findAnnotation(state: EditorState, id: string | undefined): Anno
     : getContent(state).annotations.find((annotation) => annotation.id === id);
 }
 
-export function getSelectedAnnotation(state: EditorState): Annotation | undefined {
-  return findAnnotation(state, state.selectedId);
-}
+// Several selectors need it at every pointer move, and each would search the whole list.
+export const getSelectedAnnotation = memoizeByReference((state: EditorState) =>
+  findAnnotation(state, state.selectedId),
+);
 
 /** The type of the selected annotation, or else the name of the tool. */
 export function getActiveType(state: EditorState): ToolName {

@@ -9,15 +9,13 @@ export type JobLocations = Pick<MarkupSummary, 'pins' | 'devices'>;
 
 const LAST_NUMBER_PATTERN = /\d+(?=\D*$)/;
 
-/** A draft takes the place of the saved markup with its id. */
+/** A draft and its saved markup both count, because either one can end up in the report. */
 export function getOtherLocations(
   { captures, markupDrafts }: Pick<JobRecord, 'captures' | 'markupDrafts'>,
   markupId: string,
 ): JobLocations {
   const markups = [...captures.filter((capture) => capture.type === 'markup'), ...markupDrafts];
-  const summariesById = new Map(markups.map(({ id, summary }) => [id, summary]));
-  summariesById.delete(markupId);
-  const summaries = [...summariesById.values()];
+  const summaries = markups.filter(({ id }) => id !== markupId).map(({ summary }) => summary);
   return {
     pins: summaries.flatMap(({ pins }) => pins),
     devices: summaries.flatMap(({ devices }) => devices),

@@ -40,7 +40,7 @@ test('acceptance check 8: a saved arrow and pin are in the timeline, and can be 
   await saveMarkup();
 
   act(() => router.navigate(`/jobs/${DEFAULT_JOB_ID}?tab=timeline`));
-  await pressControl(/^Markup.*Level 2 plan|^Level 2 plan/);
+  await pressControl(/^Markup, .*Level 2 plan/);
   const [markup] = (await readStoredJob(services, DEFAULT_JOB_ID)).captures;
   expect(await services.files.getFileSize(services.files.getUri(markup.flattenedImage.uri))).toBeGreaterThan(
     0,

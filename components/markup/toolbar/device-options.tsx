@@ -16,14 +16,15 @@ import type { DeviceType } from '@/lib/storage/schemas/markup';
 import { OptionButton } from './style-options';
 
 const COMMON_DEVICE_TYPES: DeviceType[] = ['data_drop', 'fixed_camera', 'access_point'];
-/** Under this window width, the row has room for two device types instead of three. */
-const MIN_THREE_TYPE_WIDTH = 385;
+/** The window widths from which the row has room for a first, a second and a third device type. */
+const MIN_WINDOW_WIDTHS = [0, 340, 385];
 
 export function DeviceOptions({ onOpenPicker }: { onOpenPicker: () => void }): ReactElement {
   const activeType = useEditorState((state) => state.deviceType);
   const annotations = useEditorState((state) => getContent(state).annotations);
   const nextLabel = getNextDeviceLabel(activeType, annotations, useOtherLocations());
-  const typeCount = useWindowDimensions().width < MIN_THREE_TYPE_WIDTH ? 2 : 3;
+  const { width } = useWindowDimensions();
+  const typeCount = MIN_WINDOW_WIDTHS.filter((minWidth) => width >= minWidth).length;
   const [recentTypes, setRecentTypes] = useState(() => {
     const usedTypes = annotations.flatMap((annotation) =>
       annotation.type === 'device' ? annotation.deviceType : [],

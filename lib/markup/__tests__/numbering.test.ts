@@ -39,13 +39,13 @@ test('pins keep their numbers when another is deleted', () => {
   );
 });
 
-test('getOtherLocations takes a draft in place of its saved markup, and leaves out the open one', () => {
+test('getOtherLocations counts both a draft and its saved markup, and leaves out the open markup', () => {
   const record = buildJobRecord({
     captures: [
       buildMarkup({ id: 'open', summary: summarize(buildPin({ number: 1 })) }),
       buildMarkup({ id: 'other', summary: summarize(buildPin({ number: 2 })) }),
     ],
-    markupDrafts: [{ id: 'other', summary: summarize(buildPin({ number: 2 }), buildPin({ number: 3 })) }],
+    markupDrafts: [{ id: 'other', summary: summarize(buildPin({ number: 3 })) }],
   });
 
   assert.deepEqual(
