@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { RoundButton } from '@/components/ui/round-button';
 import { StoredImage } from '@/components/ui/stored-image';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { getPhotoOriginLabel } from '@/lib/captures/capture-labels';
 import { joinDetails } from '@/lib/format/join-details';
 import type { PhotoCapture } from '@/lib/storage/schemas/capture';
@@ -44,7 +44,7 @@ function getSavedLabel(photo: PhotoCapture): string {
 }
 
 const styles = StyleSheet.create({
-  preview: { flex: 1, minHeight: 160 },
+  preview: { flex: 1, minHeight: 136, maxHeight: SIZE.maxContentWidth },
   image: { flex: 1, borderRadius: RADIUS.card },
   deleteButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
   status: { position: 'absolute', left: 10, right: 10, bottom: 10, alignItems: 'flex-start' },

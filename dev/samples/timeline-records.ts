@@ -19,7 +19,7 @@ import { createTimestamp } from '@/lib/time/timestamp';
 const JOB = { status: 'in_progress', customerName: 'Harbor Dental Group', workOrderNo: '48213' } as const;
 
 function createSiteTime(time: string, dayCountAgo = 0): string {
-  return `${dayjs().subtract(dayCountAgo, 'day').format('YYYY-MM-DD')}T${time}:00.000-08:00`;
+  return `${dayjs().utcOffset('-08:00').subtract(dayCountAgo, 'day').format('YYYY-MM-DD')}T${time}:00.000-08:00`;
 }
 
 /** Two days with every kind of entry. */
