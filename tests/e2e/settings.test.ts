@@ -28,7 +28,8 @@ test('the name, company and logo from Settings head the report after a relaunch'
   await preview.relaunch('/jobs/job-1/sign');
   await signAndGenerate(preview);
 
-  const [firstPage] = await readPdf((await preview.downloadSharedPdf()).bytes);
+  const { bytes } = await preview.downloadSharedPdf();
+  const [firstPage] = (await readPdf(bytes)).pages;
   assert.match(firstPage.text, /Brightline Low Voltage.*Technician: Sam Ortiz/s);
   assert.deepEqual(
     firstPage.images.map(({ width, height }) => [width, height]),
