@@ -1,6 +1,6 @@
 import type { SourcePage } from '@/lib/documents/source-page';
 import { clamp } from '@/lib/geometry/points';
-import { getRectCenter, uniteRects } from '@/lib/geometry/rects';
+import { doRectsIntersect, getRectCenter, inflateRect, uniteRects } from '@/lib/geometry/rects';
 import type { Rect, Size } from '@/lib/geometry/types';
 import type { Annotation } from '@/lib/markup/annotation';
 import { getAnnotationBounds } from '@/lib/markup/annotation-bounds';
@@ -14,6 +14,7 @@ export const MAX_CLOSE_UP_COUNT = 6;
 const PDF_PRINT_SCALE = 0.75;
 /** Paper points for each screen point of an annotation, at which a device's label prints at about 6 pt. */
 const ANNOTATION_PRINT_RATIO = 0.55;
+const MAX_PRINT_SCALE = 2;
 /** A page that prints within this factor of the required scale is not split up. */
 const PRINT_SCALE_TOLERANCE = 1.5;
 
@@ -23,6 +24,11 @@ const CONTENT_RATIO = 0.84;
 /** A close-up of one small annotation still shows this much of the largest area that prints readably. */
 const MIN_READABLE_RATIO = 0.5;
 const MAX_ASPECT_RATIO = 1.5;
+/** As a fraction of a cluster's greatest width. */
+const NEIGHBOR_DISTANCE_RATIO = 0.25;
+/** Prints 6 pt text at 3.2 pt. */
+const NEIGHBOR_SIZE_TOLERANCE = 1.4;
+/** Clusters grow by this factor until there are at most MAX_CLOSE_UP_COUNT. */
 const CLUSTER_GROWTH = 1.2;
 
 /**
@@ -49,7 +55,8 @@ export function getCloseUpRegions(
 function getRequiredPrintScale(pageType: SourcePage['type'], annotations: readonly Annotation[]): number {
   const scales = annotations.map(({ scale }) => scale).sort((first, second) => first - second);
   const medianScale = scales[Math.floor(scales.length / 2)] ?? 1;
-  return Math.max(pageType === 'pdf' ? PDF_PRINT_SCALE : 0, ANNOTATION_PRINT_RATIO / medianScale);
+  const annotationScale = Math.min(ANNOTATION_PRINT_RATIO / medianScale, MAX_PRINT_SCALE);
+  return Math.max(pageType === 'pdf' ? PDF_PRINT_SCALE : 0, annotationScale);
 }
 
 /** The union of `rects`, unless it covers so much of the page that enlarging it would show nothing new. */
@@ -60,27 +67,35 @@ function uniteIfCompact(rects: readonly Rect[], pageSize: Size): Rect[] {
 }
 
 /**
- * Each rect joins the first cluster that still fits `maxSize` with it. Rects that exceed `maxSize` alone, such
- * as long cable runs, are kept apart so that they do not dilute the others. Clusters grow until they are few.
+ * Rects that exceed `maxSize` alone, such as long cable runs, are kept apart so that they do not dilute the
+ * others. Neighbouring clusters would print much the same picture twice, so they may share a larger one.
  */
 function findClusters(rects: readonly Rect[], maxSize: Size, pageSize: Size): Rect[] {
-  const fitsMaxSize = ({ width, height }: Size): boolean =>
-    width <= maxSize.width && height <= maxSize.height;
-  const oversizedClusters = uniteIfCompact(
-    rects.filter((rect) => !fitsMaxSize(rect)),
-    pageSize,
+  const smallRects = rects.filter((rect) => fitsWithin(rect, maxSize));
+  const largeRects = rects.filter((rect) => !fitsWithin(rect, maxSize));
+  const readableClusters = mergeRects(smallRects, (cluster, rect) =>
+    fitsWithin(uniteRects([cluster, rect]), maxSize),
   );
+  const clusters = mergeRects(
+    [...readableClusters, ...uniteIfCompact(largeRects, pageSize)],
+    (cluster, rect) =>
+      doRectsIntersect(inflateRect(cluster, maxSize.width * NEIGHBOR_DISTANCE_RATIO), rect) &&
+      fitsWithin(uniteRects([cluster, rect]), scaleSize(maxSize, NEIGHBOR_SIZE_TOLERANCE)),
+  );
+  if (clusters.length <= MAX_CLOSE_UP_COUNT) return clusters;
+  return findClusters(rects, scaleSize(maxSize, CLUSTER_GROWTH), pageSize);
+}
+
+/** Each rect joins the first cluster that accepts it, or starts one. */
+function mergeRects(rects: readonly Rect[], canMerge: (cluster: Rect, rect: Rect) => boolean): Rect[] {
   const clusters: Rect[] = [];
-  for (const rect of rects.filter(fitsMaxSize)) {
-    const index = clusters.findIndex((cluster) => fitsMaxSize(uniteRects([cluster, rect])));
+  for (const rect of rects) {
+    const index = clusters.findIndex((cluster) => canMerge(cluster, rect));
     const cluster = clusters[index];
     if (cluster) clusters[index] = uniteRects([cluster, rect]);
     else clusters.push(rect);
-    if (clusters.length + oversizedClusters.length > MAX_CLOSE_UP_COUNT) {
-      return findClusters(rects, scaleSize(maxSize, CLUSTER_GROWTH), pageSize);
-    }
   }
-  return [...clusters, ...oversizedClusters];
+  return clusters;
 }
 
 /** Adds the cluster's surroundings, and keeps the result on the page. */
@@ -103,6 +118,10 @@ function frameCluster(cluster: Rect, readableSize: Size, pageSize: Size): Rect {
 
 function compareReadingOrder(first: Rect, second: Rect): number {
   return first.y - second.y || first.x - second.x;
+}
+
+function fitsWithin({ width, height }: Size, maxSize: Size): boolean {
+  return width <= maxSize.width && height <= maxSize.height;
 }
 
 function scaleSize({ width, height }: Size, factor: number): Size {

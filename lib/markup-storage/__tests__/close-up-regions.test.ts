@@ -36,6 +36,12 @@ test('two distant clusters on an A0 sheet get a close-up each, where 6 pt text p
   );
 });
 
+test('a row of pins that is a little too long for one close-up is not split', () => {
+  const pins = buildPins(...Array.from({ length: 12 }, (_, index) => [500 + index * 60, 800]));
+
+  assert.equal(getCloseUpRegions(A0_PAGE, pins).length, 1);
+});
+
 test('a cable run across the sheet does not dilute the close-up of a pin', () => {
   const run = buildPolyline({
     type: 'cable_run',
