@@ -11,6 +11,7 @@ import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useJobRecord } from '@/context/job-context';
 import { useCurrentTimestamp } from '@/hooks/use-current-timestamp';
 import { useEditJob } from '@/hooks/use-edit-job';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useSheet } from '@/hooks/use-sheet';
 import type { Task } from '@/lib/storage/schemas/task';
 import { renameTask } from '@/lib/tasks/task-edits';
@@ -133,10 +134,11 @@ function TaskProgress({ tasks, onAddTask }: { tasks: readonly Task[]; onAddTask:
 
 function NoTasksMessage({ onAddTask }: { onAddTask: () => void }): ReactElement {
   const router = useRouter();
+  const isShortWindow = useIsShortWindow();
   const jobId = useJobRecord().job.id;
   return (
     <StateMessage
-      icon="format-list-checks"
+      icon={isShortWindow ? undefined : 'format-list-checks'}
       title="No tasks yet"
       message="Tick off work as you go, and the PDF shows when it was done."
     >
