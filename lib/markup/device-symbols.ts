@@ -5,7 +5,7 @@ import type { DeviceType, InkColor } from '@/lib/storage/schemas/markup';
 export const SYMBOL_SIZE = 24;
 export const SYMBOL_STROKE_WIDTH = 2;
 
-export interface DeviceSymbol {
+interface DeviceSymbol {
   name: string;
   /** `D` gives the labels D-01, D-02 and so on. */
   labelPrefix: string;

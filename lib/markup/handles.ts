@@ -31,7 +31,7 @@ export interface Handle {
   position: Point;
 }
 
-export interface HandleDrag {
+interface HandleDrag {
   annotation: Annotation;
   /** The page point that the drag positions, for the magnifier. */
   focusPoint?: Point;

@@ -2,7 +2,7 @@ import type { UnitSystem } from '@/lib/storage/schemas/markup';
 
 import { INCHES_PER_FOOT, METERS_PER_INCH } from './lengths';
 
-export interface ParsedLength {
+interface ParsedLength {
   lengthMeters: number;
   unitSystem: UnitSystem;
 }

@@ -21,7 +21,7 @@ const QUOTE_PATTERN = /[‘’“”°]/;
 const FIRST_WIDE_CODE_POINT = 0x2010;
 const FIRST_EMOJI_CODE_POINT = 0x1f000;
 
-export interface TextLayout extends Size {
+interface TextLayout extends Size {
   lines: string[];
 }
 
