@@ -21,6 +21,8 @@ interface ExifTimeTags {
 
 /** Resolves to no files when the user cancels. */
 function chooseFiles(accept: string, allowsMultiple: boolean): Promise<File[]> {
+  // Without a recent click, as after a reload on the Photos screen, the browser opens nothing and sends no event.
+  if (!navigator.userActivation.isActive) return Promise.resolve([]);
   const input = Object.assign(document.createElement('input'), { type: 'file', accept, hidden: true });
   input.multiple = allowsMultiple;
   document.body.append(input);

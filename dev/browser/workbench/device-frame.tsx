@@ -56,7 +56,7 @@ export function DeviceFrame({ device: { size, insets }, onLoad }: DeviceFramePro
       className="device-frame"
       style={{ width: size.width * scale, height: size.height * scale, borderRadius }}
     >
-      <div className="device-screen" style={{ ...size, scale }}>
+      <div className="device-screen" style={{ ...size, transform: `scale(${scale})` }}>
         <iframe title="Demarc" src={initialUrl} onLoad={(event) => handleLoad(event.currentTarget)} />
         {insets.top > 0 && (
           <div

@@ -39,8 +39,6 @@
 .status-bar,
 .home-indicator {
   position: absolute;
-  color: #ffffff;
-  mix-blend-mode: difference;
   pointer-events: none;
 }
 .status-bar {
@@ -62,7 +60,7 @@
   inset: auto calc(50% - 67px) 8px;
   height: 5px;
   border-radius: 3px;
-  background: currentColor;
+  background: #8a8a8e;
 }
 
 .control-panel {
