@@ -33,11 +33,9 @@ export function ReviewScreen(): ReactElement {
   return (
     <Screen
       footer={
-        !isShortWindow && (
-          <ScreenFooter>
-            <ActionButton label="Back to signing" icon="draw-pen" onPress={goBack} />
-          </ScreenFooter>
-        )
+        <ScreenFooter>
+          {!isShortWindow && <ActionButton label="Back to signing" icon="draw-pen" onPress={goBack} />}
+        </ScreenFooter>
       }
     >
       <AppBar title="What’s included" />

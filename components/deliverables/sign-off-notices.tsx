@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { TechnicianNameSheet } from '@/components/settings/technician-name-sheet';
 import { Banner } from '@/components/ui/banner';
@@ -71,12 +71,15 @@ function useMissingImagesMessage(): string | undefined {
   const { files } = useServices();
   const [message, setMessage] = useState<string>();
 
+  const checkImages = useEffectEvent(() => findImageFiles(files, listReportImages(buildTimeline(record))));
+
+  // The editor can be open above this screen, and it changes the record's drafts after every gesture.
   useEffect(() => {
-    findImageFiles(files, listReportImages(buildTimeline(record))).then(
+    checkImages().then(
       () => setMessage(undefined),
       (error: unknown) => setMessage(error instanceof UserFacingError ? error.userMessage : undefined),
     );
-  }, [files, record]);
+  }, [record.captures]);
 
   return message;
 }

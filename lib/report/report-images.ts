@@ -1,4 +1,4 @@
-import { JpegEmbedder } from '@cantoo/pdf-lib';
+import { JpegEmbedder, waitForTick } from '@cantoo/pdf-lib';
 
 import { getMarkupTitle } from '@/lib/captures/capture-labels';
 import { UserFacingError } from '@/lib/errors/user-facing-error';
@@ -23,6 +23,8 @@ export interface ImageFile extends ReportImage {
 }
 
 const MAX_NAMED_CAPTURE_COUNT = 3;
+/** On a phone each check is a synchronous native call, and 1,000 in a row would freeze the screen. */
+const CHECKS_PER_TICK = 50;
 const JPEG_END_MARKER = [0xff, 0xd9];
 
 /** In report order, with each stored file once. */
@@ -56,8 +58,11 @@ export async function findImageFiles(
   images: readonly ReportImage[],
 ): Promise<ImageFile[]> {
   const imageFiles = images.map((image) => ({ ...image, uri: files.getUri(image.storedImage.uri) }));
-  const fileSizes = await Promise.all(imageFiles.map(({ uri }) => files.getFileSize(uri)));
-  const missingImages = images.filter((_image, index) => !fileSizes[index]);
+  const missingImages: ReportImage[] = [];
+  for (const [index, image] of imageFiles.entries()) {
+    if (index > 0 && index % CHECKS_PER_TICK === 0) await waitForTick();
+    if (!(await files.getFileSize(image.uri))) missingImages.push(image);
+  }
   if (missingImages.length > 0) throw createUnreadableImageError(missingImages);
   return imageFiles;
 }
