@@ -15,8 +15,8 @@ interface AnnotationLayerProps extends PageSvgProps {
 }
 
 /**
- * The one renderer of annotations, for the editor, the magnifier and flattening. It draws those that reach
- * into `pageRect`, then `children` in page units.
+ * Draws the annotations that reach into `pageRect`, then `children` in page units. The editor, the magnifier
+ * and flattening all use it.
  */
 export const AnnotationLayer = memo(function AnnotationLayer({
   annotations,

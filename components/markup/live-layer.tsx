@@ -3,45 +3,54 @@ import { Circle, Path, Rect } from 'react-native-svg';
 
 import { INK_COLORS, PAGE_COLOR } from '@/constants/theme';
 import type { Point } from '@/lib/geometry/types';
-import type { Annotation } from '@/lib/markup/annotation';
 import { getPolylinePath } from '@/lib/markup/annotation-paths';
 import { getPreviewCalibration, getSelectedAnnotation } from '@/lib/markup/editor-state';
 import { getHandles, getSelectionRect, hasVertexHandles } from '@/lib/markup/handles';
+import { sortByPaintOrder } from '@/lib/markup/paint-order';
 import { getPickedPoints, getPreviews } from '@/lib/markup/tools/tool-state';
 import type { ViewportFrame } from '@/lib/viewport/viewport';
 
-import { AnnotationLayer } from './annotation-layer';
+import { AnnotationGraphic } from './annotation-graphic';
+import { PageSvg } from './page-svg';
 import { useEditorState } from './use-editor';
 
 const SELECTION_COLOR = INK_COLORS.blue;
 const HANDLE_RADIUS = 7.5;
 const PICKED_POINT_RADIUS = 4.5;
 
-/** What a pointer move redraws: the annotation being drawn or dragged, and the selection's handles. */
+/** What a pointer move redraws. Each part subscribes by itself, so that a move renders neither Svg nor the others. */
 export function LiveLayer({ frame }: { frame: ViewportFrame }): ReactElement {
-  const toolState = useEditorState((state) => state.toolState);
-  const selectedAnnotation = useEditorState(getSelectedAnnotation);
-  const calibration = useEditorState(getPreviewCalibration);
-  const previews = getPreviews(toolState);
   const scale = 1 / frame.viewport.zoomScale;
   return (
-    <AnnotationLayer
-      annotations={previews}
-      calibration={calibration}
-      pageRect={frame.visibleRect}
-      size={frame.size}
-    >
-      {selectedAnnotation && (
-        <SelectionOutline annotation={previews[0] ?? selectedAnnotation} scale={scale} />
-      )}
-      {getPickedPoints(toolState).map((point, index) => (
-        <HandleDot key={index} position={point} radius={PICKED_POINT_RADIUS} scale={scale} />
-      ))}
-    </AnnotationLayer>
+    <PageSvg pageRect={frame.visibleRect} size={frame.size}>
+      <Previews />
+      <SelectionOutline scale={scale} />
+      <PickedPoints scale={scale} />
+    </PageSvg>
   );
 }
 
-function SelectionOutline({ annotation, scale }: { annotation: Annotation; scale: number }): ReactElement {
+function Previews(): ReactElement[] {
+  const toolState = useEditorState((state) => state.toolState);
+  const calibration = useEditorState(getPreviewCalibration);
+  return sortByPaintOrder(getPreviews(toolState)).map((annotation) => (
+    <AnnotationGraphic key={annotation.id} annotation={annotation} calibration={calibration} />
+  ));
+}
+
+function PickedPoints({ scale }: { scale: number }): ReactElement[] {
+  const points = useEditorState(({ toolState }) => getPickedPoints(toolState));
+  return points.map((point, index) => (
+    <HandleDot key={index} position={point} radius={PICKED_POINT_RADIUS} scale={scale} />
+  ));
+}
+
+function SelectionOutline({ scale }: { scale: number }): ReactElement | null {
+  const annotation = useEditorState((state) => {
+    const selectedAnnotation = getSelectedAnnotation(state);
+    return selectedAnnotation && (getPreviews(state.toolState)[0] ?? selectedAnnotation);
+  });
+  if (!annotation) return null;
   const handles = getHandles(annotation, scale);
   const [rotationHandle] = handles.filter(({ type }) => type === 'rotation');
   return (

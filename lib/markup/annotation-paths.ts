@@ -49,9 +49,10 @@ export function getSmoothPath(points: readonly Point[], scale: number): string {
     // A segment without length gives a single point its round cap.
     if (!previous) return `M${formatPoint(point)}${next ? '' : 'h0'}`;
     if (!next) return `L${formatPoint(point)}`;
-    const curveStart = getCurveEnd(point, previous, cornerRadius);
-    const curveEnd = getCurveEnd(point, next, cornerRadius);
-    return `L${formatPoint(curveStart)}Q${formatPoint(point)} ${formatPoint(curveEnd)}`;
+    const curve = `Q${formatPoint(point)} ${formatPoint(getCurveEnd(point, next, cornerRadius))}`;
+    // The curves at the two ends of a short segment meet in its middle.
+    const isJoined = index > 1 && getDistance(previous, point) <= 2 * cornerRadius;
+    return isJoined ? curve : `L${formatPoint(getCurveEnd(point, previous, cornerRadius))}${curve}`;
   });
   return commands.join('');
 }

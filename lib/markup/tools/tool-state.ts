@@ -3,6 +3,9 @@ import type { Annotation } from '@/lib/markup/annotation';
 
 import type { ToolState } from './tool';
 
+// One identity, so that a selector's result does not change at every pointer move.
+const NO_POINTS: Point[] = [];
+
 export function isPointerClaimed(state: ToolState): boolean {
   return state.status === 'picking' ? state.pointer !== undefined : state.status !== 'idle';
 }
@@ -31,7 +34,7 @@ export function getReplacedIds(state: ToolState): string[] {
 
 /** Includes the point under a pointer that is still down. */
 export function getPickedPoints(state: ToolState): Point[] {
-  return state.status === 'picking' ? (state.pointer?.previewPoints ?? state.annotation.points) : [];
+  return state.status === 'picking' ? (state.pointer?.previewPoints ?? state.annotation.points) : NO_POINTS;
 }
 
 /** The page point that the finger hides and the magnifier shows. */
