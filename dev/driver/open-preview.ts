@@ -110,16 +110,27 @@ export async function openPreview(options: PreviewOptions = {}): Promise<Preview
   }
 }
 
-/** Playwright cannot send the other options, such as `browser`, to the page. */
+/** Playwright can send neither the other options, such as `browser`, nor a Buffer to the page. */
 function getSeedData({
   hasSampleJobs,
   records,
-  files,
+  files = {},
   missingPaths,
   profile,
   storedValues,
 }: SeedData): SeedData {
-  return { hasSampleJobs, records, files, missingPaths, profile, storedValues };
+  const fileEntries = Object.entries(files).map(([path, contents]) => [
+    path,
+    Buffer.isBuffer(contents) ? new Uint8Array(contents) : contents,
+  ]);
+  return {
+    hasSampleJobs,
+    records,
+    files: Object.fromEntries(fileEntries),
+    missingPaths,
+    profile,
+    storedValues,
+  };
 }
 
 async function waitForScreen(page: Page): Promise<void> {

@@ -62,29 +62,31 @@ async function writeCablingJob({ services, setTime }: SampleContext): Promise<vo
   await job.takePhoto('dome_camera', 1, 'CAM-02');
   await job.completeTasks(2, 5, 6);
 
-  setTime(0, '08:55');
-  await job.completeTasks(1);
-  setTime(0, '09:12');
-  const rackId = await job.startWorkItem('IDF-2 rack');
-  await job.takePhoto('wall_rack', 0, 'Rack and ground bar');
-  await job.takePhoto('patch_panel', 0, 'Panel A');
-  await job.takePhoto('patch_panel', 2, 'Panel B');
-  setTime(0, '09:20');
-  await job.recordNote('Panel B terminated, ports 1 to 24. Ground bar was missing, added one.', 14_000);
-  setTime(0, '09:41');
-  await job.completeTasks(3, 4);
-
-  setTime(0, '10:05');
+  setTime(0, '08:20');
   const openOfficeId = await job.startWorkItem('Open office 210');
-  const receptionId = await job.startWorkItem('Reception');
-  await job.saveMarkup(planId, 1, createSampleMarkup({ rackId, receptionId, openOfficeId }));
-  setTime(0, '10:18');
-  await job.takePhoto('faceplate', 4, 'After');
-  setTime(0, '11:24');
-  await job.activateWorkItem(openOfficeId);
   await job.takePhoto('faceplate', 2);
   await job.takePhoto('faceplate', 3);
   await job.takePhoto('tester', 4, 'Test result');
+  setTime(0, '08:55');
+  const rackId = await job.startWorkItem('IDF-2 rack');
+  await job.completeTasks(1);
+
+  setTime(0, '09:41');
+  const receptionId = await job.startWorkItem('Reception');
+  await job.takePhoto('faceplate', 4, 'After');
+  await job.completeTasks(4);
+  setTime(0, '10:05');
+  await job.saveMarkup(planId, 1, createSampleMarkup({ rackId, receptionId, openOfficeId }));
+
+  setTime(0, '11:12');
+  await job.activateWorkItem(rackId);
+  await job.takePhoto('wall_rack', 0, 'Rack');
+  await job.takePhoto('patch_panel', 0, 'Panel A');
+  await job.takePhoto('patch_panel', 2, 'Panel B');
+  setTime(0, '11:20');
+  await job.recordNote('Panel B terminated, ports 1 to 24. Ground bar was missing, added one.', 14_000);
+  setTime(0, '11:24');
+  await job.completeTasks(3);
 }
 
 async function writeCameraJob({ services, setTime }: SampleContext): Promise<void> {
