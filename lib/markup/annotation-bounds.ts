@@ -29,7 +29,7 @@ import { layOutText, measureText } from './text-layout';
 const MAX_RUN_LABEL_WIDTH = 104;
 const LABEL_DESCENT = 3;
 /** In screen points at the zoom where the annotation was made. */
-const MIN_FOCUS_SIDE = 140;
+const MIN_FOCUS_SIDE = 120;
 
 /** The page rectangle that holds everything drawn for the annotation. */
 export const getAnnotationBounds = memoizeByReference((annotation: Annotation): Rect => {

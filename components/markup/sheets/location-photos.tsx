@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
   tile: {
     flex: 1,
-    aspectRatio: 1.1,
+    height: 76,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.thumbnail,

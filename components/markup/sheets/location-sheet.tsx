@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useEditorAction, useEditorState } from '@/components/markup/use-editor';
 import { useTakePhoto } from '@/components/photos/use-take-photo';
@@ -15,6 +16,7 @@ import { RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useJobRecord } from '@/context/job-context';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { SAVE_FAILURE_MESSAGE, useEditJob } from '@/hooks/use-edit-job';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useJobServices } from '@/hooks/use-job-services';
 import { useSheet, type SheetState } from '@/hooks/use-sheet';
 import { isLocation, type LocationAnnotation } from '@/lib/markup/annotation';
@@ -58,6 +60,8 @@ function OpenedLocationSheet({
   const services = useJobServices();
   const editJob = useEditJob();
   const applyAction = useEditorAction();
+  const isShortWindow = useIsShortWindow();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const workItemPicker = useSheet();
   const camera = useTakePhoto();
   const annotation = useEditorState((state) => findAnnotation(state, openedLocation.id));
@@ -91,21 +95,24 @@ function OpenedLocationSheet({
         isOpen={sheet.isOpen}
         onClose={closeSheet}
         title={getAnnotationTitle(location)}
+        isScrollable={false}
         headerAction={<ActionButton label="Done" variant="text" onPress={closeSheet} />}
       >
-        {location.type === 'device' && <LabelField device={location} />}
-        <NoteField location={location} />
-        <RowCard>
-          <MenuRow
-            label="Work item"
-            leading={<Icon name="map-marker" color="onPrimaryContainer" />}
-            value={workItem?.name ?? 'None'}
-            trailingIcon="chevron-right"
-            onPress={workItemPicker.open}
-          />
-        </RowCard>
-        {workItem && <LocationPhotos workItemId={workItem.id} />}
-        <View style={styles.actions}>
+        <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+          {location.type === 'device' && <LabelField device={location} />}
+          <NoteField location={location} />
+          <RowCard>
+            <MenuRow
+              label="Work item"
+              leading={<Icon name="map-marker" color="onPrimaryContainer" />}
+              value={workItem?.name ?? 'None'}
+              trailingIcon="chevron-right"
+              onPress={workItemPicker.open}
+            />
+          </RowCard>
+          {workItem && <LocationPhotos workItemId={workItem.id} />}
+        </ScrollView>
+        <View style={[styles.actions, isShortWindow && isKeyboardVisible && styles.hidden]}>
           <RoundButton
             icon="trash-can-outline"
             accessibilityLabel={`Delete ${location.type}`}
@@ -138,6 +145,9 @@ function OpenedLocationSheet({
 }
 
 const styles = StyleSheet.create({
+  fields: { gap: SPACING.md },
+  // Above the keyboard, a short window has room only for the field.
+  hidden: { display: 'none' },
   actions: { flexDirection: 'row', gap: SPACING.md },
   deleteButton: { width: SIZE.row, borderRadius: RADIUS.card },
   photoButton: { flex: 1 },
