@@ -9,6 +9,7 @@ import { SIZE, SPACING } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
 import { DOCUMENT_KIND_LABELS, getDocumentDetails } from '@/lib/documents/document-labels';
 import { ignoreFailure } from '@/lib/errors/ignore-failure';
+import { bindUnits } from '@/lib/format/bind-units';
 import { joinDetails } from '@/lib/format/join-details';
 import type { JobDocument } from '@/lib/storage/schemas/document';
 
@@ -37,10 +38,12 @@ export function DocumentRow({
     <View style={[styles.row, rowStyle]}>
       <MenuRow
         label={fileName}
-        description={joinDetails([
-          DOCUMENT_KIND_LABELS[kind],
-          isMissing ? 'File missing' : getDocumentDetails(jobDocument),
-        ])}
+        description={bindUnits(
+          joinDetails([
+            DOCUMENT_KIND_LABELS[kind],
+            isMissing ? 'File missing' : getDocumentDetails(jobDocument),
+          ]),
+        )}
         leading={
           isMissing ? (
             <IconTile icon="file-alert-outline" tone="error" size={SIZE.row} />

@@ -11,6 +11,7 @@ import { MenuSheet } from '@/components/ui/menu-sheet';
 import { LoadingIndicator, StateMessage } from '@/components/ui/state-message';
 import { SPACING } from '@/constants/theme';
 import { useJobRecord } from '@/context/job-context';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useSheet } from '@/hooks/use-sheet';
 import { documentSchema, type JobDocument } from '@/lib/storage/schemas/document';
 
@@ -23,6 +24,7 @@ export function DocumentsTab(): ReactElement {
   const { job, documents } = useJobRecord();
   const { attachDocument, isAttaching, sheets } = useAttachDocument();
   const { markUpDocument, sheet: markupSheet } = useStartMarkup();
+  const isShortWindow = useIsShortWindow();
   const menuSheet = useSheet<JobDocument>();
   const removalSheet = useSheet<JobDocument>();
   const menuDocument = menuSheet.subject;
@@ -47,9 +49,9 @@ export function DocumentsTab(): ReactElement {
 
   const emptyMessage = (
     <StateMessage
-      icon="file-document-multiple-outline"
+      icon={isShortWindow ? undefined : 'file-document-multiple-outline'}
       title="No documents yet"
-      message="Keep the work order and drawings on this phone, to open with no signal."
+      message="Work orders and drawings kept here open with no signal."
     >
       <ActionButton
         label={ATTACH_LABELS.work_order}

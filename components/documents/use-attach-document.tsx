@@ -27,6 +27,7 @@ export interface DocumentAttacher {
   sheets: ReactElement;
 }
 
+/** `onAttached` takes the place of the confirmation. */
 export function useAttachDocument(onAttached?: (jobDocument: JobDocument) => void): DocumentAttacher {
   const jobId = useJobRecord().job.id;
   const services = useJobServices();
@@ -51,8 +52,8 @@ export function useAttachDocument(onAttached?: (jobDocument: JobDocument) => voi
     if (pickedFile === undefined) return;
     setHasPickedFile(true);
     const jobDocument = await attachDocument(services, jobId, kind, pickedFile);
-    showSnackbar(`${DOCUMENT_KIND_LABELS[kind]} attached`);
-    onAttached?.(jobDocument);
+    if (onAttached) onAttached(jobDocument);
+    else showSnackbar(`${DOCUMENT_KIND_LABELS[kind]} attached`);
   }, 'That file wasn’t attached. Check that it’s on this phone and that there’s free space.');
 
   return {

@@ -7,6 +7,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { MenuRow } from '@/components/ui/menu-row';
 import { SIZE, SPACING } from '@/constants/theme';
 import { useCurrentTimestamp } from '@/hooks/use-current-timestamp';
+import { bindUnits } from '@/lib/format/bind-units';
 import { formatCount } from '@/lib/format/format-count';
 import { joinDetails } from '@/lib/format/join-details';
 import type { MarkupEntry } from '@/lib/markup-storage/markup-entries';
@@ -26,11 +27,13 @@ export function MarkupEntryRow({ entry, isFirst, isLast, onPress }: MarkupEntryR
   return (
     <MenuRow
       label={title}
-      description={joinDetails([
-        hasDraft && 'Not saved',
-        formatCount(annotationCount, 'mark'),
-        formatRecentTime(changedAt, currentTimestamp),
-      ])}
+      description={bindUnits(
+        joinDetails([
+          hasDraft && 'Not saved',
+          formatCount(annotationCount, 'mark'),
+          formatRecentTime(changedAt, currentTimestamp),
+        ]),
+      )}
       leading={
         hasDraft ? (
           <IconTile icon="file-restore-outline" tone="warning" size={SIZE.row} />

@@ -88,7 +88,6 @@ export function MarkupSourcesScreen(): ReactElement {
         />
         <ActionButton
           label={ATTACH_LABELS.plan}
-          icon="paperclip"
           isBusy={attacher.isAttaching}
           onPress={() => attacher.attachDocument('plan')}
           style={styles.button}

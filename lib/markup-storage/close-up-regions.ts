@@ -2,11 +2,11 @@ import type { SourcePage } from '@/lib/documents/source-page';
 import { clamp } from '@/lib/geometry/points';
 import { doRectsIntersect, getRectCenter, inflateRect, uniteRects } from '@/lib/geometry/rects';
 import type { Rect, Size } from '@/lib/geometry/types';
-import type { Annotation } from '@/lib/markup/annotation';
+import { isLocation, type Annotation } from '@/lib/markup/annotation';
 import { getAnnotationBounds } from '@/lib/markup/annotation-bounds';
 
 /** About the space that a markup has on a page of the report, in points. */
-export const PRINT_AREA: Size = { width: 490, height: 580 };
+const PRINT_AREA: Size = { width: 490, height: 580 };
 export const MAX_CLOSE_UP_COUNT = 6;
 
 // A print scale is paper points for each page unit.
@@ -42,14 +42,28 @@ export function getCloseUpRegions(
   if (annotations.length === 0) return [];
   const rects = annotations.map(getAnnotationBounds).sort(compareReadingOrder);
   const requiredScale = getRequiredPrintScale(page.type, annotations);
-  const pageScale = Math.min(PRINT_AREA.width / page.size.width, PRINT_AREA.height / page.size.height);
   const readableSize = scaleSize(PRINT_AREA, 1 / requiredScale);
 
   const clusters =
-    pageScale * PRINT_SCALE_TOLERANCE >= requiredScale
+    getPrintScale(page.size) * PRINT_SCALE_TOLERANCE >= requiredScale
       ? uniteIfCompact(rects, page.size)
       : findClusters(rects, scaleSize(readableSize, CONTENT_RATIO), page.size);
   return clusters.map((cluster) => frameCluster(cluster, readableSize, page.size)).sort(compareReadingOrder);
+}
+
+/**
+ * Enlarged with the page, a pin or a device that was placed on the fitted sheet would hide the text around it.
+ * In a close-up of `region` it stays on its position, and prints no larger than it looked on the screen.
+ */
+export function shrinkLocations(annotations: readonly Annotation[], region: Rect): Annotation[] {
+  const maxScale = 1 / getPrintScale(region);
+  return annotations.map((annotation) =>
+    isLocation(annotation) && annotation.scale > maxScale ? { ...annotation, scale: maxScale } : annotation,
+  );
+}
+
+export function getPrintScale({ width, height }: Size): number {
+  return Math.min(PRINT_AREA.width / width, PRINT_AREA.height / height);
 }
 
 function getRequiredPrintScale(pageType: SourcePage['type'], annotations: readonly Annotation[]): number {

@@ -5,12 +5,13 @@ import { clamp } from '@/lib/geometry/points';
 import type { Rect, Size } from '@/lib/geometry/types';
 import { moveImageIntoJob, storeImage, THUMBNAIL_OPTIONS } from '@/lib/images/store-image';
 import type { AllocateFile } from '@/lib/jobs/job-editor';
+import type { Annotation } from '@/lib/markup/annotation';
 import type { MarkupContent } from '@/lib/markup/markup-content';
 import type { Services } from '@/lib/services/services';
 import type { MarkupCapture } from '@/lib/storage/schemas/capture';
 import type { StoredImage } from '@/lib/storage/schemas/primitives';
 
-import { getCloseUpRegions } from './close-up-regions';
+import { getCloseUpRegions, shrinkLocations } from './close-up-regions';
 import type { LoadedMarkup } from './load-markup';
 
 /** About 250 dpi across a page of the report. Annotations on a smaller image are still drawn this sharp. */
@@ -43,23 +44,36 @@ export async function flattenMarkup(
   const { files } = services;
   const { page } = markup;
 
-  async function storeRegion(rect: Rect, longSidePx: number): Promise<StoredImage> {
+  async function storeRegion(
+    rect: Rect,
+    longSidePx: number,
+    annotations: Annotation[],
+  ): Promise<StoredImage> {
     const pixelDensity = getPixelDensity(rect, longSidePx);
     const pixelSize = {
       width: Math.max(1, Math.round(rect.width * pixelDensity)),
       height: Math.max(1, Math.round(rect.height * pixelDensity)),
     };
     const pageImage = await renderPageImage(services, page, rect, pixelDensity);
-    const capturedUri = await capturePage({ content, rect, pixelSize, pageImage }).finally(() =>
-      ignoreFailure(files.deleteFile(pageImage.uri)),
-    );
+    const capturedUri = await capturePage({
+      content: { ...content, annotations },
+      rect,
+      pixelSize,
+      pageImage,
+    }).finally(() => ignoreFailure(files.deleteFile(pageImage.uri)));
     return moveImageIntoJob(files, capturedUri, allocateFile);
   }
 
-  const flattenedImage = await storeRegion(getPageRect(page), getFlattenedSidePx(markup));
+  const flattenedImage = await storeRegion(
+    getPageRect(page),
+    getFlattenedSidePx(markup),
+    content.annotations,
+  );
   const closeUpImages: StoredImage[] = [];
   for (const region of getCloseUpRegions(page, content.annotations)) {
-    closeUpImages.push(await storeRegion(region, PRINT_SIDE_PX));
+    closeUpImages.push(
+      await storeRegion(region, PRINT_SIDE_PX, shrinkLocations(content.annotations, region)),
+    );
   }
   const thumbnail = await storeImage(
     services,

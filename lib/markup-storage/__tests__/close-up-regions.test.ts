@@ -5,13 +5,17 @@ import fc from 'fast-check';
 
 import { buildPin, buildPolyline, buildShape } from '@/dev/annotation-builders';
 import { containsPoint, inflateRect } from '@/lib/geometry/rects';
-import { getCloseUpRegions, MAX_CLOSE_UP_COUNT, PRINT_AREA } from '@/lib/markup-storage/close-up-regions';
+import {
+  getCloseUpRegions,
+  getPrintScale,
+  MAX_CLOSE_UP_COUNT,
+  shrinkLocations,
+} from '@/lib/markup-storage/close-up-regions';
 
 const A0_PAGE = { type: 'pdf', size: { width: 3370, height: 2384 } } as const;
 const LETTER_PAGE = { type: 'pdf', size: { width: 612, height: 792 } } as const;
 
 const buildPins = (...positions) => positions.map(([x, y]) => buildPin({ position: { x, y } }));
-const getPrintScale = ({ width, height }) => Math.min(PRINT_AREA.width / width, PRINT_AREA.height / height);
 
 test('a markup without annotations has no close-up', () => {
   assert.deepEqual(getCloseUpRegions(A0_PAGE, []), []);
@@ -90,5 +94,16 @@ test('close-ups stay on the page, are few, and hold every pin', () => {
       );
     }),
     { seed: 1 },
+  );
+});
+
+test('a close-up shrinks a pin that was placed on the fitted sheet, and leaves a shape as drawn', () => {
+  const annotations = [buildPin({ scale: 9 }), buildShape({ scale: 9 })];
+
+  const shrunk = shrinkLocations(annotations, { x: 0, y: 0, width: 490, height: 300 });
+
+  assert.deepEqual(
+    shrunk.map(({ scale }) => scale),
+    [1, 9],
   );
 });
