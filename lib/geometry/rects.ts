@@ -23,6 +23,7 @@ export function getRectCorners({ x, y, width, height }: Rect): [Point, Point, Po
 }
 
 export function getRectCenter({ x, y, width, height }: Rect): Point {
+  'worklet';
   return { x: x + width / 2, y: y + height / 2 };
 }
 

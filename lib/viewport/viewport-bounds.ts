@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/geometry/points';
+import { getRectCenter } from '@/lib/geometry/rects';
 import type { Point, Rect, Size } from '@/lib/geometry/types';
 
 import { alignViewport, toPagePoint, toScreenRect, translateViewport, type Viewport } from './viewport';
@@ -31,14 +33,9 @@ export interface ViewportBounds {
   maxZoomScale: number;
 }
 
-function getCenter(rect: Rect): Point {
-  'worklet';
-  return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
-}
-
 function clampBetween(value: number, firstLimit: number, secondLimit: number): number {
   'worklet';
-  return Math.min(Math.max(value, Math.min(firstLimit, secondLimit)), Math.max(firstLimit, secondLimit));
+  return clamp(value, Math.min(firstLimit, secondLimit), Math.max(firstLimit, secondLimit));
 }
 
 export function createViewportBounds(
@@ -55,14 +52,14 @@ export function createViewportBounds(
   return {
     pageSize,
     area,
-    fitted: alignViewport(getCenter({ x: 0, y: 0, ...pageSize }), getCenter(area), zoomScale),
+    fitted: alignViewport(getRectCenter({ x: 0, y: 0, ...pageSize }), getRectCenter(area), zoomScale),
     maxZoomScale: Math.max(maxZoomScale, zoomScale * MIN_ZOOM_RANGE),
   };
 }
 
 export function clampZoomScale(zoomScale: number, bounds: ViewportBounds): number {
   'worklet';
-  return clampBetween(zoomScale, bounds.fitted.zoomScale * MIN_ZOOM_RATIO, bounds.maxZoomScale);
+  return clamp(zoomScale, bounds.fitted.zoomScale * MIN_ZOOM_RATIO, bounds.maxZoomScale);
 }
 
 /** Limits the offsets so that the page cannot leave the view. */
@@ -115,7 +112,7 @@ export function getDoubleTapViewport(
 }
 
 export function zoomAboutCenter(viewport: Viewport, factor: number, bounds: ViewportBounds): Viewport {
-  return zoomViewport(viewport, factor, getCenter(bounds.area), bounds);
+  return zoomViewport(viewport, factor, getRectCenter(bounds.area), bounds);
 }
 
 /** Centres `pageRect`, zoomed in no further than reading takes. */
@@ -126,7 +123,7 @@ export function getFocusViewport(pageRect: Rect, bounds: ViewportBounds): Viewpo
     (area.height * FOCUS_RATIO) / pageRect.height,
     maxZoomScale * READING_ZOOM_RATIO,
   );
-  return settleViewport(alignViewport(getCenter(pageRect), getCenter(area), zoomScale), bounds);
+  return settleViewport(alignViewport(getRectCenter(pageRect), getRectCenter(area), zoomScale), bounds);
 }
 
 /** The least distance that moves the span from `start` to `end` inside the limits. Its start has priority. */
@@ -157,7 +154,7 @@ export function resizeViewport(
 ): Viewport {
   if (isFitted(viewport, previousBounds)) return bounds.fitted;
   if (previousBounds.area.width === bounds.area.width) return settleViewport(viewport, bounds);
-  const pageCenter = toPagePoint(viewport, getCenter(previousBounds.area));
+  const pageCenter = toPagePoint(viewport, getRectCenter(previousBounds.area));
   const zoomScale = clampZoomScale(viewport.zoomScale, bounds);
-  return settleViewport(alignViewport(pageCenter, getCenter(bounds.area), zoomScale), bounds);
+  return settleViewport(alignViewport(pageCenter, getRectCenter(bounds.area), zoomScale), bounds);
 }
