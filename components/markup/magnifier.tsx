@@ -22,11 +22,11 @@ import { AnnotationLayer } from './annotation-layer';
 import { useRestingAnnotations } from './committed-layer';
 import { useEditorState } from './use-editor';
 
-const DIAMETER = 116;
+const DIAMETER = 128;
 const RADIUS_POINTS = DIAMETER / 2;
-const MAGNIFICATION = 1.6;
+const MAGNIFICATION = 1.5;
 /** From the finger to the centre of the magnifier. */
-const FINGER_DISTANCE = 104;
+const FINGER_DISTANCE = 112;
 /** A quick tap ends sooner, so placing a row of devices does not flash the magnifier. */
 const SHOW_DELAY_MS = 120;
 const CROSSHAIR_PATH = 'M-14 0H-4M4 0H14M0 -14V-4M0 4V14';

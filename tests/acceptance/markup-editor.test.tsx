@@ -247,3 +247,17 @@ test('Save on a new markup without marks says what to do', async () => {
 
   expect(screen.getByText(/Add a mark first/)).toBeOnTheScreen();
 });
+
+test('a failed save keeps the editor open with its marks, and the previous version whole', async () => {
+  const pin = buildPin();
+  const services = await openEditor({ annotations: [pin] });
+  await pressControl('Pen', 'tab');
+  await touchPage(...STROKE);
+  services.settings.storageWrites = 'fail';
+
+  await saveMarkup();
+
+  expect(screen.getByText(/Your marks are still here/)).toBeOnTheScreen();
+  expect(screen.getByText('2 marks')).toBeOnTheScreen();
+  expect((await readSavedContent(services)).annotations).toEqual([pin]);
+});

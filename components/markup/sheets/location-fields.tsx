@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useEditorAction, useEditorState, useOtherLocations } from '@/components/markup/use-editor';
 import { Banner } from '@/components/ui/banner';
 import { TextField } from '@/components/ui/text-field';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { formatInteger } from '@/lib/format/format-count';
 import type { DeviceAnnotation, LocationAnnotation } from '@/lib/markup/annotation';
 import { setDeviceLabel, setNote } from '@/lib/markup/annotation-edits';
@@ -21,6 +22,8 @@ export function LabelField({ device }: { device: DeviceAnnotation }): ReactEleme
   const applyAction = useEditorAction();
   const annotations = useEditorState((state) => getContent(state).annotations);
   const isDuplicated = isLabelDuplicated(device, annotations, useOtherLocations());
+  const duplicateWarning = isDuplicated ? `Another device is also labeled ${device.label}` : undefined;
+  useAnnouncement(duplicateWarning);
 
   function changeText(nextText: string): void {
     setText(nextText);
@@ -39,7 +42,7 @@ export function LabelField({ device }: { device: DeviceAnnotation }): ReactEleme
         returnKeyType="done"
         onChangeText={changeText}
       />
-      {isDuplicated && <Banner title={`Another device is also labeled ${device.label}`} />}
+      {duplicateWarning !== undefined && <Banner title={duplicateWarning} />}
     </>
   );
 }
