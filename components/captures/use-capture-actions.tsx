@@ -14,7 +14,7 @@ import { describeCaptures } from '@/lib/captures/count-captures';
 import type { Capture } from '@/lib/storage/schemas/capture';
 import { GENERAL_LABEL, getWorkItemLabel } from '@/lib/work-items/work-item-names';
 
-export interface CaptureActions {
+interface CaptureActions {
   openMenu: (capture: Capture) => void;
   editCaption: (capture: Capture) => void;
   chooseDestination: (captures: readonly Capture[]) => void;

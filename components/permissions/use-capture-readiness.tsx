@@ -8,7 +8,7 @@ import { ignoreFailure } from '@/lib/errors/ignore-failure';
 import { LowSpaceSheet } from './low-space-sheet';
 import { PermissionSheet, type CaptureSource, type PermissionAlternative } from './permission-sheet';
 
-export interface CaptureReadiness {
+interface CaptureReadiness {
   /**
    * Resolves to whether the capture may start. It stays pending while a sheet is open: true follows a return
    * from Settings with the permission granted, or "Continue anyway" on low space.

@@ -8,7 +8,7 @@ import type { PhotoCapture } from '@/lib/storage/schemas/capture';
 
 import { useAddPhotos } from './use-add-photos';
 
-export interface PhotoTaker {
+interface PhotoTaker {
   /** Never rejects, and shows its own failures. Resolves to undefined when no photo was saved. */
   takePhoto: (workItemId: string | undefined) => Promise<PhotoCapture | undefined>;
   isSaving: boolean;

@@ -11,57 +11,32 @@ import { getWorkItemLabel } from '@/lib/work-items/work-item-names';
 import { getWorkItemIcon } from './work-item-icon';
 import { WorkItemPickerSheet } from './work-item-picker-sheet';
 
-interface WorkItemChipProps {
-  /** Undefined for General. */
-  workItemId: string | undefined;
-  /** Read before the work item's name, as in "Filing to Rack A". */
-  accessibilityPrefix: string;
-  sheetTitle: string;
-  onSelect: (workItemId: string | undefined) => void;
-}
-
-/** Names a work item, and opens the picker to choose another. */
-export function WorkItemChip({
-  workItemId,
-  accessibilityPrefix,
-  sheetTitle,
-  onSelect,
-}: WorkItemChipProps): ReactElement {
-  const label = getWorkItemLabel(useJobRecord(), workItemId);
+/** Shows and changes the work item that new captures are filed to. */
+export function ActiveWorkItemChip(): ReactElement {
+  const record = useJobRecord();
+  const editJob = useEditJob();
   const picker = useSheet();
+  const { activeWorkItemId } = record.job;
+  const label = getWorkItemLabel(record, activeWorkItemId);
   return (
     <>
       <Chip
         isSelected
         label={label}
-        accessibilityLabel={`${accessibilityPrefix} ${label}`}
-        icon={getWorkItemIcon(workItemId)}
+        accessibilityLabel={`Filing to ${label}`}
+        icon={getWorkItemIcon(activeWorkItemId)}
         trailingIcon="chevron-down"
         onPress={picker.open}
         style={styles.chip}
       />
       <WorkItemPickerSheet
         isOpen={picker.isOpen}
-        title={sheetTitle}
-        selectedId={workItemId}
+        title="File photos and notes to"
+        selectedId={activeWorkItemId}
         onClose={picker.close}
-        onSelect={onSelect}
+        onSelect={(workItemId) => editJob((latestRecord) => setActiveWorkItem(latestRecord, workItemId))}
       />
     </>
-  );
-}
-
-/** Shows and changes the work item that new captures are filed to. */
-export function ActiveWorkItemChip(): ReactElement {
-  const { activeWorkItemId } = useJobRecord().job;
-  const editJob = useEditJob();
-  return (
-    <WorkItemChip
-      workItemId={activeWorkItemId}
-      accessibilityPrefix="Filing to"
-      sheetTitle="File photos and notes to"
-      onSelect={(workItemId) => editJob((record) => setActiveWorkItem(record, workItemId))}
-    />
   );
 }
 

@@ -23,7 +23,7 @@ const PICKER_FAILURE_MESSAGES: Record<PhotoSource, string> = {
   library: 'Those photos couldn’t be read. A photo that is only in the cloud needs a connection.',
 };
 
-export interface PhotoFailure {
+interface PhotoFailure {
   fileName: string;
   userMessage: string;
 }
@@ -35,7 +35,7 @@ export interface PhotoBatch {
   failures: PhotoFailure[];
 }
 
-export type AddPhotosResult =
+type AddPhotosResult =
   { status: 'picked'; batch: PhotoBatch } | { status: 'cancelled' } | { status: 'denied' };
 
 /** Opens the camera or the library, and saves what it returns. `onProgress` is called before each photo. */

@@ -3,7 +3,7 @@ import type { WorkItem } from '@/lib/storage/schemas/work-item';
 
 import { findWorkItem } from './work-item-names';
 
-export type NewWorkItem = Pick<WorkItem, 'id' | 'name' | 'createdAt'>;
+type NewWorkItem = Pick<WorkItem, 'id' | 'name' | 'createdAt'>;
 
 /** Appends the work item without making it active. */
 export function addWorkItem(record: JobRecord, { id, name, createdAt }: NewWorkItem): JobRecord {
