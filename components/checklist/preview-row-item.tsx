@@ -22,7 +22,7 @@ const KIND_LABELS: Partial<Record<RowKind, string>> = {
   rule: 'Divider',
   code: 'Code block',
   header: 'Header row',
-  title: 'Above the header row',
+  title: 'Title row',
   total: 'Total row',
   no_task: 'Nothing in the task column',
 };

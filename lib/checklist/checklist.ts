@@ -8,7 +8,7 @@ export type RowKind =
   | 'code'
   /** A table's header row. */
   | 'header'
-  /** A table row above the header. */
+  /** A table row above the header, or above the columns of a table without one. */
   | 'title'
   | 'total'
   /** A table row whose task cell is empty. */
@@ -35,6 +35,8 @@ export interface TableDetails {
   taskColumn: TaskColumn;
   /** Why `taskColumn` is only a guess. Absent when the header names it, or the user chose it. */
   columnGuess?: 'no_header' | 'longest_text';
+  /** The `title` rows of a table without a header. They are a guess, since each could be a task of one cell. */
+  guessedTitleCount: number;
   /** Rows with more cells than the header. All their cells are joined, since any of them may be the task's. */
   overflowRowCount: number;
   /** A quotation mark was not closed, so quotation marks were read as ordinary text. */

@@ -1,7 +1,13 @@
 import type { Checklist, ParsedRow, TableColumn, TableDetails, TaskColumn } from './checklist';
 import { splitTable } from './split-table';
 import { stripPrefixes } from './strip-prefixes';
-import { findHeaderIndex, findTaskColumn, SAMPLE_ROW_COUNT, type Cells } from './table-header';
+import {
+  countTitleRows,
+  findHeaderIndex,
+  findTaskColumn,
+  SAMPLE_ROW_COUNT,
+  type Cells,
+} from './table-header';
 
 /** The columns offered as the task column. A 2 MB line of commas would otherwise offer millions. */
 const MAX_COLUMN_COUNT = 100;
@@ -12,10 +18,12 @@ const TOTAL_LABEL = /^(?:sub|grand )?totals?:?$/i;
 
 /** Each non-empty table row gives exactly one row. `chosenColumn` overrides the detected task column. */
 export function parseTable(text: string, delimiter: string, chosenColumn?: TaskColumn): Checklist {
-  const { rows, hasUnbalancedQuotes } = splitTable(text, delimiter);
+  const { rows, hasUnbalancedQuotes, isDelimiterPunctuation } = splitTable(text, delimiter);
   const headerIndex = findHeaderIndex(rows);
   const header = rows[headerIndex];
-  const bodyRows = rows.slice(headerIndex + 1);
+  const guessedTitleCount = header || isDelimiterPunctuation ? 0 : countTitleRows(rows);
+  const titleCount = header ? headerIndex : guessedTitleCount;
+  const bodyRows = rows.slice(header ? headerIndex + 1 : titleCount);
   const sampleRows = bodyRows.slice(0, SAMPLE_ROW_COUNT);
   const { taskColumn, columnGuess } =
     chosenColumn === undefined ? detectTaskColumn(header, sampleRows) : { taskColumn: chosenColumn };
@@ -27,7 +35,7 @@ export function parseTable(text: string, delimiter: string, chosenColumn?: TaskC
 
   function parseRow(cells: Cells, index: number): ParsedRow {
     const joinedText = joinCells(cells);
-    if (index < headerIndex) return { text: joinedText, kind: 'title' };
+    if (index < titleCount) return { text: joinedText, kind: 'title' };
     // A long export repeats its header on each page.
     if (joinedText === headerText) return { text: joinedText, kind: 'header' };
     if (NON_TASK_LINE.test(joinedText)) return { text: joinedText, kind: 'rule' };
@@ -42,6 +50,7 @@ export function parseTable(text: string, delimiter: string, chosenColumn?: TaskC
       columns: listColumns(header, sampleRows),
       taskColumn,
       columnGuess,
+      guessedTitleCount,
       overflowRowCount: bodyRows.filter(isOverflowing).length,
       hasUnbalancedQuotes,
     },

@@ -32,6 +32,7 @@ export function listPreviewNotices(
     getEncodingNotice(rows),
     table && getQuoteNotice(table),
     table && getOverflowNotice(table),
+    table && getTitleNotice(table),
     table && getColumnNotice(table),
     getCheckboxNotice(rows, selectedRows),
     getNoTasksNotice(rows),
@@ -90,6 +91,15 @@ function getOverflowNotice({ overflowRowCount }: TableDetails): PreviewNotice | 
     severity: 'warning',
     title: `${formatCount(overflowRowCount, 'row has', 'rows have')} more cells than the header`,
     message: 'A comma in the text can cause this. The whole row was kept, so check its wording.',
+  };
+}
+
+function getTitleNotice({ guessedTitleCount }: TableDetails): PreviewNotice | undefined {
+  if (guessedTitleCount === 0) return undefined;
+  return {
+    severity: 'warning',
+    title: `${formatCount(guessedTitleCount, 'row at the top looks', 'rows at the top look')} like a title`,
+    message: 'Titles aren’t ticked. Tick any that is a task.',
   };
 }
 

@@ -14,6 +14,8 @@ export interface SplitTable {
   /** The non-empty rows. */
   rows: Cells[];
   hasUnbalancedQuotes: boolean;
+  /** A space follows every delimiter, as in `Mount camera, north door`, so the cells may not be columns. */
+  isDelimiterPunctuation: boolean;
 }
 
 export function splitTable(text: string, delimiter: string): SplitTable {
@@ -23,7 +25,11 @@ export function splitTable(text: string, delimiter: string): SplitTable {
   const { data } = hasUnbalancedQuotes
     ? Papa.parse<string[]>(text, { delimiter, newline: '\n', quoteChar: DISABLED_QUOTE_CHARACTER })
     : quotedResult;
-  return { rows: data.map(normalizeCells).filter((cells) => cells.length > 0), hasUnbalancedQuotes };
+  return {
+    rows: data.map(normalizeCells).filter((cells) => cells.length > 0),
+    hasUnbalancedQuotes,
+    isDelimiterPunctuation: data.every((cells) => cells.slice(1).every((cell) => cell.startsWith(' '))),
+  };
 }
 
 /**

@@ -66,6 +66,24 @@ test('the title and the header stay in the preview', () => {
   );
 });
 
+test('a title above a table without a header is not a task', () => {
+  const checklist = parseCsv('Harbor Dental closeout,\n\nMount the rack,IDF\nLabel drops,Dock');
+
+  assert.deepEqual(getTasks(checklist), ['Mount the rack, IDF', 'Label drops, Dock']);
+});
+
+const TABLES_WITHOUT_TITLE = {
+  'commas in the text of the later tasks': 'Check in\nMount camera, north door\nMount camera, south door',
+  'another row of one cell': 'Check in\nMount the rack,IDF\nLabel drops,Dock\nSweep up',
+  'only one row of several cells': 'Check in\nMount the rack,IDF',
+};
+
+for (const [name, text] of Object.entries(TABLES_WITHOUT_TITLE)) {
+  test(`a first row of one cell is a task in a table with ${name}`, () => {
+    assert.equal(getTasks(parseCsv(text))[0], 'Check in');
+  });
+}
+
 test('without a column named like a task, the longest text is used and reported as a guess', () => {
   const { table } = parseCsv('Area,Scope,Status\nIDF,Mount and ground the rack,Open');
 

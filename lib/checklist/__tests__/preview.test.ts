@@ -79,6 +79,15 @@ test('the checkbox notice deselects the prose', () => {
   assert.deepEqual(getSelectedTexts(notice.fix(rows)), ['Mount the rack', 'Label drops']);
 });
 
+test('a guessed title gives a warning', () => {
+  const text = 'Harbor Dental\nMount the rack,IDF\nLabel drops,Dock';
+  const { rows, table } = parseChecklist({ text, fileName: 'checklist.csv' });
+
+  const [notice] = listPreviewNotices(createPreviewRows(rows), table);
+
+  assert.equal(notice.title, '1 row at the top looks like a title');
+});
+
 test('a list of headings says that it has no tasks', () => {
   assert.deepEqual(getNoticeTitles(createRows('# Closeout')), ['warning: No tasks found']);
 });
