@@ -15,7 +15,8 @@ export async function saveVoiceNote(
   { files, ids, jobs, permissions }: JobServices,
   audio: RecordedAudio,
 ): Promise<void> {
-  const isSpeechGranted = await permissions.isGranted('speech');
+  // The recording must not depend on the recogniser's module.
+  const isSpeechGranted = await permissions.isGranted('speech').catch(() => false);
   const id = ids.createId();
   await jobs.editJobWithFiles(audio.jobId, async (allocateFile) => {
     const audioFile = allocateFile('m4a');

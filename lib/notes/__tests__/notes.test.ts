@@ -60,6 +60,15 @@ test('saveVoiceNote files a pending note to the active work item', async () => {
   assert.deepEqual([note.workItemId, note.transcriptStatus], ['rack', 'pending']);
 });
 
+test('saveVoiceNote saves the audio when the speech permission cannot be read', async (t) => {
+  const services = await createJobServices(buildJobRecord());
+  t.mock.method(services.permissions, 'isGranted', () => Promise.reject(new Error('injected failure')));
+
+  await saveVoiceNote(services, await createRecordedAudio(services));
+
+  assert.equal((await services.jobs.loadJob(DEFAULT_JOB_ID)).captures[0].transcriptStatus, 'none');
+});
+
 test('saveVoiceNote deletes the temporary file', async () => {
   const services = await createJobServices(buildJobRecord());
   const audio = await createRecordedAudio(services);
