@@ -1,7 +1,6 @@
 import pLimit from 'p-limit';
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { ignoreFailure } from '@/lib/errors/ignore-failure';
 import type { JobServices } from '@/lib/jobs/job-editor';
 import type { VoiceCapture } from '@/lib/storage/schemas/capture';
 import { transcribeNote } from '@/lib/transcription/transcribe-note';
@@ -9,17 +8,29 @@ import { listPendingNotes } from '@/lib/transcription/transcript-edits';
 
 import type { JobsState } from './jobs-store';
 
+export interface TranscriptionQueue {
+  /** By job id, the failed write that stopped the job's transcriptions. It cannot be stored on the notes. */
+  failures: StoreApi<Record<string, { error: unknown } | undefined>>;
+  /** Returns the function that stops the queue. */
+  start(): () => void;
+  /** Also runs after each edit and each return to the foreground. */
+  enqueuePendingJobs(): void;
+}
+
 /**
- * Transcribes every pending voice note, one at a time, until the returned function is called. The stored
- * status is the queue's only input: an edit that makes a note pending queues it, and an edit that deletes it or
- * gives it another status aborts it. After a failed write, the next edit or foregrounding tries again.
+ * Transcribes every pending voice note, one at a time. The stored status is the queue's only input: an edit
+ * that makes a note pending queues it, and an edit that deletes it or gives it another status aborts it.
  */
-export function startTranscriptionQueue(services: JobServices, jobsState: StoreApi<JobsState>): () => void {
+export function createTranscriptionQueue(
+  services: JobServices,
+  jobsState: StoreApi<JobsState>,
+): TranscriptionQueue {
+  const failures: TranscriptionQueue['failures'] = createStore(() => ({}));
   const enqueue = pLimit(1);
   const queuedJobIds = new Set<string>();
   let activeAttempt: { note: VoiceCapture; controller: AbortController } | undefined;
   // A suspended app's recogniser times out, so no attempt starts in the background.
-  let isPaused = false;
+  let isPaused = true;
 
   function getPendingNotes(jobId: string): VoiceCapture[] {
     const record = jobsState.getState().records[jobId];
@@ -33,6 +44,8 @@ export function startTranscriptionQueue(services: JobServices, jobsState: StoreA
         activeAttempt = { note, controller: new AbortController() };
         await transcribeNote(services, note, activeAttempt.controller.signal);
       }
+    } catch (error) {
+      failures.setState({ [jobId]: { error } });
     } finally {
       activeAttempt = undefined;
       queuedJobIds.delete(jobId);
@@ -51,24 +64,30 @@ export function startTranscriptionQueue(services: JobServices, jobsState: StoreA
     for (const { id, hasPendingTranscription } of Object.values(summaries)) {
       if (!hasPendingTranscription || queuedJobIds.has(id) || id in unreadableJobs) continue;
       queuedJobIds.add(id);
-      void ignoreFailure(enqueue(transcribeJob, id));
+      failures.setState({ [id]: undefined });
+      void enqueue(transcribeJob, id);
     }
   }
 
-  const unsubscribeFromJobs = jobsState.subscribe(() => {
-    abortObsoleteAttempt();
+  function start(): () => void {
+    const unsubscribeFromJobs = jobsState.subscribe(() => {
+      abortObsoleteAttempt();
+      enqueuePendingJobs();
+    });
+    const unsubscribeFromLifecycle = services.appLifecycle.subscribe((appState) => {
+      isPaused = appState === 'background';
+      enqueuePendingJobs();
+    });
+    isPaused = false;
     enqueuePendingJobs();
-  });
-  const unsubscribeFromLifecycle = services.appLifecycle.subscribe((appState) => {
-    isPaused = appState === 'background';
-    enqueuePendingJobs();
-  });
-  enqueuePendingJobs();
 
-  return () => {
-    isPaused = true;
-    unsubscribeFromJobs();
-    unsubscribeFromLifecycle();
-    activeAttempt?.controller.abort();
-  };
+    return () => {
+      isPaused = true;
+      unsubscribeFromJobs();
+      unsubscribeFromLifecycle();
+      activeAttempt?.controller.abort();
+    };
+  }
+
+  return { failures, start, enqueuePendingJobs };
 }

@@ -8,7 +8,7 @@ import { getUserMessage } from '@/lib/errors/user-facing-error';
 import { formatDuration } from '@/lib/time/format-time';
 import { createPlaybackStore } from '@/stores/playback-store';
 import { createRecorderStore, type StopReason } from '@/stores/recorder-store';
-import { startTranscriptionQueue } from '@/stores/transcription-queue';
+import { createTranscriptionQueue } from '@/stores/transcription-queue';
 
 const SAVED_MESSAGES: Record<StopReason, string> = {
   user: 'Voice note saved',
@@ -34,9 +34,10 @@ export function NotesProvider({ children }: PropsWithChildren): ReactElement {
       onRecordingLost: () =>
         showSnackbar('The phone couldn’t finish that recording. Please record it again.'),
     }),
+    transcriptionQueue: createTranscriptionQueue(jobServices, jobsStore.state),
   }));
 
-  useEffect(() => startTranscriptionQueue(jobServices, jobsStore.state), [jobServices, jobsStore]);
+  useEffect(() => stores.transcriptionQueue.start(), [stores]);
 
   return <NoteStoresContext value={stores}>{children}</NoteStoresContext>;
 }

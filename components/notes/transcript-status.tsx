@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { ActionButton } from '@/components/ui/action-button';
 import { Spinner } from '@/components/ui/spinner';
 import { Typography } from '@/components/ui/typography';
 import { SPACING } from '@/constants/theme';
+import { useNoteStores } from '@/context/notes-context';
 import { useSnackbar } from '@/context/snackbar-context';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { SAVE_FAILURE_MESSAGE } from '@/hooks/use-edit-job';
 import { useJobServices } from '@/hooks/use-job-services';
 import { ignoreFailure } from '@/lib/errors/ignore-failure';
+import { getUserMessage } from '@/lib/errors/user-facing-error';
 import type { TranscriptionFailure } from '@/lib/services/transcriber';
 import type { VoiceCapture } from '@/lib/storage/schemas/capture';
 import { requestTranscription } from '@/lib/transcription/transcript-edits';
@@ -22,20 +25,31 @@ const FAILURE_MESSAGES: Record<TranscriptionFailure, string> = {
   error: 'This note couldn’t be transcribed. The audio is saved.',
 };
 
+const WRITE_FAILURE_MESSAGE = 'The text couldn’t be saved. Free up some space and tap Retry.';
+
+/** Undefined unless the note's transcription has failed, or has stopped at a failed write. */
+function useFailureMessage(note: VoiceCapture): string | undefined {
+  const { failures } = useNoteStores().transcriptionQueue;
+  const writeFailure = useStore(failures, (failuresByJobId) => failuresByJobId[note.jobId]);
+  if (note.transcriptStatus === 'failed') return FAILURE_MESSAGES[note.transcriptFailure ?? 'error'];
+  if (note.transcriptStatus !== 'pending' || !writeFailure) return undefined;
+  return getUserMessage(writeFailure.error, WRITE_FAILURE_MESSAGE);
+}
+
 /** Why a voice note has no text. */
 export function TranscriptStatus({ note }: { note: VoiceCapture }): ReactElement {
-  const isPending = note.transcriptStatus === 'pending';
-  const hasFailed = note.transcriptStatus === 'failed';
-  const restingMessage = hasFailed ? FAILURE_MESSAGES[note.transcriptFailure ?? 'error'] : 'No transcript';
+  const failureMessage = useFailureMessage(note);
+  const hasFailed = failureMessage !== undefined;
+  const isTranscribing = note.transcriptStatus === 'pending' && !hasFailed;
   return (
     <View style={styles.status}>
-      {isPending && <Spinner />}
+      {isTranscribing && <Spinner />}
       <Typography
         variant="secondary"
         color={hasFailed ? 'warning' : 'onSurfaceVariant'}
         style={styles.message}
       >
-        {isPending ? 'Transcribing…' : restingMessage}
+        {isTranscribing ? 'Transcribing…' : (failureMessage ?? 'No transcript')}
       </Typography>
     </View>
   );
@@ -50,6 +64,8 @@ interface TranscriptActionsProps {
 export function TranscriptActions({ note, onTypeText }: TranscriptActionsProps): ReactElement {
   const { jobs, permissions, transcriber } = useJobServices();
   const { showSnackbar } = useSnackbar();
+  const { transcriptionQueue } = useNoteStores();
+  const hasFailed = useFailureMessage(note) !== undefined;
 
   const retry = useAsyncAction(async () => {
     // The recogniser needs the microphone permission even to read a file.
@@ -58,6 +74,8 @@ export function TranscriptActions({ note, onTypeText }: TranscriptActionsProps):
       (await permissions.requestPermission('speech'))
     ) {
       await jobs.editJob(note.jobId, (record) => requestTranscription(record, note.id));
+      // After a failed write the note is still pending, so the edit may have changed nothing.
+      transcriptionQueue.enqueuePendingJobs();
     } else {
       showSnackbar('To transcribe notes, allow the microphone and speech recognition.', {
         label: 'Settings',
@@ -84,9 +102,9 @@ export function TranscriptActions({ note, onTypeText }: TranscriptActionsProps):
           onPress={download.run}
         />
       )}
-      {note.transcriptStatus !== 'pending' && (
+      {(hasFailed || note.transcriptStatus === 'none') && (
         <ActionButton
-          label={note.transcriptStatus === 'failed' ? 'Retry' : 'Transcribe'}
+          label={hasFailed ? 'Retry' : 'Transcribe'}
           variant="text"
           size="compact"
           onPress={retry.run}

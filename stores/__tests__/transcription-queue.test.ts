@@ -8,7 +8,7 @@ import { setNoteText } from '@/lib/notes/note-edits';
 import { TranscriptionError } from '@/lib/services/transcriber';
 import { MAX_TRANSCRIPTION_ATTEMPT_COUNT } from '@/lib/transcription/transcribe-note';
 import { cancelTranscriptions, requestTranscription } from '@/lib/transcription/transcript-edits';
-import { startTranscriptionQueue } from '@/stores/transcription-queue';
+import { createTranscriptionQueue } from '@/stores/transcription-queue';
 import { createJobServices, launchJobServices } from '@/tests/support/job-services';
 
 function buildPendingJob(jobId = DEFAULT_JOB_ID, noteIds = ['note']) {
@@ -21,7 +21,7 @@ async function startQueue(services) {
   const calls = [];
   const transcribe = (uri, options) =>
     new Promise((resolve, reject) => calls.push({ ...options, resolve, reject }));
-  startTranscriptionQueue({ ...services, transcriber: { transcribe } }, services.jobs.state);
+  createTranscriptionQueue({ ...services, transcriber: { transcribe } }, services.jobs.state).start();
   await flushPromises();
   return calls;
 }

@@ -151,6 +151,28 @@ describe('Notes in the timeline', () => {
     expect(screen.getByText(FAKE_TRANSCRIPT)).toBeOnTheScreen();
   });
 
+  test('a transcript whose write fails says so instead of "Transcribing…"', async () => {
+    const { settings } = await renderJob({}, [buildVoiceNote({ transcriptStatus: 'pending' })]);
+    settings.storageWrites = 'fail';
+
+    await advanceTime(FAKE_TRANSCRIPTION_DELAY_MS);
+
+    expect(screen.getByText(/The text couldn’t be saved/)).toBeOnTheScreen();
+    expect(screen.queryByText('Transcribing…')).toBeNull();
+  });
+
+  test('Retry after a failed write gives the text', async () => {
+    const { settings } = await renderJob({ storageWrites: 'fail' }, [
+      buildVoiceNote({ transcriptStatus: 'pending' }),
+    ]);
+    settings.storageWrites = 'succeed';
+
+    await pressControl('Retry');
+    await advanceTime(FAKE_TRANSCRIPTION_DELAY_MS);
+
+    expect(screen.getByText(FAKE_TRANSCRIPT)).toBeOnTheScreen();
+  });
+
   test('a missing language offers its download', async () => {
     const services = await renderJob({}, [
       buildVoiceNote({ transcriptStatus: 'failed', transcriptFailure: 'language_missing' }),

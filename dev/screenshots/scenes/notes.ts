@@ -55,5 +55,8 @@ export const scenes: Scene[] = [
     buildVoiceNote({ transcriptStatus: 'failed', transcriptFailure: 'unavailable' }),
     buildVoiceNote({ transcriptStatus: 'failed', transcriptFailure: 'language_missing' }),
   ]),
+  createScene('transcript-unsaved', [buildVoiceNote({ transcriptStatus: 'pending' })], {
+    settings: { storageWrites: 'fail' },
+  }),
   createScene('edit', [transcribedNote], { prepare: ({ tapControl }) => tapControl(FAKE_TRANSCRIPT) }),
 ];
