@@ -1,9 +1,8 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   StyleSheet,
   type AccessibilityActionEvent,
   type AccessibilityProps,
-  type FlatList,
   type FlatListProps,
 } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
@@ -14,17 +13,19 @@ import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
 
+import type { ScrollToEndListProps } from './use-scroll-to-end';
+
 export interface RowPosition {
   index: number;
   isLast: boolean;
 }
 
-interface ReorderableRowsProps<Item> extends Pick<FlatListProps<Item>, 'ListHeaderComponent'> {
+interface ReorderableRowsProps<Item>
+  extends Pick<FlatListProps<Item>, 'ListHeaderComponent'>, ScrollToEndListProps<Item> {
   items: Item[];
   renderRow: (item: Item, position: RowPosition) => ReactElement;
   /** Must update `items` in the same render, or the dropped row jumps back. */
   onMove: (item: Item, toIndex: number) => void;
-  listRef?: Ref<FlatList<Item>>;
 }
 
 /** A virtualised list whose rows are dragged by their DragHandle. It includes the screen gutter. */

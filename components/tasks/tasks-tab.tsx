@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type FlatList } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/action-button';
 import { MenuSheet } from '@/components/ui/menu-sheet';
@@ -20,16 +20,14 @@ import { AddTaskSheet } from './add-task-sheet';
 import { ReorderableRows } from './reorderable-rows';
 import { TaskRow } from './task-row';
 import { TaskTextSheet } from './task-text-sheet';
+import { useScrollToEnd } from './use-scroll-to-end';
 import { useTaskList } from './use-task-list';
 
-/** The end of a longer list is not laid out yet, so `scrollToEnd` would stop at an arbitrary row. */
-const MAX_SCROLL_TO_END_COUNT = 25;
-
 export function TasksTab(): ReactElement {
-  const { tasks, toggle, move, remove } = useTaskList();
+  const { tasks, toggleTask, reorderTask, removeTask } = useTaskList();
   const currentTimestamp = useCurrentTimestamp();
   const editJob = useEditJob();
-  const listRef = useRef<FlatList<Task>>(null);
+  const { scrollToEnd, listProps } = useScrollToEnd<Task>();
   const addSheet = useSheet();
   const menuSheet = useSheet<Task>();
   const editSheet = useSheet<Task>();
@@ -44,29 +42,23 @@ export function TasksTab(): ReactElement {
         <>
           <TaskProgress tasks={tasks} onAddTask={addSheet.open} />
           <ReorderableRows
-            listRef={listRef}
+            {...listProps}
             items={tasks}
-            onMove={move}
+            onMove={reorderTask}
             renderRow={(task, position) => (
               <TaskRow
                 task={task}
                 {...position}
                 currentTimestamp={currentTimestamp}
-                onToggle={toggle}
-                onMove={move}
+                onToggle={toggleTask}
+                onMove={reorderTask}
                 onOpenMenu={menuSheet.open}
               />
             )}
           />
         </>
       )}
-      <AddTaskSheet
-        isOpen={addSheet.isOpen}
-        onClose={addSheet.close}
-        onAdded={() => {
-          if (tasks.length <= MAX_SCROLL_TO_END_COUNT) listRef.current?.scrollToEnd();
-        }}
-      />
+      <AddTaskSheet isOpen={addSheet.isOpen} onClose={addSheet.close} onAdded={scrollToEnd} />
       {menuTask && (
         <MenuSheet
           isOpen={menuSheet.isOpen}
@@ -77,18 +69,18 @@ export function TasksTab(): ReactElement {
             menuTask.sortIndex > 0 && {
               label: 'Move to top',
               icon: 'arrow-collapse-up',
-              onPress: () => move(menuTask, 0),
+              onPress: () => reorderTask(menuTask, 0),
             },
             menuTask.sortIndex < tasks.length - 1 && {
               label: 'Move to bottom',
               icon: 'arrow-collapse-down',
-              onPress: () => move(menuTask, tasks.length - 1),
+              onPress: () => reorderTask(menuTask, tasks.length - 1),
             },
             {
               label: 'Delete',
               icon: 'trash-can-outline',
               variant: 'danger',
-              onPress: () => remove(menuTask),
+              onPress: () => removeTask(menuTask),
             },
           ]}
         />

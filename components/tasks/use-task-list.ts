@@ -12,9 +12,9 @@ import { deleteTask, moveTask, restoreTask, setTaskDoneAt } from '@/lib/tasks/ta
 interface TaskList {
   /** The stored tasks, with the edits that are still being written. */
   tasks: Task[];
-  toggle: (task: Task) => void;
-  move: (task: Task, toIndex: number) => void;
-  remove: (task: Task) => void;
+  toggleTask: (task: Task) => void;
+  reorderTask: (task: Task, toIndex: number) => void;
+  removeTask: (task: Task) => void;
 }
 
 /** Shows each edit at once. When its write fails, the edit is taken back and the failure is shown. */
@@ -33,7 +33,7 @@ export function useTaskList(): TaskList {
     });
   }
 
-  function toggle({ id, done, doneAt }: Task): void {
+  function toggleTask({ id, done, doneAt }: Task): void {
     playHaptic('light');
     const nextDoneAt = done ? undefined : clock.getTimestamp();
     applyEdit(
@@ -42,11 +42,11 @@ export function useTaskList(): TaskList {
     );
   }
 
-  function move(task: Task, toIndex: number): void {
+  function reorderTask(task: Task, toIndex: number): void {
     applyEdit((record) => moveTask(record, task.id, toIndex));
   }
 
-  function remove(task: Task): void {
+  function removeTask(task: Task): void {
     playHaptic('warning');
     applyEdit((record) => deleteTask(record, task.id), {
       message: 'Task deleted',
@@ -54,5 +54,5 @@ export function useTaskList(): TaskList {
     });
   }
 
-  return { tasks, toggle, move, remove };
+  return { tasks, toggleTask, reorderTask, removeTask };
 }
