@@ -15,6 +15,12 @@ import { SPACING } from '@/constants/theme';
 
 import type { ScrollToEndListProps } from './use-scroll-to-end';
 
+/**
+ * `onPressIn` can run after a quick tap has ended. The list would then stay in a drag, and the next swipe would
+ * move the row instead of scrolling. A long press is cancelled by the release, and this is its shortest delay.
+ */
+const DRAG_DELAY_MS = 10;
+
 export interface RowPosition {
   index: number;
   isLast: boolean;
@@ -66,7 +72,8 @@ export function DragHandle(): ReactElement {
       aria-hidden
       aria-label="Drag to reorder"
       tabIndex={-1}
-      onPressIn={() => {
+      delayLongPress={DRAG_DELAY_MS}
+      onLongPress={() => {
         playHaptic('selection');
         startDrag();
       }}
