@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { MenuSheet } from '@/components/ui/menu-sheet';
 import { Typography } from '@/components/ui/typography';
-import { SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useSheet } from '@/hooks/use-sheet';
 import type { TableDetails, TaskColumn } from '@/lib/checklist/checklist';
 import { shortenText } from '@/lib/checklist/preview-rows';
@@ -32,10 +32,20 @@ export function SourceCard({ preview, onChangeSource, onChangeColumn }: SourceCa
     <Card style={styles.card}>
       <IconTile icon={isFile ? fileIcon : 'clipboard-text-outline'} />
       <View style={styles.texts}>
-        <Typography weight="semibold" numberOfLines={1} ellipsizeMode="middle">
+        <Typography
+          weight="semibold"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+        >
           {source.fileName ?? 'Pasted text'}
         </Typography>
-        <Typography variant="secondary" color="onSurfaceVariant" numberOfLines={2}>
+        <Typography
+          variant="secondary"
+          color="onSurfaceVariant"
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+        >
           {hasColumns ? describeTaskColumn(table) : 'One task on each line'}
         </Typography>
       </View>

@@ -21,7 +21,7 @@ interface RecorderPanelProps {
   onTypeInstead: () => void;
 }
 
-/** The content of the recorder's sheet. */
+/** The content of the recorder's sheet. Its text scales like a bar's, so that Stop needs no scrolling. */
 export function RecorderPanel({
   isPreparing,
   onRecord,
@@ -57,11 +57,18 @@ export function RecorderPanel({
         <ActionButton label="Record" icon="microphone" isBusy={isPreparing} onPress={onRecord} />
       ) : (
         <View style={styles.buttons}>
-          <ActionButton label="Discard" variant="secondary" isDisabled={isSaving} onPress={onDiscard} />
+          <ActionButton
+            label="Discard"
+            variant="secondary"
+            isDisabled={isSaving}
+            maxFontScale={MAX_FONT_SCALE.bar}
+            onPress={onDiscard}
+          />
           <ActionButton
             label={isUnsaved ? 'Try again' : 'Stop and save'}
             icon={isUnsaved ? 'refresh' : 'stop'}
             isBusy={isSaving}
+            maxFontScale={MAX_FONT_SCALE.bar}
             onPress={recorderStore.save}
             style={styles.mainButton}
           />
@@ -98,7 +105,12 @@ function RecordingHint(): ReactElement {
     ({ durationMs }) => durationMs >= MAX_RECORDING_DURATION_MS - TIME_LIMIT_WARNING_MS,
   );
   return (
-    <Typography variant="secondary" color={isNearLimit ? 'warning' : 'onSurfaceVariant'} isCentered>
+    <Typography
+      variant="secondary"
+      color={isNearLimit ? 'warning' : 'onSurfaceVariant'}
+      isCentered
+      maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+    >
       {isNearLimit
         ? `Stops and saves at ${formatDuration(MAX_RECORDING_DURATION_MS)}.`
         : 'Turned into text on this phone.'}

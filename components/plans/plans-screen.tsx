@@ -48,12 +48,7 @@ export function PlansScreen({ isBeforeNewJob }: { isBeforeNewJob: boolean }): Re
   return (
     <Screen>
       <AppBar title="Plans" navigationType="close" />
-      <ScrollView
-        ref={scrollViewRef}
-        // On a small phone, a result's banner would push the buttons off the screen.
-        onContentSizeChange={() => result && scrollViewRef.current?.scrollToEnd()}
-        contentContainerStyle={[styles.content, { paddingBottom }]}
-      >
+      <ScrollView ref={scrollViewRef} contentContainerStyle={[styles.content, { paddingBottom }]}>
         <PlansHeading isSubscribed={isSubscribed} />
         {isSubscribed ? <PaidPlanCard planId={planId} /> : <FreePlanCard />}
         <PlanOptions
@@ -64,7 +59,13 @@ export function PlansScreen({ isBeforeNewJob }: { isBeforeNewJob: boolean }): Re
           onRetry={billingStore.loadPrices}
         />
         <View style={styles.spacer} />
-        <View style={styles.actions}>
+        <View
+          // Shows a result from its first line, and as many of the buttons under it as fit.
+          onLayout={({ nativeEvent }) =>
+            result && scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y })
+          }
+          style={styles.actions}
+        >
           {result && <Banner {...BILLING_NOTICES[result]} style={styles.notice} />}
           {showsBuyButton && (
             <ActionButton

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { LightThemeScope } from '@/components/ui/paper-theme';
 import { Typography } from '@/components/ui/typography';
-import { LIGHT_COLORS, PAGE_COLOR, RADIUS, SPACING } from '@/constants/theme';
+import { LIGHT_COLORS, MAX_FONT_SCALE, PAGE_COLOR, RADIUS, SPACING } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
 import { getLetterhead, type Letterhead } from '@/lib/report/letterhead';
 import type { Profile } from '@/lib/storage/schemas/profile';
@@ -27,11 +27,21 @@ export function HeaderPreview({
         <View style={styles.header}>
           {logoUri !== undefined && <LogoImage key={logoUri} path={logoUri} />}
           <View style={styles.lines}>
-            <Typography variant="cardTitle" weight="bold" numberOfLines={3}>
+            <Typography
+              variant="cardTitle"
+              weight="bold"
+              numberOfLines={3}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+            >
               {title}
             </Typography>
             {subtitle !== undefined && (
-              <Typography variant="secondary" color="onSurfaceVariant" numberOfLines={3}>
+              <Typography
+                variant="secondary"
+                color="onSurfaceVariant"
+                numberOfLines={3}
+                maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+              >
                 {subtitle}
               </Typography>
             )}
