@@ -31,7 +31,7 @@ export function createBillingStore(
   profileStore: ProfileStore,
 ): BillingStore {
   const prices = createStore<Prices>(() => ({ status: 'loading' }));
-  // The store can answer out of order. An answer counts only while its request is the latest.
+  // The store can respond out of order. A response counts only while its request is the latest.
   let latestPricesRequestId = 0;
   let latestEntitlementRequestId = 0;
 

@@ -34,12 +34,12 @@ export function PreviewList({ rows, notices, header, editRows }: PreviewListProp
   const renameSheet = useSheet<PreviewRow>();
   const renamedRow = renameSheet.subject;
 
-  function toggle(row: PreviewRow): void {
+  function toggleSelection(row: PreviewRow): void {
     playHaptic('selection');
     editRows((latestRows) => toggleRow(latestRows, row.id));
   }
 
-  function move(row: PreviewRow, toIndex: number): void {
+  function moveRow(row: PreviewRow, toIndex: number): void {
     editRows((latestRows) => moveItem(latestRows, row.id, toIndex));
   }
 
@@ -47,14 +47,14 @@ export function PreviewList({ rows, notices, header, editRows }: PreviewListProp
     <>
       <ReorderableRows
         items={rows}
-        onMove={move}
+        onMove={moveRow}
         renderRow={(row, position) => (
           <PreviewRowItem
             row={row}
             {...position}
-            onToggle={toggle}
+            onToggle={toggleSelection}
             onRename={renameSheet.open}
-            onMove={move}
+            onMove={moveRow}
           />
         )}
         ListHeaderComponent={

@@ -17,12 +17,12 @@ async function createContext({ storedPlanId = undefined } = {}) {
   };
 }
 
-/** Holds the next call of `billing[methodName]`, and returns the function that answers it. */
-function holdNextCall(t, billing, methodName) {
-  let answer;
-  const response = new Promise((resolve) => (answer = resolve));
+/** Leaves the next call of `billing[methodName]` unsettled, and returns the function that resolves it. */
+function deferNextCall(t, billing, methodName) {
+  let resolveResponse;
+  const response = new Promise((resolve) => (resolveResponse = resolve));
   t.mock.method(billing, methodName, () => response, { times: 1 });
-  return answer;
+  return resolveResponse;
 }
 
 test('launch stores a plan that was bought on another phone', async () => {
@@ -85,11 +85,11 @@ test('nothing is read after the watch stops', async () => {
 
 test('a read that started before a purchase does not clear it', async (t) => {
   const { billing, billingStore, getPlanId } = await createContext();
-  const answerStaleRead = holdNextCall(t, billing, 'currentPlanId');
+  const resolveStaleRead = deferNextCall(t, billing, 'currentPlanId');
   billingStore.watchEntitlement();
   await billingStore.buyPlan('pro_year');
 
-  answerStaleRead(undefined);
+  resolveStaleRead(undefined);
   await flushPromises();
 
   assert.equal(getPlanId(), 'pro_year');
@@ -165,13 +165,13 @@ test('prices load when the network state cannot be read', async (t) => {
   assert.equal(billingStore.prices.getState().status, 'ready');
 });
 
-test('a late answer to an earlier request does not replace the prices', async (t) => {
+test('a late response to an earlier request does not replace the prices', async (t) => {
   const { billing, billingStore } = await createContext();
-  const answerStaleRequest = holdNextCall(t, billing, 'getPlans');
+  const resolveStaleRequest = deferNextCall(t, billing, 'getPlans');
   const staleRequest = billingStore.loadPrices();
   await billingStore.loadPrices();
 
-  answerStaleRequest([]);
+  resolveStaleRequest([]);
   await staleRequest;
 
   assert.equal(billingStore.prices.getState().status, 'ready');

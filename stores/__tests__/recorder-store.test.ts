@@ -23,7 +23,7 @@ async function createRecorder(settings = {}) {
   return { services, recorder, events };
 }
 
-async function record(recorder, durationMs) {
+async function recordAudio(recorder, durationMs) {
   await recorder.start(DEFAULT_JOB_ID);
   mock.timers.tick(durationMs);
   await flushPromises();
@@ -35,7 +35,7 @@ async function readDurations(services) {
 
 test('saving twice at once stores one note', async () => {
   const { services, recorder } = await createRecorder();
-  await record(recorder, 2000);
+  await recordAudio(recorder, 2000);
 
   await Promise.all([recorder.save(), recorder.save()]);
 
@@ -62,7 +62,7 @@ test('saving while the microphone opens stops it and stores the note', async () 
 test('a recording is saved at MAX_RECORDING_DURATION_MS', async () => {
   const { services, recorder, events } = await createRecorder();
 
-  await record(recorder, MAX_RECORDING_DURATION_MS);
+  await recordAudio(recorder, MAX_RECORDING_DURATION_MS);
 
   assert.deepEqual(
     [events, await readDurations(services)],
@@ -73,14 +73,14 @@ test('a recording is saved at MAX_RECORDING_DURATION_MS', async () => {
 test('an interruption saves the recording', async () => {
   const { recorder, events } = await createRecorder({ recorder: 'interrupted' });
 
-  await record(recorder, 3000);
+  await recordAudio(recorder, 3000);
 
   assert.deepEqual(events, ['saved: interruption']);
 });
 
 test('leaving the foreground saves the recording', async () => {
   const { services, recorder, events } = await createRecorder();
-  await record(recorder, 2000);
+  await recordAudio(recorder, 2000);
 
   services.appLifecycle.emitState('background');
   await flushPromises();
@@ -90,7 +90,7 @@ test('leaving the foreground saves the recording', async () => {
 
 test('the screen stays awake only while recording', async () => {
   const { services, recorder } = await createRecorder();
-  await record(recorder, 2000);
+  await recordAudio(recorder, 2000);
   assert.equal(services.display.holdCounts.keepAwake, 1);
 
   await recorder.save();
@@ -108,7 +108,7 @@ test('a microphone that does not open leaves the recorder idle and the screen fr
 
 test('a recording whose save failed can be saved again', async () => {
   const { services, recorder, events } = await createRecorder({ storageWrites: 'fail' });
-  await record(recorder, 2000);
+  await recordAudio(recorder, 2000);
   await recorder.save();
 
   services.settings.storageWrites = 'succeed';
@@ -122,7 +122,7 @@ test('a recorder that cannot finalise its file is reported', async (t) => {
   t.mock.method(services.audioRecorder, 'startRecording', async () => ({
     stop: () => Promise.reject(new Error('stop failed')),
   }));
-  await record(recorder, 0);
+  await recordAudio(recorder, 0);
 
   await recorder.save();
 
@@ -131,7 +131,7 @@ test('a recorder that cannot finalise its file is reported', async (t) => {
 
 test('discarding leaves no note and no temporary file', async () => {
   const { services, recorder } = await createRecorder();
-  await record(recorder, 2000);
+  await recordAudio(recorder, 2000);
 
   await recorder.discard();
 
