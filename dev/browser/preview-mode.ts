@@ -3,7 +3,7 @@
  * `bare`: only the app.
  * `paused`: as `bare`, but the app starts at `launchApp`, so that a driver can store data first.
  */
-export type PreviewMode = 'framed' | 'bare' | 'paused';
+type PreviewMode = 'framed' | 'bare' | 'paused';
 
 /** In sessionStorage, because the router drops the query string that selects a mode. */
 export const PREVIEW_MODE_KEY = 'preview-mode';

@@ -2,7 +2,7 @@ import { createCanvas, loadImage } from '@napi-rs/canvas';
 
 import type { Point, Size } from '@/lib/geometry/types';
 
-export type Rgb = [red: number, green: number, blue: number];
+type Rgb = [red: number, green: number, blue: number];
 
 export interface ImagePixels extends Size {
   getColor(point: Point): Rgb;

@@ -10,7 +10,7 @@ import {
 import { drawCableBundle, drawPatchPanel, drawWallRack } from './rack-pictures';
 import { fillCircle, PICTURE_SIZE, pickVariant, type DrawingContext, type DrawPicture } from './shapes';
 
-export const PICTURE_SUBJECTS = [
+const PICTURE_SUBJECTS = [
   'patch_panel',
   'wall_rack',
   'faceplate',

@@ -18,9 +18,8 @@ export const scenes: Scene[] = [
       const markupId = captures.find((capture) => capture.type === 'markup')?.id;
       await preview.relaunch(`/jobs/${SAMPLE_JOB_IDS.cabling}/markup/${markupId}`);
       const viewport = await readViewport(preview.page, FLOOR_PLAN_PAGE_SIZE);
-      await preview.touch.pinch(toScreenPoint(viewport, getPagePoint(-6, 26)), 30, 75);
-      // The second image is the sharp rendering of the visible region.
-      await preview.page.getByTestId('page-viewport').locator('img').nth(1).waitFor();
+      await preview.touch.pinch(toScreenPoint(viewport, getPagePoint(0, 26)), 30, 75);
+      await preview.waitForText('250%');
     },
   },
 ];
