@@ -160,6 +160,7 @@ const styles = StyleSheet.create({
   caption: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: 24,
