@@ -18,7 +18,7 @@ export const scenes: Scene[] = [
       const markupId = captures.find((capture) => capture.type === 'markup')?.id;
       await preview.relaunch(`/jobs/${SAMPLE_JOB_IDS.cabling}/markup/${markupId}`);
       const viewport = await readViewport(preview.page, FLOOR_PLAN_PAGE_SIZE);
-      await preview.touch.pinch(toScreenPoint(viewport, getPagePoint(0, 26)), 30, 75);
+      await preview.touch.pinch(toScreenPoint(viewport, getPagePoint(0, 26)), 24, 60);
       await preview.waitForText('250%');
     },
   },
