@@ -1,9 +1,11 @@
 // Usage: npm run screenshots -- [FILTER...] [--device small|phone|tablet|landscape]...
 import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import pLimit from 'p-limit';
 import pLimit from 'p-limit';
 import type { Browser } from 'playwright-core';
 
@@ -91,9 +93,9 @@ async function captureAllGroups(): Promise<void> {
   const browser = await launchChromium();
   const server = await startDevelopmentServer();
   try {
-    for (const fileName of await readdir(SCENES_DIRECTORY)) {
-      await captureGroup(path.basename(fileName, '.ts'), browser, server.url);
-    }
+    await pLimit(availableParallelism()).map(await readdir(SCENES_DIRECTORY), (fileName) =>
+      captureGroup(path.basename(fileName, '.ts'), browser, server.url),
+    );
     console.log(`Pictures are in ${OUTPUT_DIRECTORY}`);
   } finally {
     await browser.close();
