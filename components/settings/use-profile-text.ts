@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useStores } from '@/context/stores-context';
+import { validateTextLength } from '@/lib/format/text-length';
 import { MAX_PROFILE_TEXT_LENGTH, setProfileText, type ProfileTextField } from '@/lib/settings/profile-text';
 
 export interface ProfileText {
@@ -33,7 +34,5 @@ export function useProfileText(field: ProfileTextField): ProfileText {
 }
 
 function getLengthError(text: string): string | undefined {
-  return text.trim().length > MAX_PROFILE_TEXT_LENGTH
-    ? `Use ${MAX_PROFILE_TEXT_LENGTH} characters or fewer.`
-    : undefined;
+  return validateTextLength(text, MAX_PROFILE_TEXT_LENGTH);
 }

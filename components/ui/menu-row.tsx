@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { SIZE, SPACING, type ColorName } from '@/constants/theme';
+import { MAX_FONT_SCALE, SIZE, SPACING, type ColorName } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
@@ -66,7 +66,12 @@ export function MenuRow({
         )}
       </View>
       {value !== undefined && (
-        <Typography color="onSurfaceVariant" numberOfLines={1} style={styles.value}>
+        <Typography
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+          style={styles.value}
+        >
           {value}
         </Typography>
       )}

@@ -7,7 +7,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from '
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { DURATION_MS, RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { DURATION_MS, MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
 import { CardColorContext } from './card';
@@ -92,7 +92,13 @@ export function SheetPanel({
           <View collapsable={false}>
             <View style={[styles.handle, { backgroundColor: colors.outline }]} />
             <View style={styles.titleRow}>
-              <Typography role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+              <Typography
+                role="heading"
+                variant="heading"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+                style={styles.title}
+              >
                 {title}
               </Typography>
               {headerAction}

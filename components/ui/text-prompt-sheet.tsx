@@ -5,7 +5,7 @@ import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { SAVE_FAILURE_MESSAGE } from '@/hooks/use-edit-job';
-import { formatInteger } from '@/lib/format/format-count';
+import { validateTextLength } from '@/lib/format/text-length';
 
 import { ActionButton } from './action-button';
 import { BottomSheet, type BottomSheetProps } from './bottom-sheet';
@@ -111,8 +111,7 @@ function PromptForm({
 
   function getErrorMessage(trimmedText: string): string | undefined {
     if (trimmedText === '') return requiredMessage;
-    if (trimmedText.length > maxLength) return `Use ${formatInteger(maxLength)} characters or fewer.`;
-    return validateText?.(trimmedText);
+    return validateTextLength(trimmedText, maxLength) ?? validateText?.(trimmedText);
   }
 
   const submission = useAsyncAction(async () => {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MIN_SIGNATURE_POINT_COUNT } from '@/constants/limits';
+import { formatMaxLengthMessage } from '@/lib/format/text-length';
 
 export const MAX_SIGNER_NAME_LENGTH = 80;
 
@@ -10,7 +11,7 @@ export const signOffSchema = z.object({
     .string()
     .trim()
     .min(1, 'Enter the name of the person signing.')
-    .max(MAX_SIGNER_NAME_LENGTH, `Use ${MAX_SIGNER_NAME_LENGTH} characters or fewer.`),
+    .max(MAX_SIGNER_NAME_LENGTH, formatMaxLengthMessage(MAX_SIGNER_NAME_LENGTH)),
   strokes: z
     .array(z.array(z.object({ x: z.number(), y: z.number() })))
     .min(1, { error: 'Ask the customer to sign here.', abort: true })

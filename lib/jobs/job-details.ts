@@ -1,17 +1,14 @@
 import { z } from 'zod';
 
 import { MAX_JOB_TITLE_LENGTH } from '@/constants/limits';
-import { formatInteger } from '@/lib/format/format-count';
 import { joinDetails } from '@/lib/format/join-details';
+import { formatMaxLengthMessage } from '@/lib/format/text-length';
 import type { Job } from '@/lib/storage/schemas/job';
 import type { JobRecord } from '@/lib/storage/schemas/job-record';
 import { SCHEMA_VERSION } from '@/lib/storage/schemas/primitives';
 
 function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, `Use ${formatInteger(maxLength)} characters or fewer.`);
+  return z.string().trim().max(maxLength, formatMaxLengthMessage(maxLength));
 }
 
 /** The Job form's fields and rules. An optional field is an empty string until it is stored. */

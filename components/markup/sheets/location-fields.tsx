@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/banner';
 import { TextField } from '@/components/ui/text-field';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { formatInteger } from '@/lib/format/format-count';
+import { validateTextLength } from '@/lib/format/text-length';
 import type { DeviceAnnotation, LocationAnnotation } from '@/lib/markup/annotation';
 import { setDeviceLabel, setNote } from '@/lib/markup/annotation-edits';
 import { getContent } from '@/lib/markup/editor-state';
@@ -49,7 +50,7 @@ export function LabelField({ device }: { device: DeviceAnnotation }): ReactEleme
 
 function validateLabel(text: string): string | undefined {
   if (text.trim() === '') return 'A device needs a label.';
-  return text.trim().length > MAX_LABEL_LENGTH ? `Use ${MAX_LABEL_LENGTH} characters or fewer.` : undefined;
+  return validateTextLength(text, MAX_LABEL_LENGTH);
 }
 
 export function NoteField({ location }: { location: LocationAnnotation }): ReactElement {
