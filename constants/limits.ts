@@ -1,4 +1,5 @@
 export const BYTES_PER_MEGABYTE = 1_000_000;
+export const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 export const MAX_JOB_TITLE_LENGTH = 120;
 export const MAX_WORK_ITEM_NAME_LENGTH = 60;

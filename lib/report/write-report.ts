@@ -1,6 +1,6 @@
 import { ParseSpeeds, PDFDocument, PDFStream, type PDFRef } from '@cantoo/pdf-lib';
 
-import { MAX_EMAIL_PDF_BYTES } from '@/constants/limits';
+import { MAX_EMAIL_PDF_BYTES, MAX_UTF8_BYTES_PER_CODE_UNIT } from '@/constants/limits';
 import { ignoreFailure } from '@/lib/errors/ignore-failure';
 import { UserFacingError } from '@/lib/errors/user-facing-error';
 import type { Services } from '@/lib/services/services';
@@ -18,7 +18,6 @@ import type { ImageQuality } from './report-size';
 import { streamPdf } from './stream-pdf';
 
 const JPEG_BYTES_PER_BASE64_BYTE = 3 / 4;
-const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 type ReportServices = Pick<Services, 'files' | 'imageProcessor' | 'printer'>;
 
@@ -70,10 +69,10 @@ async function printReport(context: ReportContext): Promise<PrintedReport> {
 
   const freeHtmlBytes = services.printer.maxHtmlBytes - placeholderHtml.length * MAX_UTF8_BYTES_PER_CODE_UNIT;
   const maxInlinedBytes = Math.min(maxEmailBytes, freeHtmlBytes * JPEG_BYTES_PER_BASE64_BYTE);
-  const inlinedFiles = await reduceImages(services, storedFiles, {
-    ...context,
-    maxTotalBytes: maxInlinedBytes,
-  });
+  const inlinedFiles =
+    maxInlinedBytes === maxTotalBytes
+      ? imageFiles
+      : await reduceImages(services, storedFiles, { ...context, maxTotalBytes: maxInlinedBytes });
   return { pdf: await printInlinedImages(inlinedFiles, freeHtmlBytes, context), imagesByRef: new Map() };
 }
 

@@ -1,12 +1,10 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
-import { MAX_JOB_RECORD_BYTES } from '@/constants/limits';
+import { MAX_JOB_RECORD_BYTES, MAX_UTF8_BYTES_PER_CODE_UNIT } from '@/constants/limits';
 import { UserFacingError } from '@/lib/errors/user-facing-error';
 import { formatBytes } from '@/lib/format/format-bytes';
 
 import { jobRecordSchema, type JobRecord } from './schemas/job-record';
-
-const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 /** Throws instead of producing JSON that could not be read back. */
 export function serializeJobRecord(record: JobRecord, previous: JobRecord | undefined): string {

@@ -212,6 +212,23 @@ test('a PDF that the printer left without its images is not delivered', async ()
   await assert.rejects(exportSignedPdf(services), /has 0 images/);
 });
 
+test('photos that were reduced to Email size are not reduced again to be inlined', async (t) => {
+  const photo = buildPhoto();
+  const captures = [{ ...photo, reportImage: { ...photo.reportImage, bytes: 25e6 } }];
+  const services = await createJobServices(buildJobRecord({ captures }));
+  const renderImage = t.mock.method(services.imageProcessor, 'renderImage');
+  const { printToFile } = services.printer;
+  services.printer = {
+    maxHtmlBytes: Infinity,
+    printToFile: (request) =>
+      printToFile({ ...request, html: request.html.replace(/data:image\/png[^"]+/g, '') }),
+  };
+
+  await exportSignedPdf(services, { imageQuality: 'email' });
+
+  assert.equal(renderImage.mock.callCount(), 1);
+});
+
 test('a PDF that the renderer counts differently is not delivered', async () => {
   const services = await createJobServices(createPhotoJob());
   services.pdfRenderer.getPageSizes = async () => [];
