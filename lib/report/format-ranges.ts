@@ -15,16 +15,15 @@ export function formatNumberRanges(numbers: readonly number[]): string {
     .join(', ');
 }
 
-/** `D-01 to D-07, D-09`, from labels in any order. */
-export function formatLabelRanges(labels: readonly string[]): string {
+/** `['D-01 to D-07', 'D-09']`, from labels in any order. */
+export function listLabelRanges(labels: readonly string[]): string[] {
   const parsedLabels = labels.map(parseLabel).sort(compareParsedLabels);
   return splitIntoRuns(
     parsedLabels,
     (previous, next) => next.prefix === previous.prefix && next.number === previous.number + 1,
   )
     .map((run) => run.map(({ label }) => label))
-    .map((run) => (run.length < MIN_LABEL_RANGE_LENGTH ? run.join(', ') : `${run[0]} to ${run.at(-1)}`))
-    .join(', ');
+    .flatMap((run) => (run.length < MIN_LABEL_RANGE_LENGTH ? run : [`${run[0]} to ${run.at(-1)}`]));
 }
 
 /** Orders `D-9` before `D-10`. */

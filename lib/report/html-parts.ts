@@ -1,4 +1,4 @@
-import { formatUtcOffset } from '@/lib/time/format-time';
+import { formatDateTime, formatTime, formatUtcOffset } from '@/lib/time/format-time';
 
 import { html, renderUserText, type Html, type HtmlContent } from './html';
 import type { Report } from './report-model';
@@ -19,10 +19,18 @@ export function renderField(label: string, value: HtmlContent): HtmlContent {
   </div>`;
 }
 
-/** `formattedTime`, followed by the offset of `timestamp` when that is not the one in the report's header. */
-export function renderSiteTime(formattedTime: string, timestamp: string, report: Report): HtmlContent {
+export function renderTime(timestamp: string, report: Report): HtmlContent {
+  return [formatTime(timestamp), renderUtcOffset(timestamp, report)];
+}
+
+export function renderDateTime(timestamp: string, report: Report): HtmlContent {
+  return [formatDateTime(timestamp, report.signOff.signedAt), renderUtcOffset(timestamp, report)];
+}
+
+/** Nothing for the offset that the report's header names. */
+function renderUtcOffset(timestamp: string, report: Report): HtmlContent {
   const offset = formatUtcOffset(timestamp);
-  return [formattedTime, offset !== report.siteUtcOffset && html` <span class="offset">${offset}</span>`];
+  return offset !== report.siteUtcOffset && html` <span class="offset">${offset}</span>`;
 }
 
 /**

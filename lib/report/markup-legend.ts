@@ -9,7 +9,7 @@ import {
 } from '@/lib/storage/schemas/markup';
 import type { Timeline } from '@/lib/timeline/build-timeline';
 
-import { compareLabels, formatLabelRanges, formatNumberRanges } from './format-ranges';
+import { compareLabels, formatNumberRanges, listLabelRanges } from './format-ranges';
 
 /** A pin or a device. An absent value is an empty string. */
 export interface LocationRow {
@@ -92,7 +92,7 @@ function buildDeviceTypeRows(deviceType: DeviceType, allDevices: MarkupSummary['
   return [...new Set(devices.map((device) => device.color))].map((color) => {
     const labels = devices.filter((device) => device.color === color).map((device) => device.label);
     const { name } = DEVICE_SYMBOLS[deviceType];
-    return { deviceType, color, name, count: labels.length, labels: formatLabelRanges(labels) };
+    return { deviceType, color, name, count: labels.length, labels: listLabelRanges(labels).join(', ') };
   });
 }
 

@@ -1,11 +1,10 @@
 import { INK_COLORS, LIGHT_COLORS, PAGE_COLOR } from '@/constants/theme';
 import type { Task } from '@/lib/storage/schemas/task';
-import { formatDateTime } from '@/lib/time/format-time';
 import { getSiteTime } from '@/lib/time/timestamp';
 
 import { renderBookmarkAnchor } from './bookmarks';
 import { html, renderUserText, type Html, type HtmlContent } from './html';
-import { renderField, renderSiteTime, renderTable, type Column } from './html-parts';
+import { renderDateTime, renderField, renderTable, type Column } from './html-parts';
 import { getLetterhead } from './letterhead';
 import { SECTION_BOOKMARKS, type Report } from './report-model';
 import { renderStyles } from './report-styles';
@@ -15,7 +14,7 @@ import { renderTimeline, type ImageSources } from './timeline-html';
 const TASK_COLUMNS: Column[] = [
   { title: '', width: 12 },
   { title: 'Task' },
-  { title: 'Done', width: 112, isRightAligned: true },
+  { title: 'Done', width: 120, isRightAligned: true },
 ];
 
 const DONE_ICON = html`<svg class="icon" viewBox="0 0 24 24">
@@ -66,14 +65,14 @@ function renderLetterhead({ profile, logoSource, signOff }: Report): Html {
 function renderSummary(report: Report): Html {
   const { job, days, signOff, siteUtcOffset } = report;
   const firstTimestamp = days[0]?.timestamp;
-  const signedTime = renderSiteTime(formatDateTime(signOff.signedAt), signOff.signedAt, report);
+  const signedTime = renderDateTime(signOff.signedAt, report);
   return html`<h1>${renderBookmarkAnchor(SECTION_BOOKMARKS.summary.id, renderUserText(job.title))}</h1>
     <div class="fields">
       ${renderField('Customer', job.customerName)}${renderField('Site', job.siteAddress)}
       ${renderField('Work order', job.workOrderNo)}
     </div>
     <div class="fields">
-      ${renderField('First entry', firstTimestamp && formatDateTime(firstTimestamp))}
+      ${renderField('First entry', firstTimestamp && renderDateTime(firstTimestamp, report))}
       ${renderField('Signed', signedTime)}${renderField('Times shown in', `Site time (${siteUtcOffset})`)}
     </div>
     ${renderTotals(report)}`;
@@ -98,5 +97,5 @@ function renderTasks(report: Report): HtmlContent {
 
 function renderTaskStatus({ done, doneAt }: Task, report: Report): HtmlContent {
   if (!done) return html`<b class="warning">Not done</b>`;
-  return doneAt ? renderSiteTime(formatDateTime(doneAt), doneAt, report) : 'Done';
+  return doneAt ? renderDateTime(doneAt, report) : 'Done';
 }

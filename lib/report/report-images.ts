@@ -2,6 +2,7 @@ import { JpegEmbedder, waitForTick } from '@cantoo/pdf-lib';
 
 import { getMarkupTitle } from '@/lib/captures/capture-labels';
 import { UserFacingError } from '@/lib/errors/user-facing-error';
+import { joinFirstItems } from '@/lib/format/join-first-items';
 import type { FileStorage } from '@/lib/services/file-storage';
 import type { Capture } from '@/lib/storage/schemas/capture';
 import type { StoredImage } from '@/lib/storage/schemas/primitives';
@@ -83,10 +84,7 @@ export async function readJpeg(
 
 export function createUnreadableImageError(images: readonly ReportImage[], cause?: unknown): Error {
   const names = [...new Set(images.map(({ name, capturedAt }) => `${name} (${formatDateTime(capturedAt)})`))];
-  const unnamedCount = names.length - MAX_NAMED_CAPTURE_COUNT;
-  const subject =
-    names.slice(0, MAX_NAMED_CAPTURE_COUNT).join(', ') +
-    (unnamedCount > 0 ? ` and ${unnamedCount} more` : '');
+  const subject = joinFirstItems(names, MAX_NAMED_CAPTURE_COUNT);
   const remedies = [
     images.some(({ type }) => type === 'photo') && 'delete the photo and take it again',
     images.some(({ type }) => type === 'markup') && 'open the markup and save it again',

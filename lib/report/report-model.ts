@@ -6,9 +6,8 @@ import type { Job } from '@/lib/storage/schemas/job';
 import type { JobRecord } from '@/lib/storage/schemas/job-record';
 import type { Profile } from '@/lib/storage/schemas/profile';
 import type { Task } from '@/lib/storage/schemas/task';
-import { formatUtcOffset } from '@/lib/time/format-time';
-import { getSiteTime } from '@/lib/time/timestamp';
-import { buildTimeline } from '@/lib/timeline/build-timeline';
+import { formatDate, formatUtcOffset } from '@/lib/time/format-time';
+import { buildTimeline, type Timeline } from '@/lib/timeline/build-timeline';
 
 import type { Bookmark } from './bookmarks';
 import { listJobTotals, type JobTotal } from './job-totals';
@@ -43,7 +42,7 @@ export interface Report extends Pick<ReportInput, 'profile' | 'signOff' | 'logoS
   /** Without `notes`, which are the technician's own. */
   job: Pick<Job, 'title' | 'customerName' | 'siteAddress' | 'workOrderNo'>;
   contentSize: Size;
-  /** The offset of the first entry, such as `UTC−8`. A time with any other offset names its own. */
+  /** The offset of most entries, such as `UTC−8`. A time with any other offset names its own. */
   siteUtcOffset: string;
   tasks: readonly Task[];
   openTasks: readonly Task[];
@@ -65,7 +64,7 @@ export function buildReport({ record, deliverableId, ...input }: ReportInput): R
     id: deliverableId.slice(0, REPORT_ID_LENGTH).toUpperCase(),
     job: { title, customerName, siteAddress, workOrderNo },
     contentSize,
-    siteUtcOffset: formatUtcOffset(days[0]?.timestamp ?? input.signOff.signedAt),
+    siteUtcOffset: findCommonUtcOffset(timeline) ?? formatUtcOffset(input.signOff.signedAt),
     tasks: record.tasks,
     openTasks: record.tasks.filter((task) => !task.done),
     captureCounts: countCaptures(record.captures),
@@ -75,20 +74,38 @@ export function buildReport({ record, deliverableId, ...input }: ReportInput): R
     bookmarks: [
       SECTION_BOOKMARKS.summary,
       SECTION_BOOKMARKS.tasks,
-      ...days.map(buildDayBookmark),
+      ...days.map((day) => buildDayBookmark(day, input.signOff.signedAt)),
       SECTION_BOOKMARKS.signOff,
     ],
     estimatedTextBytes: estimateTextBytes(record),
   };
 }
 
-/** `Timeline · Friday, January 8` */
-export function getDayTitle(day: ReportDay): string {
-  return `Timeline · ${getSiteTime(day.timestamp).format('dddd, MMMM D')}`;
+/** `Timeline · Friday, January 8`, with the year when it is not that of `signedAt`. */
+export function getDayTitle(day: ReportDay, signedAt: string): string {
+  return `Timeline · ${formatDate(day.timestamp, signedAt, 'dddd, MMMM D')}`;
 }
 
-function buildDayBookmark(day: ReportDay): Bookmark {
-  return { id: day.bookmarkId, title: getDayTitle(day), children: day.blocks.flatMap(listBlockBookmarks) };
+/** Of equally common offsets, the one that occurs first. Undefined for an empty timeline. */
+function findCommonUtcOffset({ days }: Timeline): string | undefined {
+  const offsets = days
+    .flatMap((day) => day.entries)
+    .flatMap((entry) =>
+      entry.type === 'captures' ? entry.captures.map((capture) => capture.capturedAt) : [entry.timestamp],
+    )
+    .map(formatUtcOffset);
+  const counts = new Map<string, number>();
+  for (const offset of offsets) counts.set(offset, (counts.get(offset) ?? 0) + 1);
+  const maxCount = Math.max(...counts.values());
+  return offsets.find((offset) => counts.get(offset) === maxCount);
+}
+
+function buildDayBookmark(day: ReportDay, signedAt: string): Bookmark {
+  return {
+    id: day.bookmarkId,
+    title: getDayTitle(day, signedAt),
+    children: day.blocks.flatMap(listBlockBookmarks),
+  };
 }
 
 function listBlockBookmarks(block: TimelineBlock): Bookmark[] {

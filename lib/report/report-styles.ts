@@ -208,6 +208,7 @@ export function renderStyles(contentSize: Size): Html {
     }
     .drawing {
       margin: 2pt 0 6pt;
+      padding: 0.75pt;
       border: 0.75pt solid ${RULE_COLOR};
     }
     .drawing img {
@@ -245,9 +246,12 @@ export function renderStyles(contentSize: Size): Html {
       padding: 10pt 12pt;
       border-bottom: 0.75pt solid ${onSurface};
     }
-    .signature-box .field {
+    .sign-off .field {
       flex: 1;
       max-width: none;
+    }
+    .clamped .field:first-child {
+      flex: 2;
     }
     .signature-box .field:nth-child(2) {
       flex: 1.25;

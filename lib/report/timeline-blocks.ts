@@ -1,9 +1,11 @@
+import { joinFirstItems } from '@/lib/format/join-first-items';
 import type { Size } from '@/lib/geometry/types';
 import { getWorkItemLocations, type WorkItemLocation } from '@/lib/markup/work-item-locations';
 import type { MarkupCapture, PhotoCapture, TextCapture, VoiceCapture } from '@/lib/storage/schemas/capture';
 import type { JobRecord } from '@/lib/storage/schemas/job-record';
 import type { CaptureGroup, DocumentEntry, TaskEntry, Timeline } from '@/lib/timeline/build-timeline';
 
+import { listLabelRanges } from './format-ranges';
 import {
   buildMarkupLegend,
   buildWorkItemIndex,
@@ -12,7 +14,8 @@ import {
 } from './markup-legend';
 import { canShareRow, layOutPhoto, type PhotoLayout } from './photo-layout';
 
-const MAX_HEADING_LOCATION_COUNT = 3;
+/** Of drawings in a heading, and of label ranges on each. */
+const MAX_HEADING_ITEM_COUNT = 3;
 
 export interface WorkItemHeading {
   bookmarkId: string;
@@ -122,10 +125,14 @@ function buildHeading(group: CaptureGroup, firstCaptureId: string, context: Bloc
 
 /** A device that gave its label to the work item is not named twice: `D-07 · on Level 2 plan`. */
 function formatLocations(locations: readonly WorkItemLocation[], workItemName: string): string {
-  const unlistedCount = locations.length - MAX_HEADING_LOCATION_COUNT;
-  const descriptions = locations.slice(0, MAX_HEADING_LOCATION_COUNT).map(({ label, sourceName }) => {
-    const isWorkItemName = label.toLowerCase() === workItemName.toLowerCase();
-    return isWorkItemName ? `on ${sourceName}` : `${label} on ${sourceName}`;
+  const sourceNames = new Set(locations.map(({ sourceName }) => sourceName));
+  const descriptions = [...sourceNames].map((sourceName) => {
+    const labels = locations
+      .filter((location) => location.sourceName === sourceName)
+      .map(({ label }) => label);
+    const ranges = joinFirstItems(listLabelRanges(labels), MAX_HEADING_ITEM_COUNT);
+    const isWorkItemName = ranges.toLowerCase() === workItemName.toLowerCase();
+    return isWorkItemName ? `on ${sourceName}` : `${ranges} on ${sourceName}`;
   });
-  return descriptions.join(', ') + (unlistedCount > 0 ? ` and ${unlistedCount} more` : '');
+  return joinFirstItems(descriptions, MAX_HEADING_ITEM_COUNT);
 }

@@ -6,11 +6,11 @@ import { getNoteText } from '@/lib/notes/note-edits';
 import type { MarkupCapture, TextCapture, VoiceCapture } from '@/lib/storage/schemas/capture';
 import type { DocumentKind, JobDocument } from '@/lib/storage/schemas/document';
 import type { StoredImage } from '@/lib/storage/schemas/primitives';
-import { formatDateTime, formatDuration, formatTime } from '@/lib/time/format-time';
+import { formatDuration } from '@/lib/time/format-time';
 
 import { renderBookmarkAnchor } from './bookmarks';
 import { html, renderUserText, type Html, type HtmlContent } from './html';
-import { renderSiteTime } from './html-parts';
+import { renderDateTime, renderTime } from './html-parts';
 import { renderLegend } from './legend-html';
 import { countColumns, getCellWidth } from './photo-layout';
 import { getDayTitle, type Report } from './report-model';
@@ -26,7 +26,8 @@ interface TimelineContext {
 
 /** Room above a markup for the day, the work item and the title, with a line to spare for each. */
 const MARKUP_TEXT_HEIGHT_PT = 116;
-const MARKUP_BORDER_PT = 2;
+/** The border and padding of `.drawing`, on both sides. */
+const MARKUP_FRAME_PT = 3;
 /** A longer note would leave too much of a page empty if it had to stay whole. */
 const MAX_UNBREAKABLE_NOTE_LENGTH = 1200;
 
@@ -38,7 +39,8 @@ const DOCUMENT_LABELS = {
 
 export function renderTimeline(report: Report, imageSources: ImageSources): HtmlContent {
   return report.days.map((day) => {
-    const dayHeading = html`<h2>${renderBookmarkAnchor(day.bookmarkId, getDayTitle(day))}</h2>`;
+    const title = getDayTitle(day, report.signOff.signedAt);
+    const dayHeading = html`<h2>${renderBookmarkAnchor(day.bookmarkId, title)}</h2>`;
     return day.blocks.map((block, index) =>
       renderBlock(block, index === 0 && dayHeading, { report, imageSources }),
     );
@@ -84,13 +86,9 @@ function renderHeading(heading: WorkItemHeading | undefined): HtmlContent {
   return html`<h3>${renderBookmarkAnchor(heading.bookmarkId, renderUserText(heading.name))}${location}</h3>`;
 }
 
-function renderTime(timestamp: string, { report }: TimelineContext): Html {
-  return html`<b>${renderSiteTime(formatTime(timestamp), timestamp, report)}</b>`;
-}
-
 function renderEntry(timestamp: string, content: HtmlContent, context: TimelineContext): Html {
   return html`<div class="entry">
-    <div class="entry-time">${renderTime(timestamp, context)}</div>
+    <div class="entry-time"><b>${renderTime(timestamp, context.report)}</b></div>
     <div>${content}</div>
   </div>`;
 }
@@ -132,7 +130,7 @@ function renderPhoto({ photo, number, size, columnCount }: PhotoCell, context: T
   return html`<div style="width:${getCellWidth(columnCount, context.report.contentSize)}pt">
     ${renderImage(photo.reportImage, size, context)}
     <div>
-      ${renderTime(photo.capturedAt, context)} · Photo ${number}
+      <b>${renderTime(photo.capturedAt, context.report)}</b> · Photo ${number}
       ${originLabel !== undefined && html`<span class="muted">· ${originLabel}</span>`}
     </div>
     ${renderCaption(photo.caption)}
@@ -141,7 +139,7 @@ function renderPhoto({ photo, number, size, columnCount }: PhotoCell, context: T
 
 function renderMarkup(markup: MarkupCapture, context: TimelineContext): HtmlContent {
   const { id, capturedAt, editedAt, flattenedImage } = markup;
-  const editedTime = editedAt && renderSiteTime(formatDateTime(editedAt), editedAt, context.report);
+  const editedTime = editedAt && renderDateTime(editedAt, context.report);
   const title = [
     renderBookmarkAnchor(id, ['Markup: ', renderUserText(getMarkupTitle(markup))]),
     editedTime && html` <span class="muted">· Edited ${editedTime}</span>`,
@@ -160,7 +158,7 @@ function renderCloseUps(markup: MarkupCapture, context: TimelineContext): HtmlCo
 
 function renderDrawing(image: StoredImage, context: TimelineContext): Html {
   const { width, height } = context.report.contentSize;
-  const size = fitSize(image, { width: width - MARKUP_BORDER_PT, height: height - MARKUP_TEXT_HEIGHT_PT });
+  const size = fitSize(image, { width: width - MARKUP_FRAME_PT, height: height - MARKUP_TEXT_HEIGHT_PT });
   return html`<div class="drawing">${renderImage(image, size, context)}</div>`;
 }
 

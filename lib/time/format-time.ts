@@ -7,22 +7,29 @@ export function formatTime(timestamp: string): string {
   return getSiteTime(timestamp).format('h:mm A');
 }
 
-/** `Jan 8, 9:41 AM` */
-export function formatDateTime(timestamp: string): string {
-  return getSiteTime(timestamp).format('MMM D, h:mm A');
+/** A dayjs `format` that ends in the day, followed by the year when `currentTimestamp` is in another. */
+export function formatDate(timestamp: string, currentTimestamp: string, format = 'MMM D'): string {
+  const siteTime = getSiteTime(timestamp);
+  const isCurrentYear = siteTime.year() === getSiteTime(currentTimestamp).year();
+  return siteTime.format(isCurrentYear ? format : `${format}, YYYY`);
+}
+
+/** `Jan 8, 9:41 AM`, or `Jan 8, 2026, 9:41 AM` when `currentTimestamp` is in another year. */
+export function formatDateTime(timestamp: string, currentTimestamp = timestamp): string {
+  return `${formatDate(timestamp, currentTimestamp)}, ${formatTime(timestamp)}`;
 }
 
 /** `9:41 AM` on the day of `currentTimestamp`, otherwise `Jan 8, 9:41 AM`. */
 export function formatRecentTime(timestamp: string, currentTimestamp: string): string {
   return countDaysSince(timestamp, currentTimestamp) === 0
     ? formatTime(timestamp)
-    : formatDateTime(timestamp);
+    : formatDateTime(timestamp, currentTimestamp);
 }
 
 /** `at 9:41 AM` on the day of `currentTimestamp`, otherwise `on Jan 8`. */
 export function formatTimePhrase(timestamp: string, currentTimestamp: string): string {
   const isToday = countDaysSince(timestamp, currentTimestamp) === 0;
-  return isToday ? `at ${formatTime(timestamp)}` : `on ${getSiteTime(timestamp).format('MMM D')}`;
+  return isToday ? `at ${formatTime(timestamp)}` : `on ${formatDate(timestamp, currentTimestamp)}`;
 }
 
 /** `Today`, `Yesterday`, `Jan 6`, or `Jan 6, 2026` in another year. */
@@ -30,8 +37,7 @@ export function formatDay(timestamp: string, currentTimestamp: string): string {
   const dayCount = countDaysSince(timestamp, currentTimestamp);
   if (dayCount === 0) return 'Today';
   if (dayCount === 1) return 'Yesterday';
-  const siteTime = getSiteTime(timestamp);
-  return siteTime.format(siteTime.isSame(getSiteTime(currentTimestamp), 'year') ? 'MMM D' : 'MMM D, YYYY');
+  return formatDate(timestamp, currentTimestamp);
 }
 
 /** `Just now`, `4 min ago`, the time earlier today, then as `formatDay`. */

@@ -1,5 +1,6 @@
 import { countCaptures, formatCaptureCounts, groupCapturesByWorkItem } from '@/lib/captures/count-captures';
 import { joinDetails } from '@/lib/format/join-details';
+import { joinFirstItems } from '@/lib/format/join-first-items';
 import { getWorkItemLocations, type WorkItemLocation } from '@/lib/markup/work-item-locations';
 import type { Capture } from '@/lib/storage/schemas/capture';
 import type { JobRecord } from '@/lib/storage/schemas/job-record';
@@ -42,7 +43,5 @@ export function formatLocationLabel(
 ): string | undefined {
   const labels = locations.map(({ label }) => label).filter((label) => label !== workItemName);
   if (labels.length === 0) return locations[0]?.sourceName;
-  const namedLabels = labels.slice(0, MAX_NAMED_LOCATION_COUNT).join(', ');
-  const otherCount = labels.length - MAX_NAMED_LOCATION_COUNT;
-  return otherCount > 0 ? `${namedLabels} and ${otherCount} more` : namedLabels;
+  return joinFirstItems(labels, MAX_NAMED_LOCATION_COUNT);
 }

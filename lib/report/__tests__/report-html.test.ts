@@ -118,12 +118,29 @@ test('field fault: a capture at 09:00 UTC−6 exported at UTC−7 shows 9:00 AM,
   assert.match(text, /Times shown in Site time \(UTC−6\).* 9:00 AM · Photo 1/);
 });
 
-test('a time in another offset than the first entry’s names its own', () => {
+test('a time in another offset than the header’s names its own', () => {
   const times = ['2027-03-13T09:00:00.000-08:00', '2027-03-15T09:00:00.000-07:00'];
 
   const text = renderText({ captures: times.map((capturedAt) => buildPhoto({ capturedAt })) });
 
   assert.match(text, /9:00 AM UTC−7 · Photo 2/);
+});
+
+test('one older photo with another offset does not change the offset in the header', () => {
+  const times = ['2026-07-02T09:00:00.000-07:00', DEFAULT_TIMESTAMP, DEFAULT_TIMESTAMP];
+
+  const text = renderText({ captures: times.map((capturedAt) => buildPhoto({ capturedAt })) });
+
+  assert.match(text, /Site time \(UTC−8\).* 9:00 AM UTC−7 · Photo 1/);
+});
+
+test('a date from another year than the signature’s names its year', () => {
+  const text = renderText(
+    { captures: [buildPhoto({ capturedAt: '2025-01-08T09:00:00.000-08:00' })] },
+    { signedAt: '2027-01-08T15:00:00.000-08:00' },
+  );
+
+  assert.match(text, /First entry Jan 8, 2025, 9:00 AM.*Timeline · Wednesday, January 8, 2025/);
 });
 
 test('a voice note without text prints its duration and "No transcript"', () => {
@@ -191,6 +208,31 @@ test('a work item’s heading names its pin', () => {
   );
 
   assert.match(text, /IDF-2 rack · pin 1 on Level 2 plan/);
+});
+
+test('a work item’s heading names its devices as a range, and their drawing once', () => {
+  const workItem = buildWorkItem({ name: 'Open office' });
+  const workItemId = workItem.id;
+  const labels = ['D-04', 'D-05', 'D-06', 'D-07', 'D-08'];
+
+  const text = renderLegend(
+    { devices: labels.map((label) => ({ ...MARK, deviceType: 'data_drop', label, workItemId })) },
+    { workItems: [workItem], captures: [buildPhoto({ workItemId })] },
+  );
+
+  assert.match(text, /Open office · D-04 to D-08 on Level 2 plan 9:00 AM/);
+});
+
+test('a work item’s heading does not repeat the device that it is named after', () => {
+  const workItem = buildWorkItem({ name: 'D-07' });
+  const workItemId = workItem.id;
+
+  const text = renderLegend(
+    { devices: [{ ...MARK, deviceType: 'data_drop', label: 'D-07', workItemId }] },
+    { workItems: [workItem], captures: [buildPhoto({ workItemId })] },
+  );
+
+  assert.match(text, /D-07 · on Level 2 plan/);
 });
 
 test('devices are counted by type, with their label ranges', () => {
