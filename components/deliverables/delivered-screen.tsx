@@ -79,7 +79,7 @@ function DeliverableDetails({
 
   const openSignScreen = (): void => router.replace({ pathname: '/jobs/[jobId]/sign', params: { jobId } });
 
-  if (cover.status === 'failed') {
+  if (cover.status === 'damaged') {
     return (
       <Screen>
         <AppBar navigationType="close" />

@@ -32,7 +32,7 @@ export function ReportCover({ cover, hasCheck }: { cover: CoverImage; hasCheck: 
   const pageSize = cover.status === 'ready' ? cover.image : getPaperSize(appInfo.regionCode);
   return (
     <View style={[styles.page, { height, width: (height * pageSize.width) / pageSize.height }]}>
-      {cover.status === 'ready' ? (
+      {cover.status === 'ready' && (
         <Image
           source={{ uri: cover.image.uri }}
           cachePolicy="none"
@@ -40,9 +40,9 @@ export function ReportCover({ cover, hasCheck }: { cover: CoverImage; hasCheck: 
           accessibilityLabel="First page of the PDF"
           style={StyleSheet.absoluteFill}
         />
-      ) : (
-        <Spinner color="primary" accessibilityLabel="Opening the PDF" />
       )}
+      {cover.status === 'loading' && <Spinner color="primary" accessibilityLabel="Opening the PDF" />}
+      {cover.status === 'failed' && <Icon name="file-pdf-box" color="primary" size={CHECK_SIZE} />}
       {hasCheck && (
         <Animated.View
           entering={ZoomIn.duration(DURATION_MS.long)}

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { Controller, useFormState, type Control } from 'react-hook-form';
+import { Controller, useFormState, type Control, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
@@ -18,13 +18,14 @@ import { SignatureCard } from './signature-card';
 const MAX_SIDE_BY_SIDE_HEIGHT = 500;
 
 interface SignOffFormProps extends PropsWithChildren {
-  control: Control<SignOff>;
+  form: UseFormReturn<SignOff>;
   onSubmit: () => void;
   sheets: ReactNode;
 }
 
 /** The layout of Sign & export. `children` are what the customer reads before signing. */
-export function SignOffForm({ control, onSubmit, sheets, children }: SignOffFormProps): ReactElement {
+export function SignOffForm({ form, onSubmit, sheets, children }: SignOffFormProps): ReactElement {
+  const { control } = form;
   const { width, height } = useWindowDimensions();
   const paddingBottom = useBottomPadding();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -32,8 +33,10 @@ export function SignOffForm({ control, onSubmit, sheets, children }: SignOffForm
   const isSideBySide = width > height && height <= MAX_SIDE_BY_SIDE_HEIGHT;
 
   useEffect(() => {
-    // The fields and their messages can be below the fold when the button is pressed.
-    if (submitCount > 0 && !isSideBySide) scrollViewRef.current?.scrollToEnd();
+    if (submitCount === 0) return;
+    // The fields and their messages can be scrolled out of view when the button is pressed.
+    if (isSideBySide) scrollViewRef.current?.scrollTo({ y: 0 });
+    else scrollViewRef.current?.scrollToEnd();
   }, [submitCount, isSideBySide]);
 
   const submitButton = (
@@ -56,14 +59,14 @@ export function SignOffForm({ control, onSubmit, sheets, children }: SignOffForm
             {!isSideBySide && (
               <>
                 <SignerNameField control={control} onDone={() => scrollViewRef.current?.scrollToEnd()} />
-                <SignatureCard control={control} />
+                <SignatureCard form={form} />
               </>
             )}
           </FormScrollView>
         </View>
         {isSideBySide && (
           <View style={[styles.padColumn, { paddingBottom }]}>
-            <SignatureCard control={control} fillsParent />
+            <SignatureCard form={form} fillsParent />
           </View>
         )}
       </View>

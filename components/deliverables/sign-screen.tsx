@@ -31,10 +31,11 @@ export function SignScreen(): ReactElement {
   const router = useRouter();
   const record = useJobRecord();
   const editJob = useEditJob();
-  const { control, handleSubmit } = useForm<SignOff>({
+  const form = useForm<SignOff>({
     defaultValues: { signerName: record.signatures.at(-1)?.signerName ?? '', strokes: [] },
     resolver: zodResolver(signOffSchema),
   });
+  const { control, handleSubmit } = form;
   const hasSignature = useWatch({ control, name: 'strokes', compute: (strokes) => strokes.length > 0 });
   const leaveGuard = useLeaveGuard(hasSignature);
   const [imageQuality, setImageQuality] = useState<ImageQuality>('full');
@@ -100,7 +101,7 @@ export function SignScreen(): ReactElement {
   );
 
   return (
-    <SignOffForm control={control} onSubmit={submit} sheets={sheets}>
+    <SignOffForm form={form} onSubmit={submit} sheets={sheets}>
       <JobSummaryCard />
       <SignOffNotices onPendingNotesPress={() => pendingNotesSheet.open(undefined)} />
       <ImageQualityPicker value={imageQuality} onChange={setImageQuality} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/action-button';
@@ -8,21 +8,26 @@ import { SectionLabel, Typography } from '@/components/ui/typography';
 import { LIGHT_COLORS, PAGE_COLOR, RADIUS, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { CONFIRMATION_STATEMENT, type SignOff } from '@/lib/deliverables/sign-off';
+import type { Point } from '@/lib/geometry/types';
 import { PAD_SIZE } from '@/lib/signature/signature-geometry';
 
 import { SignaturePad } from './signature-pad';
 
 interface SignatureCardProps {
-  control: Control<SignOff>;
+  form: UseFormReturn<SignOff>;
   /** Takes its height from its parent, not from its width. */
   fillsParent?: boolean;
 }
 
 /** White in both themes, like the page that the signature is printed on. */
-export function SignatureCard({ control, fillsParent = false }: SignatureCardProps): ReactElement {
-  const { field, fieldState } = useController({ control, name: 'strokes' });
+export function SignatureCard({ form, fillsParent = false }: SignatureCardProps): ReactElement {
+  const { field, fieldState } = useController({ control: form.control, name: 'strokes' });
   const errorMessage = fieldState.error?.message;
   useAnnouncement(errorMessage);
+
+  // Not `field.value`, which lacks the previous stroke when two end before the next render.
+  const addStroke = (stroke: Point[]): void => field.onChange([...form.getValues('strokes'), stroke]);
+
   return (
     <LightThemeScope>
       <View
@@ -39,10 +44,7 @@ export function SignatureCard({ control, fillsParent = false }: SignatureCardPro
           />
         </View>
         <View style={fillsParent ? styles.fill : styles.padFrame}>
-          <SignaturePad
-            strokes={field.value}
-            onStrokeEnd={(stroke) => field.onChange([...field.value, stroke])}
-          />
+          <SignaturePad strokes={field.value} onStrokeEnd={addStroke} />
         </View>
         <Typography
           role={errorMessage === undefined ? undefined : 'alert'}

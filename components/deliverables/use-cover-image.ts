@@ -3,11 +3,13 @@ import { useEffect, useState } from 'react';
 import { useServices } from '@/context/services-context';
 import { ignoreFailure } from '@/lib/errors/ignore-failure';
 import type { RenderedImage } from '@/lib/services/images';
-import type { PdfRenderer } from '@/lib/services/pdf-renderer';
+import { PdfError, type PdfRenderer } from '@/lib/services/pdf-renderer';
 
 const COVER_WIDTH_PX = 900;
 
-export type CoverImage = { status: 'loading' | 'failed' } | { status: 'ready'; image: RenderedImage };
+/** `damaged`: the PDF cannot be opened. `failed`: only its picture could not be made, as on a full phone. */
+export type CoverImage =
+  { status: 'loading' | 'damaged' | 'failed' } | { status: 'ready'; image: RenderedImage };
 
 /** Renders the first page of the PDF at `pdfPath`, and deletes the picture when it is no longer shown. */
 export function useCoverImage(pdfPath: string): CoverImage {
@@ -18,7 +20,7 @@ export function useCoverImage(pdfPath: string): CoverImage {
     const rendering = renderFirstPage(pdfRenderer, files.getUri(pdfPath));
     rendering.then(
       (image) => setCover({ status: 'ready', image }),
-      () => setCover({ status: 'failed' }),
+      (error: unknown) => setCover({ status: error instanceof PdfError ? 'damaged' : 'failed' }),
     );
     return () => void ignoreFailure(rendering.then((image) => files.deleteFile(image.uri)));
   }, [files, pdfRenderer, pdfPath]);
@@ -28,7 +30,7 @@ export function useCoverImage(pdfPath: string): CoverImage {
 
 async function renderFirstPage(pdfRenderer: PdfRenderer, uri: string): Promise<RenderedImage> {
   const [pageSize] = await pdfRenderer.getPageSizes(uri);
-  if (!pageSize) throw new Error(`the PDF at uri ${uri} has no pages`);
+  if (!pageSize) throw new PdfError('damaged');
   return pdfRenderer.renderRegion({
     uri,
     pageIndex: 0,

@@ -37,14 +37,16 @@ function openWithPendingNote() {
   return openSignScreen(pendingNoteRecord, { services });
 }
 
+function sendStrokeEvents([firstPoint, ...otherPoints]) {
+  const { handlers } = getByGestureTestId('signature-pad');
+  handlers.onBegin(firstPoint);
+  otherPoints.forEach((point) => handlers.onUpdate(point));
+  handlers.onFinalize();
+}
+
 async function drawStrokes(strokes) {
-  for (const [firstPoint, ...otherPoints] of strokes) {
-    const { handlers } = getByGestureTestId('signature-pad');
-    act(() => {
-      handlers.onBegin(firstPoint);
-      otherPoints.forEach((point) => handlers.onUpdate(point));
-      handlers.onFinalize();
-    });
+  for (const stroke of strokes) {
+    act(() => sendStrokeEvents(stroke));
     await advanceTime(0);
   }
 }
@@ -115,6 +117,16 @@ describe('a blocked export', () => {
   test('a straight line of 20 points is enough', async () => {
     const services = await openSignScreen();
     await signOff([createStroke(20)]);
+
+    await pressAndWait('Generate PDF');
+
+    expect(await countDeliverables(services)).toBe(1);
+  });
+
+  test('two strokes that end before the next render are both kept', async () => {
+    const services = await openSignScreen();
+    await typeText('Signer name', 'Dana Reyes');
+    act(() => [createStroke(10), createStroke(10)].forEach(sendStrokeEvents));
 
     await pressAndWait('Generate PDF');
 
@@ -339,6 +351,16 @@ describe('a signed job', () => {
     await pressControl('PDF signed Jan 8, 9:00 AM, Replaced');
 
     expect(screen.getByText('Earlier signed PDF')).toBeOnTheScreen();
+  });
+
+  test('a PDF can be shared when only the picture of its first page fails', async () => {
+    const { services } = await openSignedJob('/deliverables');
+    services.pdfRenderer.renderRegion = () => Promise.reject(new Error('ENOSPC'));
+    await pressAndWait(/^PDF signed .* Current/);
+
+    await pressAndWait('Share PDF');
+
+    expect(services.shareSheet.sharedFiles).toHaveLength(1);
   });
 
   test('a damaged PDF says so and offers a new signature', async () => {
