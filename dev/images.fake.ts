@@ -1,5 +1,6 @@
 import { imageMeta } from 'image-meta';
 
+import { scaleDownToFit } from '@/lib/device/pixel-sizes';
 import type { Size } from '@/lib/geometry/types';
 import type { FileStorage } from '@/lib/services/file-storage';
 import type { ImageProcessor, RenderedImage, ViewCapture } from '@/lib/services/images';
@@ -43,9 +44,7 @@ export function createFakeImageProcessor(
       if (!width || !height) throw new Error(`the image at uri ${uri} has no size`);
       const sourceSize =
         orientation >= FIRST_TRANSPOSED_ORIENTATION ? { width: height, height: width } : { width, height };
-      const inputSize = crop ?? sourceSize;
-      const scale = Math.min(1, maxSize.width / inputSize.width, maxSize.height / inputSize.height);
-      const outputSize = { width: inputSize.width * scale, height: inputSize.height * scale };
+      const outputSize = scaleDownToFit(crop ?? sourceSize, maxSize);
       return { ...(await writeFakeImage(outputSize, writeTemporaryFile)), sourceSize };
     },
   };

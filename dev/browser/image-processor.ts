@@ -1,6 +1,8 @@
 import type * as HeicDecoder from 'heic-to';
 
+import { PAGE_COLOR } from '@/constants/theme';
 import { HEIC_DECODER_PATH } from '@/dev/server/route-paths';
+import { scaleDownToFit } from '@/lib/device/pixel-sizes';
 import type { ImageProcessor } from '@/lib/services/images';
 
 import { createCanvasContext, writeCanvasToFile } from './canvas';
@@ -24,8 +26,11 @@ export function createBrowserImageProcessor(): ImageProcessor {
       const bitmap = await decodeUprightImage(await readFile(uri));
       const sourceSize = { width: bitmap.width, height: bitmap.height };
       const { x, y, width, height } = crop ?? { x: 0, y: 0, ...sourceSize };
-      const scale = Math.min(1, maxSize.width / width, maxSize.height / height);
-      const context = createCanvasContext({ width: width * scale, height: height * scale });
+      const context = createCanvasContext(scaleDownToFit({ width, height }, maxSize));
+      if (format === 'jpeg') {
+        context.fillStyle = PAGE_COLOR;
+        context.fillRect(0, 0, context.canvas.width, context.canvas.height);
+      }
       context.drawImage(bitmap, x, y, width, height, 0, 0, context.canvas.width, context.canvas.height);
       bitmap.close();
       return { ...(await writeCanvasToFile(context.canvas, format, quality)), sourceSize };

@@ -63,7 +63,7 @@ export async function renderPageImage(
   return { uri, width, height, rect: crop };
 }
 
-/** A format that can be transparent stays PNG, because transparent pixels become black in a JPEG on Android. */
+/** These formats usually hold line art, which JPEG compression would blur. */
 export function getRenderFormat(uriOrExtension: string): 'jpeg' | 'png' {
   return /(png|gif|webp)$/.test(uriOrExtension) ? 'png' : 'jpeg';
 }

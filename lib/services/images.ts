@@ -10,7 +10,7 @@ export interface ImageRenderOptions {
   crop?: Rect;
   /** The output is scaled down to fit, and never enlarged. */
   maxSize: Size;
-  /** Transparent pixels become black in a JPEG on Android. */
+  /** Transparent pixels become white in a JPEG. */
   format: 'jpeg' | 'png';
   /** JPEG quality, from 0 to 1. */
   quality: number;
