@@ -80,6 +80,30 @@ test('field fault: portrait photos are upright in the timeline, the editor and t
   });
 });
 
+test('the transparent pixels of a library PNG are white', async (context) => {
+  const contents = new Uint8Array(createCanvas(400, 300).encodeSync('png'));
+  const preview = await importPhotos(context, [{ name: 'diagram.png', contents }]);
+
+  const thumbnail = preview.page.getByRole('button', { name: /^Photo, / }).locator('img');
+
+  assert.ok(isColorNear((await readDisplayedImage(thumbnail)).getColor({ x: 10, y: 10 }), '#FFFFFF'));
+});
+
+test('the viewer shows the full-resolution original of a zoomed photo', async (context) => {
+  const contents = createSitePhoto({ size: { width: 3200, height: 2400 } });
+  const preview = await importPhotos(context, [{ name: 'label.jpg', contents }]);
+  await preview.tapControl(/^Photo, /);
+  await preview.page.getByRole('img', { name: /^Photo, / }).hover();
+
+  await preview.touch.pinch(SCREEN_CENTER, 80, 240);
+
+  const original = preview.page
+    .getByRole('img', { name: /^Photo, / })
+    .locator('img')
+    .nth(1);
+  assert.equal((await readDisplayedImage(original)).width, 3200);
+});
+
 test('the Timeline scrolls back to a library photo that was taken before everything else', async (context) => {
   const preview = await openTestPreview(context, {
     path: JOB_PATH,
