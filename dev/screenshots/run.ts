@@ -1,11 +1,9 @@
 // Usage: npm run screenshots -- [FILTER...] [--device small|phone|tablet|landscape]...
 import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
-import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import pLimit from 'p-limit';
 import pLimit from 'p-limit';
 import type { Browser } from 'playwright-core';
 
@@ -22,8 +20,8 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '..', '..', 'screenshots');
 const DEVICE_NAMES: DeviceName[] = ['phone', 'small', 'tablet', 'landscape'];
 const SHEET_WIDTH_PX = 2460;
 const SCENES_PER_OVERVIEW = 6;
-/** A page keeps about two cores busy while it loads. */
-const MAX_CONCURRENT_SCENE_COUNT = Math.ceil(availableParallelism() / 2);
+
+const limitConcurrency = pLimit(availableParallelism());
 
 const { positionals: filters, values: options } = parseArgs({
   allowPositionals: true,
@@ -76,10 +74,8 @@ async function saveScene(
 }
 
 async function captureGroup(groupName: string, browser: Browser, serverUrl: string): Promise<void> {
-  const overviewShots = await pLimit(MAX_CONCURRENT_SCENE_COUNT).map(
-    await loadScenes(groupName),
-    async (scene) =>
-      saveScene(`${groupName}/${scene.name}`, await captureOnDevices(scene, browser, serverUrl)),
+  const overviewShots = await limitConcurrency.map(await loadScenes(groupName), async (scene) =>
+    saveScene(`${groupName}/${scene.name}`, await captureOnDevices(scene, browser, serverUrl)),
   );
   for (let sheetNumber = 1; overviewShots.length > 0; sheetNumber += 1) {
     await writeContactSheet(
@@ -93,9 +89,9 @@ async function captureAllGroups(): Promise<void> {
   const browser = await launchChromium();
   const server = await startDevelopmentServer();
   try {
-    await pLimit(availableParallelism()).map(await readdir(SCENES_DIRECTORY), (fileName) =>
-      captureGroup(path.basename(fileName, '.ts'), browser, server.url),
-    );
+    for (const fileName of await readdir(SCENES_DIRECTORY)) {
+      await captureGroup(path.basename(fileName, '.ts'), browser, server.url);
+    }
     console.log(`Pictures are in ${OUTPUT_DIRECTORY}`);
   } finally {
     await browser.close();
