@@ -35,6 +35,7 @@ export function EditorCanvas({
 }: EditorCanvasProps): ReactElement {
   const pointerHandlers = usePointerHandlers(onRequest);
   const isDoubleTapZoomEnabled = useEditorState(canDoubleTapZoom);
+  const isQuickPanEnabled = useEditorState(canQuickPan);
   return (
     <View style={styles.canvas}>
       <PageViewport
@@ -45,6 +46,7 @@ export function EditorCanvas({
         initialFocusRect={initialFocusRect}
         pointerHandlers={pointerHandlers}
         isDoubleTapZoomEnabled={isDoubleTapZoomEnabled}
+        isQuickPanEnabled={isQuickPanEnabled}
         renderContent={(frame) => (
           <>
             <CommittedLayer frame={frame} />
@@ -69,6 +71,12 @@ function canDoubleTapZoom(state: EditorState): boolean {
   return (
     !TAP_TOOL_NAMES.includes(state.toolName) && !(selectedAnnotation && 'position' in selectedAnnotation)
   );
+}
+
+/** The first touch of a run is excluded, because dragging it draws a segment. */
+function canQuickPan({ toolName, toolState }: EditorState): boolean {
+  if (toolState.status === 'picking') return toolState.annotation.points.length > 0;
+  return toolName === 'pin' || toolName === 'device';
 }
 
 const styles = StyleSheet.create({

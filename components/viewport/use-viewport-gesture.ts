@@ -29,12 +29,19 @@ const STYLUS_POINTER_TYPE = PointerType.STYLUS;
 export interface ViewportGestureOptions extends GestureListeners {
   /** False for a tool that places a mark with each tap. */
   isDoubleTapZoomEnabled?: boolean;
+  /** True lets a finger that moves off at once pan the page, although the tool has claimed it. */
+  isQuickPanEnabled?: boolean;
 }
 
 export function useViewportGesture(
   bounds: ViewportBounds,
   motion: ViewportMotion,
-  { pointerHandlers, onSwipe, isDoubleTapZoomEnabled = true }: ViewportGestureOptions,
+  {
+    pointerHandlers,
+    onSwipe,
+    isDoubleTapZoomEnabled = true,
+    isQuickPanEnabled = false,
+  }: ViewportGestureOptions,
 ): ManualGesture {
   const gestureState = useSharedValue(INITIAL_GESTURE_STATE);
   const unclaimedSequence = useSharedValue(0);
@@ -47,18 +54,27 @@ export function useViewportGesture(
   return useMemo(
     () =>
       createPageGesture(
-        { bounds, hasTool, isDoubleTapZoomEnabled },
+        { bounds, hasTool, isDoubleTapZoomEnabled, isQuickPanEnabled },
         { gestureState, unclaimedSequence },
         motion,
         dispatcher,
       ),
-    [bounds, hasTool, isDoubleTapZoomEnabled, gestureState, unclaimedSequence, motion, dispatcher],
+    [
+      bounds,
+      hasTool,
+      isDoubleTapZoomEnabled,
+      isQuickPanEnabled,
+      gestureState,
+      unclaimedSequence,
+      motion,
+      dispatcher,
+    ],
   );
 }
 
 /** Feeds raw touches to `reduceGesture` on the UI thread, and carries out what it decides. */
 function createPageGesture(
-  settings: Pick<GestureContext, 'bounds' | 'hasTool' | 'isDoubleTapZoomEnabled'>,
+  settings: Pick<GestureContext, 'bounds' | 'hasTool' | 'isDoubleTapZoomEnabled' | 'isQuickPanEnabled'>,
   {
     gestureState,
     unclaimedSequence,

@@ -35,6 +35,7 @@ export interface GestureState {
   hasPinched: boolean;
   /** In screen units a millisecond. */
   velocity: Point;
+  pointerDownTimeMs: number;
   lastInputTimeMs: number;
   lastTap?: Point & { timeMs: number };
 }
@@ -44,6 +45,7 @@ export interface GestureContext {
   bounds: ViewportBounds;
   hasTool: boolean;
   isDoubleTapZoomEnabled: boolean;
+  isQuickPanEnabled: boolean;
   /** The `pointerSequence` of the latest pointer that the tool did not claim. */
   unclaimedSequence: number;
 }
@@ -71,5 +73,6 @@ export const INITIAL_GESTURE_STATE: GestureState = {
   hasMoved: false,
   hasPinched: false,
   velocity: { x: 0, y: 0 },
+  pointerDownTimeMs: 0,
   lastInputTimeMs: 0,
 };

@@ -13,7 +13,7 @@ export interface PointerHandlers {
   onDown(event: PagePointerEvent): boolean;
   onMove(event: PagePointerEvent): void;
   onUp(event: PagePointerEvent): void;
-  /** A second finger landed, the system took the touch, or the tap completed a double-tap zoom. */
+  /** A second finger landed, the finger began to pan, the system took it, or the tap completed a double-tap zoom. */
   onCancel(): void;
   /** An unclaimed pointer lifted without moving. */
   onTap(event: PagePointerEvent): void;

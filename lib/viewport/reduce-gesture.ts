@@ -17,6 +17,9 @@ const TAP_SLOP = 8;
 const DOUBLE_TAP_SLOP = 32;
 const DOUBLE_TAP_TIMEOUT_MS = 320;
 const MIN_SWIPE_DISTANCE = 64;
+/** A finger that travels this far, this soon after landing, is neither tapping nor aiming. */
+const MIN_QUICK_PAN_DISTANCE = 24;
+const QUICK_PAN_TIMEOUT_MS = 300;
 /** In screen units a millisecond. A slower finger is placing the page, not throwing it. */
 const MIN_FLING_SPEED = 0.3;
 /** A finger that rested this long before lifting has no velocity. */
@@ -83,6 +86,7 @@ function beginPointer(state: GestureState, input: TouchInput, context: GestureCo
       hasMoved: false,
       hasPinched: false,
       velocity: { x: 0, y: 0 },
+      pointerDownTimeMs: input.timeMs,
       lastInputTimeMs: input.timeMs,
     },
     message: isOfferedToTool ? { type: 'down', pointerSequence, event } : undefined,
@@ -112,16 +116,27 @@ function reduceDown(state: GestureState, input: TouchInput, context: GestureCont
   };
 }
 
+function isQuickPan(state: GestureState, distance: number, context: GestureContext): boolean {
+  'worklet';
+  return (
+    context.isQuickPanEnabled &&
+    !state.isStylusPointer &&
+    distance > MIN_QUICK_PAN_DISTANCE &&
+    state.lastInputTimeMs - state.pointerDownTimeMs <= QUICK_PAN_TIMEOUT_MS
+  );
+}
+
 function reduceMove(previous: GestureState, input: TouchInput, context: GestureContext): GestureResult {
   'worklet';
   const touches = updateTouches(previous.touches, input.touches);
   const translation = getTranslation(previous.anchor.touches, touches);
+  const distance = Math.hypot(translation.x, translation.y);
   const step = getTranslation(previous.touches, touches);
   const intervalMs = Math.max(MIN_SAMPLE_INTERVAL_MS, input.timeMs - previous.lastInputTimeMs);
   const state: GestureState = {
     ...previous,
     touches,
-    hasMoved: previous.hasMoved || Math.hypot(translation.x, translation.y) > TAP_SLOP,
+    hasMoved: previous.hasMoved || distance > TAP_SLOP,
     velocity: {
       x: (previous.velocity.x + step.x / intervalMs) / 2,
       y: (previous.velocity.y + step.y / intervalMs) / 2,
@@ -129,15 +144,16 @@ function reduceMove(previous: GestureState, input: TouchInput, context: GestureC
     lastInputTimeMs: input.timeMs,
   };
 
-  if (state.phase === 'pointer') {
-    if (state.isOfferedToTool && context.unclaimedSequence !== state.pointerSequence) {
-      return { state, message: { type: 'move', event: createPointerEvent(touches, context.viewport) } };
-    }
-    if (!state.hasMoved) return { state };
+  const isPointer = state.phase === 'pointer';
+  const isClaimed = isPointer && state.isOfferedToTool && context.unclaimedSequence !== state.pointerSequence;
+  if (isClaimed && !isQuickPan(state, distance, context)) {
+    return { state, message: { type: 'move', event: createPointerEvent(touches, context.viewport) } };
   }
+  if (isPointer && !state.hasMoved) return { state };
   return {
     state: { ...state, phase: 'transform', lastTap: undefined },
     viewport: getPinchedViewport(state, context),
+    message: isClaimed ? { type: 'cancel' } : undefined,
   };
 }
 

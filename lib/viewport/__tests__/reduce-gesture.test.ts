@@ -14,11 +14,19 @@ const ZOOMED_VIEWPORT = { zoomScale: 1, offsetX: -1000, offsetY: -500 };
 function createHarness({
   claimsPointer = true,
   isDoubleTapZoomEnabled = true,
+  isQuickPanEnabled = false,
   viewport = ZOOMED_VIEWPORT,
 } = {}) {
   let state = INITIAL_GESTURE_STATE;
   let timeMs = 0;
-  const context = { viewport, bounds, hasTool: true, isDoubleTapZoomEnabled, unclaimedSequence: 0 };
+  const context = {
+    viewport,
+    bounds,
+    hasTool: true,
+    isDoubleTapZoomEnabled,
+    isQuickPanEnabled,
+    unclaimedSequence: 0,
+  };
   const calls = [];
   const dispatcher = createPointerDispatcher((sequence) => (context.unclaimedSequence = sequence));
   dispatcher.setListeners({
@@ -64,6 +72,39 @@ test('a claimed pointer goes to the tool and leaves the page still', () => {
 
   assert.deepEqual(calls, ['down', 'move', 'up']);
   assert.equal(context.viewport, ZOOMED_VIEWPORT);
+});
+
+test('with quick pan, a finger that moves off at once pans and places nothing', () => {
+  const { calls, context, drag } = createHarness({ isQuickPanEnabled: true });
+
+  drag(100, 200);
+
+  assert.deepEqual(calls, ['down', 'cancel']);
+  assert.equal(context.viewport.offsetX, -900);
+});
+
+test('with quick pan, a finger that rests before it moves stays with the tool', () => {
+  const { calls, drag } = createHarness({ isQuickPanEnabled: true });
+
+  drag(100, 200, { delayMs: 400 });
+
+  assert.deepEqual(calls, ['down', 'move', 'up']);
+});
+
+test('with quick pan, a tap that slips stays with the tool', () => {
+  const { calls, drag } = createHarness({ isQuickPanEnabled: true });
+
+  drag(100, 115);
+
+  assert.deepEqual(calls, ['down', 'move', 'up']);
+});
+
+test('with quick pan, a stylus stays with the tool', () => {
+  const { calls, drag } = createHarness({ isQuickPanEnabled: true });
+
+  drag(100, 200, { isStylus: true });
+
+  assert.deepEqual(calls, ['down', 'move', 'up']);
 });
 
 test('an unclaimed pointer pans the page', () => {
