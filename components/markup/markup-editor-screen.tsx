@@ -13,6 +13,7 @@ import { getAnnotationBounds, getFocusRect } from '@/lib/markup/annotation-bound
 import { previewText, selectAnnotation } from '@/lib/markup/editor-actions';
 import { createEditorState } from '@/lib/markup/editor-state';
 import type { ToolRequest } from '@/lib/markup/tools/tool';
+import { keepOnPage } from '@/lib/markup/transforms';
 import { createMarkupEditorStore } from '@/stores/markup-editor-store';
 
 import { EditorAppBar } from './editor-app-bar';
@@ -89,11 +90,17 @@ function EditorLayout({ markup, focusedAnnotation }: EditorLayoutProps): ReactEl
       textSheet.open(request.annotation);
       applyAction((state) => previewText(state, request.annotation, request.annotation.text));
     }
-    const coveredHeight = windowHeight * COVERED_FRACTIONS[request.type];
-    restoreViewportRef.current = viewportRef.current?.revealRect(
-      getAnnotationBounds(request.annotation),
-      coveredHeight,
-    );
+    restoreViewportRef.current = revealAnnotation(request.annotation, COVERED_FRACTIONS[request.type]);
+  }
+
+  function revealAnnotation(annotation: Annotation, coveredFraction: number): (() => void) | undefined {
+    return viewportRef.current?.revealRect(getAnnotationBounds(annotation), windowHeight * coveredFraction);
+  }
+
+  function showTypedText(annotation: TextAnnotation, text: string): void {
+    applyAction((state) => previewText(state, annotation, text));
+    const preview = keepOnPage({ ...annotation, text }, markup.content.pageSize);
+    revealAnnotation(preview, COVERED_FRACTIONS.edit_text);
   }
 
   function showAnnotation(annotation: Annotation): void {
@@ -120,7 +127,7 @@ function EditorLayout({ markup, focusedAnnotation }: EditorLayoutProps): ReactEl
           viewportRef={viewportRef}
         />
       </View>
-      <TextSheet sheet={textSheet} />
+      <TextSheet sheet={textSheet} onPreview={showTypedText} />
       <LocationSheet sheet={locationSheet} flushDraft={flushDraft} />
       <CalibrationSheet sheet={calibrationSheet} />
       <DevicePickerSheet isOpen={devicePicker.isOpen} onClose={devicePicker.close} />

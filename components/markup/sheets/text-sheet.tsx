@@ -5,11 +5,16 @@ import { TextPromptSheet } from '@/components/ui/text-prompt-sheet';
 import type { SheetState } from '@/hooks/use-sheet';
 import type { TextAnnotation } from '@/lib/markup/annotation';
 import { setText } from '@/lib/markup/annotation-edits';
-import { cancelTool, previewText } from '@/lib/markup/editor-actions';
+import { cancelTool } from '@/lib/markup/editor-actions';
 
 const MAX_TEXT_LENGTH = 500;
 
-export function TextSheet({ sheet }: { sheet: SheetState<TextAnnotation> }): ReactElement | null {
+interface TextSheetProps {
+  sheet: SheetState<TextAnnotation>;
+  onPreview: (annotation: TextAnnotation, text: string) => void;
+}
+
+export function TextSheet({ sheet, onPreview }: TextSheetProps): ReactElement | null {
   const applyAction = useEditorAction();
   const annotation = sheet.subject;
   if (!annotation) return null;
@@ -29,9 +34,7 @@ export function TextSheet({ sheet }: { sheet: SheetState<TextAnnotation> }): Rea
       initialText={annotation.text}
       maxLength={MAX_TEXT_LENGTH}
       submitLabel={isNew ? 'Add' : 'Done'}
-      onTextChange={(text) =>
-        applyAction((state) => previewText(state, annotation, text.slice(0, MAX_TEXT_LENGTH)))
-      }
+      onTextChange={(text) => onPreview(annotation, text.slice(0, MAX_TEXT_LENGTH))}
       onSubmit={(text) => {
         applyAction((state) => setText(state, annotation, text));
         return true;
