@@ -20,7 +20,7 @@ export interface MarkupOrigin {
   id: string;
   source: MarkupSource;
   sourceDocumentId?: string;
-  /** The work item of the photo under the markup, or else the active one. */
+  /** The work item of the photo under the markup, or else `getDrawingWorkItemId`. */
   workItemId?: string;
   /** Absent for a new markup. */
   annotationsUri?: string;
@@ -48,10 +48,21 @@ export function findMarkupOrigin(record: JobRecord, request: MarkupRequest): Mar
     id: request.markupId,
     source,
     sourceDocumentId: stored ? stored.sourceDocumentId : request.documentId,
-    workItemId: photo ? photo.workItemId : record.job.activeWorkItemId,
+    workItemId: photo ? photo.workItemId : getDrawingWorkItemId(record, draft),
     annotationsUri: stored?.annotationsUri,
     isDraft: draft !== undefined,
   };
+}
+
+/**
+ * The active work item, unless a device or a pin of `draft` links to it. Photographing a location
+ * leaves its work item active, and a whole drawing does not belong under it.
+ */
+function getDrawingWorkItemId(record: JobRecord, draft: MarkupDraft | undefined): string | undefined {
+  const { activeWorkItemId } = record.job;
+  const devices = [...listMarkups(record), ...record.markupDrafts].flatMap(({ summary }) => summary.devices);
+  const locations = [...devices, ...(draft?.summary.pins ?? [])];
+  return locations.some(({ workItemId }) => workItemId === activeWorkItemId) ? undefined : activeWorkItemId;
 }
 
 /** The draft of a markup on this page that has never been saved. */

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { buildPin, buildPolyline } from '@/dev/annotation-builders';
+import { buildDevice, buildPin, buildPolyline } from '@/dev/annotation-builders';
 import { FAKE_CACHE_DIRECTORY } from '@/dev/file-storage.fake';
 import { createJpegBytes } from '@/dev/images.fake';
 import {
@@ -104,6 +104,31 @@ test('a markup is filed to the work item that was active when it opened', async 
   await saveAnnotations(services, markup, [pin]);
 
   assert.equal(findMarkup(await readRecord(services), MARKUP_ID).workItemId, 'rack');
+});
+
+function createServicesWithActiveDrop() {
+  const workItems = [buildWorkItem({ id: 'drop' })];
+  return createJobServices(buildPlanRecord({ workItems, job: { activeWorkItemId: 'drop' } }));
+}
+
+test('a new markup is not filed to the work item of a device on another one', async () => {
+  const services = await createServicesWithActiveDrop();
+  await saveAnnotations(services, await openMarkup(services), [buildDevice({ workItemId: 'drop' })]);
+
+  const nextMarkup = await openMarkup(services, { markupId: 'markup-2', documentId: 'plan' });
+
+  assert.equal(nextMarkup.workItemId, undefined);
+});
+
+test('a restored draft is not filed to the work item of its own pin', async () => {
+  const services = await createServicesWithActiveDrop();
+  const markup = await openMarkup(services);
+  const content = withAnnotations(markup, [buildPin({ workItemId: 'drop' })]);
+  await writeMarkupDraft(services, DEFAULT_JOB_ID, markup, content);
+
+  const restoredMarkup = await openMarkup(services);
+
+  assert.equal(restoredMarkup.workItemId, undefined);
 });
 
 test('the markup of a photo is filed with that photo', async () => {
