@@ -15,7 +15,7 @@ export function getDefaultUnitSystem(regionCode: string | undefined): UnitSystem
 
 /** `84 ft 6 in`, `12 ft`, `9 in`, `3.85 m` or `25.8 m` */
 export function formatLength(meters: number, unitSystem: UnitSystem): string {
-  if (unitSystem === 'metric') return `${Number(meters.toFixed(meters < 10 ? 2 : 1))} m`;
+  if (unitSystem === 'metric') return `${Number(meters.toFixed(2))} m`;
   const totalInches = Math.round(meters / METERS_PER_INCH);
   const feet = Math.floor(totalInches / INCHES_PER_FOOT);
   const inches = totalInches % INCHES_PER_FOOT;

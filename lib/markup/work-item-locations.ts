@@ -1,3 +1,4 @@
+import { getMarkupTitle } from '@/lib/captures/capture-labels';
 import type { JobRecord } from '@/lib/storage/schemas/job-record';
 
 export interface WorkItemLocation {
@@ -6,6 +7,7 @@ export interface WorkItemLocation {
   annotationId: string;
   /** `pin 1` or `D-07` */
   label: string;
+  /** `Level 2 plan, page 3` */
   sourceName: string;
 }
 
@@ -22,7 +24,13 @@ export function getWorkItemLocations(record: Pick<JobRecord, 'captures'>): Map<s
     for (const { type, annotationId, label, workItemId } of entries) {
       if (workItemId === undefined) continue;
       const locations = locationsByWorkItemId.get(workItemId) ?? [];
-      locations.push({ type, markupId: capture.id, annotationId, label, sourceName: capture.source.name });
+      locations.push({
+        type,
+        markupId: capture.id,
+        annotationId,
+        label,
+        sourceName: getMarkupTitle(capture),
+      });
       locationsByWorkItemId.set(workItemId, locations);
     }
   }
