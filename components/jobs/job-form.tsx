@@ -32,7 +32,7 @@ const FIELDS: (TextFieldProps & { name: keyof JobFormValues })[] = [
     name: 'notes',
     label: 'Notes',
     placeholder: 'Gate code, site contact, parking',
-    hint: 'Only for you. Notes are never printed in the PDF.',
+    hint: 'Only for you. This is never printed in the PDF.',
     multiline: true,
   },
 ];
