@@ -33,7 +33,7 @@ export function SignOffNotices({ onPendingNotesPress }: { onPendingNotesPress: (
           message={missingImagesMessage}
         />
       )}
-      {openTasks.length > 0 && <Banner {...describeOpenTasks(openTasks)} />}
+      {openTasks.length > 0 && <Banner {...describeOpenTasks(openTasks)} maxMessageLineCount={2} />}
       {record.markupDrafts.map((draft) => (
         <Banner
           key={draft.id}

@@ -12,6 +12,7 @@ import { Typography } from './typography';
 interface BannerProps {
   title: string;
   message?: string;
+  maxMessageLineCount?: number;
   tone?: Tone;
   icon?: IconName;
   /** Makes the banner a button, with a chevron. */
@@ -22,6 +23,7 @@ interface BannerProps {
 export function Banner({
   title,
   message,
+  maxMessageLineCount,
   tone = 'warning',
   icon = 'alert-circle-outline',
   onPress,
@@ -38,7 +40,12 @@ export function Banner({
           {title}
         </Typography>
         {message !== undefined && (
-          <Typography variant="secondary" color={foreground} style={styles.message}>
+          <Typography
+            variant="secondary"
+            color={foreground}
+            numberOfLines={maxMessageLineCount}
+            style={styles.message}
+          >
             {message}
           </Typography>
         )}
