@@ -5,11 +5,11 @@ import type { Job } from '@/lib/storage/schemas/job';
 const MAX_NAME_LENGTH = 60;
 const DEFAULT_NAME = 'Closeout report';
 
-/** `WO-48213 Harbor Dental Group.pdf`, or the title when the job has neither of those. */
+/** `WO-48213 Harbor Dental Group.pdf`, or `Harbor Dental Group Lobby camera.pdf` without a work order. */
 export function getDeliverableFileName({ title, customerName, workOrderNo }: Job): string {
   const workOrder = workOrderNo && formatWorkOrderNo(workOrderNo).replace(/^WO /, 'WO-');
-  const name = sanitizeFileName(`${workOrder ?? ''} ${customerName ?? ''}`) || sanitizeFileName(title);
-  return `${name || DEFAULT_NAME}.pdf`;
+  const parts = workOrder ? [workOrder, customerName] : [customerName, title];
+  return `${sanitizeFileName(parts.join(' ')) || DEFAULT_NAME}.pdf`;
 }
 
 /** Keeps only what is safe in a path, a file URI and a mail attachment: letters, digits and `_&()-`. */

@@ -11,7 +11,7 @@ import type { DeviceTypeRow, LocationRow, MarkupLegend } from './markup-legend';
 const LOCATION_COLUMNS: Column[] = [
   { title: 'Work item', width: 130 },
   { title: 'Note' },
-  { title: 'Photos', width: 80 },
+  { title: 'Photo numbers', width: 80 },
 ];
 const PIN_COLUMNS: Column[] = [{ title: 'Pin', width: 64 }, ...LOCATION_COLUMNS];
 const DEVICE_COLUMNS: Column[] = [{ title: 'Device', width: 64 }, ...LOCATION_COLUMNS];

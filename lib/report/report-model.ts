@@ -7,7 +7,7 @@ import type { JobRecord } from '@/lib/storage/schemas/job-record';
 import type { Profile } from '@/lib/storage/schemas/profile';
 import type { Task } from '@/lib/storage/schemas/task';
 import { formatDate, formatUtcOffset } from '@/lib/time/format-time';
-import { buildTimeline, type Timeline } from '@/lib/timeline/build-timeline';
+import { buildTimeline, type Timeline, type TimelineEntry } from '@/lib/timeline/build-timeline';
 
 import type { Bookmark } from './bookmarks';
 import { listJobTotals, type JobTotal } from './job-totals';
@@ -24,7 +24,7 @@ export const SECTION_BOOKMARKS = {
   signOff: { id: 'sign-off', title: 'Customer sign-off' },
 } satisfies Record<string, Bookmark>;
 
-export interface ReportInput {
+interface ReportInput {
   record: JobRecord;
   profile: Profile;
   deliverableId: string;
@@ -86,18 +86,23 @@ export function getDayTitle(day: ReportDay, signedAt: string): string {
   return `Timeline · ${formatDate(day.timestamp, signedAt, 'dddd, MMMM D')}`;
 }
 
-/** Of equally common offsets, the one that occurs first. Undefined for an empty timeline. */
+/** Of equally common offsets, the first. A library photo can be from any place or season, so none counts. */
 function findCommonUtcOffset({ days }: Timeline): string | undefined {
   const offsets = days
     .flatMap((day) => day.entries)
-    .flatMap((entry) =>
-      entry.type === 'captures' ? entry.captures.map((capture) => capture.capturedAt) : [entry.timestamp],
-    )
+    .flatMap(listSiteTimestamps)
     .map(formatUtcOffset);
   const counts = new Map<string, number>();
   for (const offset of offsets) counts.set(offset, (counts.get(offset) ?? 0) + 1);
   const maxCount = Math.max(...counts.values());
   return offsets.find((offset) => counts.get(offset) === maxCount);
+}
+
+function listSiteTimestamps(entry: TimelineEntry): string[] {
+  if (entry.type !== 'captures') return [entry.timestamp];
+  return entry.captures
+    .filter((capture) => capture.type !== 'photo' || capture.origin !== 'library')
+    .map((capture) => capture.capturedAt);
 }
 
 function buildDayBookmark(day: ReportDay, signedAt: string): Bookmark {

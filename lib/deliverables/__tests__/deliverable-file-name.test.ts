@@ -13,7 +13,7 @@ function getFileName(job) {
 for (const [job, expectedName] of [
   [{ workOrderNo: '48213', customerName: 'Harbor Dental' }, 'WO-48213 Harbor Dental.pdf'],
   [{ workOrderNo: 'WO-48213' }, 'WO-48213.pdf'],
-  [{ customerName: 'O’Neil & Sons, Inc.' }, 'ONeil & Sons Inc.pdf'],
+  [{ customerName: 'O’Neil & Sons, Inc.', title: 'Dock' }, 'ONeil & Sons Inc Dock.pdf'],
   [{ title: 'Lobby camera' }, 'Lobby camera.pdf'],
   [{ title: '../../IDF 2/3: rack 🔧' }, 'IDF 2 3 rack.pdf'],
   [{ title: '機房 Café' }, '機房 Café.pdf'],

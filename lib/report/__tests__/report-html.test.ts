@@ -134,6 +134,12 @@ test('one older photo with another offset does not change the offset in the head
   assert.match(text, /Site time \(UTC−8\).* 9:00 AM UTC−7 · Photo 1/);
 });
 
+test('library photos do not decide the offset in the header', () => {
+  const photo = buildPhoto({ origin: 'library', capturedAt: '2023-07-03T15:26:00.000-04:00' });
+
+  assert.match(renderText({ captures: [photo] }), /Site time \(UTC−8\).* 3:26 PM UTC−4 · Photo 1/);
+});
+
 test('a date from another year than the signature’s names its year', () => {
   const text = renderText(
     { captures: [buildPhoto({ capturedAt: '2025-01-08T09:00:00.000-08:00' })] },
@@ -187,7 +193,7 @@ test('a pin’s row has its work item, note and photo numbers', () => {
     },
   );
 
-  assert.match(text, /Photos 4 IDF-2 rack Grounded 2–3 /);
+  assert.match(text, /Photo numbers 4 IDF-2 rack Grounded 2–3 /);
 });
 
 test('a pin whose work item was deleted prints as unlinked', () => {
@@ -196,7 +202,7 @@ test('a pin whose work item was deleted prints as unlinked', () => {
     { captures: [buildPhoto()] },
   );
 
-  assert.match(text, /Photos 4 – – – /);
+  assert.match(text, /Photo numbers 4 – – – /);
 });
 
 test('a work item’s heading names its pin', () => {
@@ -233,6 +239,17 @@ test('a work item’s heading does not repeat the device that it is named after'
   );
 
   assert.match(text, /D-07 · on Level 2 plan/);
+});
+
+test('a work item’s heading names the page of a drawing set', () => {
+  const workItem = buildWorkItem({ name: 'IDF-2 rack' });
+  const workItemId = workItem.id;
+  const markup = buildMarkup({ summary: buildMarkupSummary({ pins: [{ ...MARK, number: 1, workItemId }] }) });
+  const source = { ...markup.source, pageIndex: 2, pageCount: 25 };
+
+  const text = renderText({ workItems: [workItem], captures: [{ ...markup, source, workItemId }] });
+
+  assert.match(text, /IDF-2 rack · pin 1 on Level 2 plan, page 3/);
 });
 
 test('devices are counted by type, with their label ranges', () => {
