@@ -20,7 +20,7 @@ import { signOffSchema, type SignOff } from './sign-off';
 /** The PDF, and as much again for the reduced images or for the copy that the share sheet is given. */
 const REQUIRED_SPACE_FACTOR = 2;
 
-export interface ExportRequest extends SignOff, ExportOptions {
+interface ExportRequest extends SignOff, ExportOptions {
   jobId: string;
   profile: Profile;
   imageQuality?: ImageQuality;

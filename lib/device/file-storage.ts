@@ -41,7 +41,7 @@ export function deleteIfExists(entry: File | Directory): void {
 }
 
 /** Creates the directories that lead to `uri`. */
-export function prepareDestination(uri: string): File {
+function prepareDestination(uri: string): File {
   const file = new File(uri);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;

@@ -12,7 +12,7 @@ export const INACTIVITY_TIMEOUT_MS = 240_000;
 /** How long `end` may take after an error. One setup failure on iOS never sends it. */
 export const END_TIMEOUT_MS = 3000;
 
-export interface RecognitionOutcome {
+interface RecognitionOutcome {
   results: RecognitionResult[];
   /** The first error. It is `aborted` after an abort or the inactivity timeout. */
   error?: ExpoSpeechRecognitionErrorEvent;

@@ -5,7 +5,7 @@ import type { JobRecord } from '@/lib/storage/schemas/job-record';
 export type JobEdit = (record: JobRecord) => JobRecord;
 
 /** A new, unique location in the job's directory: `path` goes in the record, and `uri` to FileStorage. */
-export interface AllocatedFile {
+interface AllocatedFile {
   path: string;
   uri: string;
 }

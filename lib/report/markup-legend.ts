@@ -30,7 +30,7 @@ export interface DeviceTypeRow {
   labels: string;
 }
 
-export interface CableRunRow {
+interface CableRunRow {
   color: InkColor;
   /** `RK-01 to D-03`, or an empty string for a run that touches no device. */
   route: string;

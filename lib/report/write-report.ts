@@ -21,7 +21,7 @@ const JPEG_BYTES_PER_BASE64_BYTE = 3 / 4;
 
 type ReportServices = Pick<Services, 'files' | 'imageProcessor' | 'printer'>;
 
-export interface WriteReportRequest {
+interface WriteReportRequest {
   report: Report;
   imageQuality: ImageQuality;
   outputUri: string;

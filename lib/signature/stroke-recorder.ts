@@ -4,7 +4,7 @@ import { clampToPage } from '@/lib/markup/coordinates';
 
 import { PAD_SIZE } from './signature-geometry';
 
-export interface StrokeRecorder {
+interface StrokeRecorder {
   /**
    * Returns the stroke so far, in the pad's space. `point` is relative to a pad that is laid out `layoutWidth`
    * wide, and moves to the pad's edge when it is outside.

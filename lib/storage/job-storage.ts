@@ -9,7 +9,7 @@ import { jobRecordSchema, type JobRecord } from './schemas/job-record';
 
 export type StorageServices = Pick<Services, 'keyValueStorage' | 'files'>;
 
-export type JobReadResult = ParseResult<JobRecord> | { status: 'missing' };
+type JobReadResult = ParseResult<JobRecord> | { status: 'missing' };
 
 /** Android deletes the AsyncStorage database after one failed open, so an absent key is read from its copy. */
 export async function readJobRecord(storage: StorageServices, jobId: string): Promise<JobReadResult> {

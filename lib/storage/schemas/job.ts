@@ -4,7 +4,7 @@ import { MAX_JOB_TITLE_LENGTH } from '@/constants/limits';
 
 import { idSchema, timestampSchema } from './primitives';
 
-export const jobStatusSchema = z.enum(['draft', 'in_progress', 'delivered']);
+const jobStatusSchema = z.enum(['draft', 'in_progress', 'delivered']);
 
 export const jobSchema = z.object({
   id: idSchema,

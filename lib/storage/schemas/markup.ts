@@ -4,7 +4,7 @@ import { INK_COLORS } from '@/constants/theme';
 
 import { countSchema, idSchema, relativePathSchema, timestampSchema } from './primitives';
 
-export const inkColorSchema = z.enum(INK_COLORS);
+const inkColorSchema = z.enum(INK_COLORS);
 
 export const deviceTypeSchema = z.enum([
   'data_drop',
@@ -21,7 +21,7 @@ export const deviceTypeSchema = z.enum([
   'junction_box',
 ]);
 
-export const lineWidthSchema = z.enum(['thin', 'medium', 'thick']);
+const lineWidthSchema = z.enum(['thin', 'medium', 'thick']);
 
 export const annotationStyleSchema = z.object({ color: inkColorSchema, lineWidth: lineWidthSchema });
 
