@@ -23,25 +23,35 @@ async function waitForTransitions(page: Page): Promise<void> {
   await page.waitForTimeout(DURATION_MS.long + DURATION_MS.short);
 }
 
-/** Prepares the scene once, and takes its picture in each colour scheme. */
+/** Prepares the scene on the first device, then resizes to each one and takes a picture in each colour scheme. */
 export async function captureScene(
   scene: Scene,
-  device: DeviceName,
+  devices: DeviceName[],
   browser: Browser,
   serverUrl: string,
 ): Promise<SceneCapture> {
-  const preview = await openPreview({ ...scene, browser, serverUrl, device, pixelRatio: PIXEL_RATIO });
+  const preview = await openPreview({
+    ...scene,
+    browser,
+    serverUrl,
+    device: devices[0],
+    pixelRatio: PIXEL_RATIO,
+  });
   const { page } = preview;
   const capture: SceneCapture = { shots: [], problems: [] };
   try {
     // A scene that fails is still captured, because the picture shows where it stopped.
     await scene.prepare?.(preview).catch((error: unknown) => capture.problems.push(String(error)));
-    for (const colorScheme of COLOR_SCHEMES) {
-      await page.emulateMedia({ colorScheme });
-      await waitForTransitions(page);
-      capture.shots.push({ device, colorScheme, png: await page.screenshot() });
+    for (const device of devices) {
+      await preview.setDevice(device);
+      for (const colorScheme of COLOR_SCHEMES) {
+        await page.emulateMedia({ colorScheme });
+        await waitForTransitions(page);
+        capture.shots.push({ device, colorScheme, png: await page.screenshot() });
+      }
+      capture.problems.push(...(await auditControls(page)).map((problem) => `${device}: ${problem}`));
     }
-    capture.problems.push(...(await auditControls(page)), ...preview.consoleProblems);
+    capture.problems.push(...preview.consoleProblems);
     capture.problems.push(...preview.externalRequests.map((url) => `external request: ${url}`));
     return capture;
   } finally {

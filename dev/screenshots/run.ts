@@ -48,34 +48,15 @@ async function loadScenes(groupName: string): Promise<Scene[]> {
   );
 }
 
-async function captureOnDevices(scene: Scene, browser: Browser, serverUrl: string): Promise<SceneCapture> {
-  const capture: SceneCapture = { shots: [], problems: [] };
-  for (const device of DEVICE_NAMES.filter((name) => options.device.includes(name))) {
-    if (device === 'landscape' && !scene.supportsLandscape) continue;
-    const { shots, problems } = await captureScene(scene, device, browser, serverUrl).catch(
-      (error: unknown) => ({ shots: [], problems: [String(error)] }),
-    );
-    capture.shots.push(...shots);
-    capture.problems.push(...problems.map((problem) => `${device}: ${problem}`));
-  }
-  return capture;
-}
-
-/** Resolves to the shots of the scene's first device. */
-async function saveScene(
-  scenePath: string,
-  { shots, problems }: SceneCapture,
-): Promise<SceneCapture['shots']> {
-  for (const shot of shots) await writeOutput(`${scenePath}/${shot.device}-${shot.colorScheme}`, shot.png);
-  await writeContactSheet(scenePath, shots);
-  console.log([`${problems.length > 0 ? 'FAIL' : 'ok  '} ${scenePath}`, ...problems].join('\n     '));
-  if (problems.length > 0) process.exitCode = 1;
-  return shots.filter((shot) => shot.device === shots[0]?.device);
+function getDevices(scene: Scene): DeviceName[] {
+  return DEVICE_NAMES.filter(
+    (name) => options.device.includes(name) && (name !== 'landscape' || scene.supportsLandscape),
+  );
 }
 
 async function captureGroup(groupName: string, browser: Browser, serverUrl: string): Promise<void> {
   const overviewShots = await limitConcurrency.map(await loadScenes(groupName), async (scene) =>
-    saveScene(`${groupName}/${scene.name}`, await captureOnDevices(scene, browser, serverUrl)),
+    saveScene(`${groupName}/${scene.name}`, await captureScene(scene, getDevices(scene), browser, serverUrl)),
   );
   for (let sheetNumber = 1; overviewShots.length > 0; sheetNumber += 1) {
     await writeContactSheet(

@@ -4,7 +4,7 @@ import type { Preview, PreviewOptions } from '@/dev/driver/open-preview';
 export interface Scene extends Omit<PreviewOptions, 'browser' | 'colorScheme' | 'device' | 'serverUrl'> {
   /** Kebab-case, and unique in its file. */
   name: string;
-  /** Brings the app to the state, and resolves once it is visible. It runs once for each device. */
+  /** Brings the app to the state, and resolves once it is visible. */
   prepare?(preview: Preview): Promise<void>;
   supportsLandscape?: boolean;
 }
