@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/action-button';
 import { Card } from '@/components/ui/card';
+import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
 import { IconTile } from '@/components/ui/icon-tile';
 import { MenuSheet } from '@/components/ui/menu-sheet';
 import { Typography } from '@/components/ui/typography';
@@ -25,9 +26,17 @@ interface SourceCardProps {
 export function SourceCard({ preview, onChangeSource, onChangeColumn }: SourceCardProps): ReactElement {
   const { source, table } = preview;
   const columnSheet = useSheet();
+  const discardSheet = useSheet<() => void>();
   const hasColumns = table !== undefined && table.columns.length > 1;
   const isFile = source.fileName !== undefined;
   const fileIcon = table ? 'file-delimited-outline' : 'file-document-outline';
+
+  /** Either change replaces the rows, and with them the user's edits. */
+  function requestChange(applyChange: () => void): void {
+    if (preview.isEdited) discardSheet.open(applyChange);
+    else applyChange();
+  }
+
   return (
     <Card style={styles.card}>
       <IconTile icon={isFile ? fileIcon : 'clipboard-text-outline'} />
@@ -53,7 +62,7 @@ export function SourceCard({ preview, onChangeSource, onChangeColumn }: SourceCa
         label="Change"
         variant="text"
         size="compact"
-        onPress={hasColumns ? columnSheet.open : onChangeSource}
+        onPress={hasColumns ? columnSheet.open : () => requestChange(onChangeSource)}
       />
       {hasColumns && (
         <MenuSheet
@@ -65,17 +74,27 @@ export function SourceCard({ preview, onChangeSource, onChangeColumn }: SourceCa
               label: isFile ? 'Another file' : 'Other text',
               icon: isFile ? 'folder-open-outline' : 'pencil-outline',
               variant: 'primary',
-              onPress: onChangeSource,
+              onPress: () => requestChange(onChangeSource),
             },
             ...listColumnOptions(table).map(({ taskColumn, ...labels }) => ({
               ...labels,
               isSelected: taskColumn === table.taskColumn,
               trailingIcon: taskColumn === table.taskColumn ? ('check' as const) : undefined,
-              onPress: () => taskColumn !== table.taskColumn && onChangeColumn(taskColumn),
+              onPress: () =>
+                taskColumn !== table.taskColumn && requestChange(() => onChangeColumn(taskColumn)),
             })),
           ]}
         />
       )}
+      <ConfirmationSheet
+        isOpen={discardSheet.isOpen}
+        onClose={discardSheet.close}
+        title="Start the preview again?"
+        message="Your ticks, renames and order will be lost."
+        confirmLabel="Start again"
+        cancelLabel="Keep editing"
+        onConfirm={() => discardSheet.subject?.()}
+      />
     </Card>
   );
 }

@@ -72,6 +72,28 @@ test('another task column can be chosen', async () => {
   expect(await readTaskTexts(services)).toEqual(['Dock']);
 });
 
+test('choosing another column keeps edited rows until it is confirmed', async () => {
+  await previewFile('checklist.csv', 'Task,Area\nMount,Dock\nLabel,Lobby');
+  await pressControl('Mount', 'checkbox');
+  await pressControl('Change');
+
+  await pressControl('Area, Dock');
+  await pressControl('Keep editing');
+
+  expect(screen.getByRole('checkbox', { name: 'Mount' })).not.toBeChecked();
+});
+
+test('a confirmed change of column replaces edited rows', async () => {
+  await previewFile('checklist.csv', 'Task,Area\nMount,Dock\nLabel,Lobby');
+  await pressControl('Mount', 'checkbox');
+  await pressControl('Change');
+
+  await pressControl('Area, Dock');
+  await pressControl('Start again');
+
+  expect(screen.getByRole('checkbox', { name: 'Dock' })).toBeChecked();
+});
+
 test('a row past 200 characters is not imported until it is shortened', async () => {
   const services = await previewFile('checklist.txt', 'a'.repeat(201));
   await pressControl('Add 1 task');
