@@ -10,7 +10,7 @@ export const LEVEL_HISTORY_LENGTH = 48;
 
 export type StopReason = 'user' | 'time_limit' | 'interruption' | 'background';
 
-export interface RecorderState {
+interface RecorderState {
   /** `unsaved` holds a finished recording whose save failed, until it is saved or discarded. */
   status: 'idle' | 'starting' | 'recording' | 'saving' | 'unsaved';
   durationMs: number;
@@ -18,7 +18,7 @@ export interface RecorderState {
   levels: readonly number[];
 }
 
-export interface RecorderListener {
+interface RecorderListener {
   onSaved(stopReason: StopReason): void;
   onSaveFailed(error: unknown): void;
   /** The recorder produced no playable file. */

@@ -18,7 +18,7 @@ interface OperationState {
   planIdAtResult?: string;
 }
 
-export interface BillingActions {
+interface BillingActions {
   runningOperation: BillingOperation | undefined;
   /** Of the latest operation, until the plan changes, as it does when a pending purchase is approved. */
   result: BillingResult | undefined;

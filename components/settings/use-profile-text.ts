@@ -4,7 +4,7 @@ import { useStores } from '@/context/stores-context';
 import { validateTextLength } from '@/lib/format/text-length';
 import { MAX_PROFILE_TEXT_LENGTH, setProfileText, type ProfileTextField } from '@/lib/settings/profile-text';
 
-export interface ProfileText {
+interface ProfileText {
   text: string;
   changeText: (text: string) => void;
   /** Set when `text` is too long to store. */

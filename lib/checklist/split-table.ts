@@ -10,7 +10,7 @@ const SAMPLE_LENGTH = 20_000;
 /** No checklist holds this character, so Papa finds no quoted cell. */
 const DISABLED_QUOTE_CHARACTER = '\0';
 
-export interface SplitTable {
+interface SplitTable {
   /** The non-empty rows. */
   rows: Cells[];
   hasUnbalancedQuotes: boolean;

@@ -28,7 +28,7 @@ const cacheSchema = z.object({
 type CachedJobs = z.infer<typeof cacheSchema>['jobs'];
 
 /** A job without `updatedAt` is unreadable, and is measured every time. */
-export interface MeasuredJob {
+interface MeasuredJob {
   id: string;
   updatedAt?: string;
 }
