@@ -129,5 +129,5 @@ const styles = StyleSheet.create({
     marginVertical: -SPACING.xs,
   },
   buttons: { flexDirection: 'row', gap: SPACING.md },
-  mainButton: { flex: 1 },
+  mainButton: { flex: 1, paddingHorizontal: SPACING.sm },
 });
