@@ -13,7 +13,7 @@ import { useLeaveGuard, type LeaveGuard } from '@/hooks/use-leave-guard';
 import { ignoreFailure } from '@/lib/errors/ignore-failure';
 import type { LoadedMarkup } from '@/lib/markup-storage/load-markup';
 import { finishTool } from '@/lib/markup/editor-actions';
-import { canFinishRun, getContent, type EditorState } from '@/lib/markup/editor-state';
+import { canFinishRun, getContent, getPendingRun, type EditorState } from '@/lib/markup/editor-state';
 
 import { useEditorAction, useEditorState } from './use-editor';
 
@@ -36,12 +36,16 @@ export function useEditorPersistence(markup: LoadedMarkup): EditorPersistence {
     useMarkupPersistence(markup);
 
   const isChanged = (state: EditorState): boolean =>
-    markup.isRestoredDraft || getContent(state) !== markup.content;
-  const leaveGuard = useLeaveGuard(useEditorState((state) => isChanged(state) || canFinishRun(state)));
+    markup.isRestoredDraft || getContent(state) !== markup.content || canFinishRun(state);
+  const leaveGuard = useLeaveGuard(useEditorState(isChanged));
 
   const storeChanges = useEffectEvent((state: EditorState, previousState: EditorState) => {
-    if (getContent(state) !== getContent(previousState)) {
-      if (isChanged(state)) scheduleDraft(getContent(state));
+    if (
+      getContent(state) !== getContent(previousState) ||
+      getPendingRun(state) !== getPendingRun(previousState)
+    ) {
+      // The draft holds what Save would store, which includes a pending run.
+      if (isChanged(state)) scheduleDraft(getContent(finishTool(state)));
       else void discardDraft();
     }
     if (state.toolStyles !== previousState.toolStyles) {

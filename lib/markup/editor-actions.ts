@@ -4,9 +4,9 @@ import type { AnnotationStyle, DeviceType } from '@/lib/storage/schemas/markup';
 import type { ShapeAnnotation, TextAnnotation } from './annotation';
 import { assertAnnotationCapacity, putAnnotations } from './annotation-edits';
 import {
-  canFinishRun,
   getActiveStyle,
   getContent,
+  getPendingRun,
   getSelectedAnnotation,
   getToolStyleKey,
   type EditorState,
@@ -66,9 +66,8 @@ export function cancelTool(state: EditorState): EditorState {
 
 /** Adds a cable run that has two points or more, and drops any other unfinished work. */
 export function finishTool(state: EditorState): EditorState {
-  const { toolState } = state;
-  const changes = toolState.status === 'picking' && canFinishRun(state) ? [toolState.annotation] : [];
-  return putAnnotations(cancelTool(state), changes);
+  const run = getPendingRun(state);
+  return putAnnotations(cancelTool(state), run ? [run] : []);
 }
 
 export function activateTool(state: EditorState, toolName: ToolName): EditorState {

@@ -1,7 +1,7 @@
 import { INK_COLORS } from '@/constants/theme';
 import type { AnnotationStyle, DeviceType, InkColor, MarkupToolStyles } from '@/lib/storage/schemas/markup';
 
-import type { Annotation } from './annotation';
+import type { Annotation, PolylineAnnotation } from './annotation';
 import { DEVICE_SYMBOLS } from './device-symbols';
 import { createHistory, type History } from './history';
 import type { Calibration, MarkupContent } from './markup-content';
@@ -78,10 +78,14 @@ export function getActiveStyle(state: EditorState): AnnotationStyle {
   return { color: color ?? INK_COLORS.red, lineWidth: 'medium' };
 }
 
-export function canFinishRun({ toolName, toolState }: EditorState): boolean {
-  return (
-    toolName === 'cable_run' && toolState.status === 'picking' && toolState.annotation.points.length >= 2
-  );
+/** The cable run being picked, once it has two points. A pointer move does not change its identity. */
+export function getPendingRun({ toolName, toolState }: EditorState): PolylineAnnotation | undefined {
+  if (toolName !== 'cable_run' || toolState.status !== 'picking') return undefined;
+  return toolState.annotation.points.length >= 2 ? toolState.annotation : undefined;
+}
+
+export function canFinishRun(state: EditorState): boolean {
+  return getPendingRun(state) !== undefined;
 }
 
 export function canUndo({ history, toolState }: EditorState): boolean {

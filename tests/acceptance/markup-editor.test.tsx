@@ -240,6 +240,31 @@ test('Save includes a cable run that was not finished', async () => {
   expect((await readSavedContent(services)).annotations).toMatchObject([{ type: 'cable_run' }]);
 });
 
+test('a cable run that was not finished comes back after a restart', async () => {
+  const services = await openEditor();
+  await pressControl('Cable', 'tab');
+  await touchPage({ x: 100, y: 300 });
+  await touchPage({ x: 300, y: 300 });
+  await advanceTime(DRAFT_DELAY_MS);
+
+  await relaunchEditor(services);
+
+  expect(screen.getByText('1 mark')).toBeOnTheScreen();
+});
+
+test('cancelling the only cable run removes the draft', async () => {
+  const services = await openEditor();
+  await pressControl('Cable', 'tab');
+  await touchPage({ x: 100, y: 300 });
+  await touchPage({ x: 300, y: 300 });
+  await advanceTime(DRAFT_DELAY_MS);
+
+  await pressControl('Cancel run');
+  await advanceTime(DRAFT_DELAY_MS);
+
+  expect((await readStoredJob(services, DEFAULT_JOB_ID)).markupDrafts).toEqual([]);
+});
+
 test('Save on a new markup without marks says what to do', async () => {
   await openEditor();
 
