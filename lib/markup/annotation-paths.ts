@@ -70,6 +70,12 @@ function getArrowPath([tail, head]: readonly Point[], arrowheadLength: number): 
 }
 
 function getEllipsePath({ x, y, width, height }: Rect): string {
+  // For a vertical radius of 0, react-native-svg uses the horizontal one and draws a circle.
+  if (width === 0 || height === 0)
+    return getPolylinePath([
+      { x, y },
+      { x: x + width, y: y + height },
+    ]);
   const left = formatPoint({ x, y: y + height / 2 });
   const right = formatPoint({ x: x + width, y: y + height / 2 });
   const arc = `A${formatPoint({ x: width / 2, y: height / 2 })} 0 1 1 `;

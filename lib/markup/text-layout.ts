@@ -28,7 +28,7 @@ interface TextLayout extends Size {
 /** React Native cannot measure text synchronously, and bounds and hit testing need the width at once. */
 export function measureText(text: string, fontSize: number): number {
   let width = 0;
-  for (const character of text.normalize('NFD')) width += getCharacterWidth(character);
+  for (const character of text) width += getCharacterWidth(character);
   return (width * fontSize) / 100;
 }
 
@@ -39,7 +39,9 @@ function getCharacterWidth(character: string): number {
   if (ZERO_WIDTH_PATTERN.test(character)) return 0;
   if (QUOTE_PATTERN.test(character)) return 45;
   if (codePoint >= FIRST_EMOJI_CODE_POINT) return 130;
-  return codePoint >= FIRST_WIDE_CODE_POINT ? 100 : 72;
+  if (codePoint >= FIRST_WIDE_CODE_POINT) return 100;
+  // An accented letter is as wide as its base letter.
+  return ASCII_WIDTHS[character.normalize('NFD').charCodeAt(0) - FIRST_ASCII_CODE_POINT] ?? 72;
 }
 
 /** The wrapped lines of a text annotation and the size of its box, before the annotation's scale. */

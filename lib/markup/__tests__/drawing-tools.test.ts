@@ -6,6 +6,7 @@ import { INK_COLORS } from '@/constants/theme';
 import { buildPin, buildText } from '@/dev/annotation-builders';
 import { getAnnotationFrame } from '@/lib/markup/annotation-bounds';
 import { setText } from '@/lib/markup/annotation-edits';
+import { getAnnotationPath } from '@/lib/markup/annotation-paths';
 import { changeStyle } from '@/lib/markup/editor-actions';
 import { getFocusPoint } from '@/lib/markup/tools/tool-state';
 
@@ -58,6 +59,15 @@ test('a straight pen stroke is stored as its two ends', () => {
     { x: 100, y: 100 },
     { x: 180, y: 100 },
   ]);
+});
+
+test('an ellipse without height is drawn as a line', () => {
+  const editor = createEditor();
+  editor.activateTool('ellipse');
+
+  editor.drag([100, 100], [200, 100]);
+
+  assert.equal(getAnnotationPath(editor.annotations[0]), 'M100 100L200 100');
 });
 
 test('a closed pen loop is not taken for a tap', () => {

@@ -21,6 +21,12 @@ for (const text of ['Moved 3 ft: duct in the way', 'CAM-01', 'Câble à déplace
   });
 }
 
+for (const text of ['배선', 'ケーブル']) {
+  test(`measureText counts one em for each character of "${text}"`, () => {
+    assert.equal(measureText(text, 10), 10 * text.length);
+  });
+}
+
 test('layOutText keeps typed line breaks', () => {
   assert.deepEqual(layOutText('Rack A\n\nRack B').lines, ['Rack A', '', 'Rack B']);
 });

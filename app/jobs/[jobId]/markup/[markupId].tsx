@@ -16,7 +16,6 @@ export default function MarkupRoute(): ReactElement {
   const { markupId, documentId, pageIndex, photoId, annotationId } = useLocalSearchParams<MarkupParameters>();
   return (
     <MarkupLoader
-      key={markupId}
       markupId={markupId}
       documentId={documentId}
       pageIndex={Number(pageIndex ?? 0)}
