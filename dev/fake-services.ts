@@ -1,7 +1,7 @@
 import type { Services } from '@/lib/services/services';
 
 import { createFakeAudioPlayer, createFakeAudioRecorder } from './audio.fake';
-import { createFakeBilling } from './billing.fake';
+import { createFakeBilling, type FakeBilling } from './billing.fake';
 import { createFakeSettings, type FakeSettings } from './fake-settings';
 import { createFakeFileStorage, FAKE_CACHE_DIRECTORY, type FakeFileStorage } from './file-storage.fake';
 import { createFakeImageProcessor, createFakeViewCapture } from './images.fake';
@@ -37,7 +37,7 @@ export interface FakeServices extends Services {
   settings: FakeSettings;
   writeTemporaryFile: WriteTemporaryFile;
   appLifecycle: FakeAppLifecycle;
-  billing: ReturnType<typeof createFakeBilling>;
+  billing: FakeBilling;
   clock: FakeClock;
   display: FakeDisplay;
   documentPicker: FakeDocumentPicker;

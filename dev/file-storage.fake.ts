@@ -7,7 +7,7 @@ export interface FakeFileStorage extends FileStorage {
   contents: Map<string, Uint8Array>;
 }
 
-export const FAKE_DOCUMENT_DIRECTORY = 'file:///documents';
+const FAKE_DOCUMENT_DIRECTORY = 'file:///documents';
 export const FAKE_CACHE_DIRECTORY = 'file:///cache';
 
 /** Files in memory. */

@@ -11,7 +11,7 @@ import type { WriteTemporaryFile } from './temporary-files';
 import { waitForDelay } from './wait';
 
 /** Android's web view base64-encodes the HTML and drops a result over 20 MiB. */
-export const ANDROID_MAX_HTML_BYTES = 15 * 1024 * 1024;
+const ANDROID_MAX_HTML_BYTES = 15 * 1024 * 1024;
 const SLOW_PRINT_DELAY_MS = 5000;
 
 /** Blank pages. With `password`, the file asks for it. */

@@ -4,7 +4,7 @@ import type { FakeSettings } from './fake-settings';
 import type { WriteTemporaryFile } from './temporary-files';
 
 /** A file for the user to "pick". */
-export interface FakeSelection extends Omit<PickedPhoto, 'uri'> {
+interface FakeSelection extends Omit<PickedPhoto, 'uri'> {
   contents: string | Uint8Array;
 }
 

@@ -1,7 +1,7 @@
 import type { Point } from '@/lib/geometry/types';
 
 import type { Preview } from './open-preview';
-import { interpolatePoints } from './touch-input';
+import { createLinePoints } from './touch-input';
 
 /** A handle starts its drag at a long press, which takes 60 ms in a browser. */
 const HOLD_DURATION_MS = 100;
@@ -20,7 +20,7 @@ export async function dragRow({ page, touch }: Preview, fromIndex: number, toInd
   await touch.press(start);
   // A timer of the page, so that it fires after the long press's own, however busy the page is.
   await page.evaluate((delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)), HOLD_DURATION_MS);
-  for (const point of interpolatePoints(start, end, 24)) await touch.move(point);
+  for (const point of createLinePoints(start, end, 24)) await touch.move(point);
   await touch.release();
   await checkboxes
     .nth(toIndex)

@@ -8,7 +8,7 @@ import type { Rect, Size } from '@/lib/geometry/types';
 import { createImagePixels, type ImagePixels } from './read-image';
 
 /** Bounds are in points, from the top-left corner of the page. */
-export interface PdfPage extends Size {
+interface PdfPage extends Size {
   /** Lines in drawing order, joined with `\n`. */
   text: string;
   textRuns: { text: string; bounds: Rect }[];
@@ -16,7 +16,7 @@ export interface PdfPage extends Size {
   images: (ImagePixels & { bounds: Rect })[];
 }
 
-export interface PdfContents {
+interface PdfContents {
   pages: PdfPage[];
   /** The text of every page, with each run of white space as one space. */
   text: string;

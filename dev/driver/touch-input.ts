@@ -1,5 +1,6 @@
 import type { CDPSession, Page } from 'playwright-core';
 
+import { interpolatePoints } from '@/lib/geometry/points';
 import type { Point } from '@/lib/geometry/types';
 
 const DEFAULT_STEP_COUNT = 12;
@@ -23,11 +24,10 @@ export interface TouchInput {
   pinch(center: Point, startDistance: number, endDistance: number, stepCount?: number): Promise<void>;
 }
 
-export function interpolatePoints(start: Point, end: Point, stepCount = DEFAULT_STEP_COUNT): Point[] {
-  return Array.from({ length: stepCount + 1 }, (_, index) => ({
-    x: start.x + ((end.x - start.x) * index) / stepCount,
-    y: start.y + ((end.y - start.y) * index) / stepCount,
-  }));
+export function createLinePoints(start: Point, end: Point, stepCount = DEFAULT_STEP_COUNT): Point[] {
+  return Array.from({ length: stepCount + 1 }, (_, index) =>
+    interpolatePoints(start, end, index / stepCount),
+  );
 }
 
 export function createTouchInput(page: Page, session: CDPSession): TouchInput {
@@ -63,9 +63,9 @@ export function createTouchInput(page: Page, session: CDPSession): TouchInput {
       await touch.release();
     },
     stroke: (points) => playFrames(points.map((point) => [point])),
-    drag: (start, end, stepCount) => touch.stroke(interpolatePoints(start, end, stepCount)),
+    drag: (start, end, stepCount) => touch.stroke(createLinePoints(start, end, stepCount)),
     pinch(center, startDistance, endDistance, stepCount) {
-      const rightFingerPoints = interpolatePoints(
+      const rightFingerPoints = createLinePoints(
         { x: center.x + startDistance / 2, y: center.y },
         { x: center.x + endDistance / 2, y: center.y },
         stepCount,

@@ -24,7 +24,7 @@ import { encodeSitePicture } from './encode-pictures';
 import type { PictureSubject } from './pictures/site-pictures';
 
 /** The steps of a technician's day. Each runs the app's own operation, at the time of `services.clock`. */
-export interface SampleJobWriter {
+interface SampleJobWriter {
   addTasks(texts: readonly string[]): Promise<void>;
   completeTasks(...taskIndexes: number[]): Promise<void>;
   /** Resolves to the document's id. */

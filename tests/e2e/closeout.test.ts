@@ -5,7 +5,7 @@ import { INK_COLORS } from '@/constants/theme';
 import { drawSignature } from '@/dev/driver/draw-signature';
 import { isColorNear, readImagePixels } from '@/dev/driver/read-image';
 import { readPdf, renderPdfPages } from '@/dev/driver/read-pdf';
-import { interpolatePoints } from '@/dev/driver/touch-input';
+import { createLinePoints } from '@/dev/driver/touch-input';
 import { buildJobRecord } from '@/dev/record-builders';
 import { getBoundingRect } from '@/lib/geometry/rects';
 import { openTestPreview } from '@/tests/support/open-test-preview';
@@ -40,7 +40,7 @@ test('field fault: a signature drawn edge to edge in landscape is whole and undi
     records: [buildJobRecord()],
   });
   await preview.getControl('Signer name').fill('Dana Reyes');
-  await drawSignature(preview, [interpolatePoints({ x: 2, y: 2 }, { x: 598, y: 298 }, 24)]);
+  await drawSignature(preview, [createLinePoints({ x: 2, y: 2 }, { x: 598, y: 298 }, 24)]);
 
   await preview.setDevice('phone');
   await preview.tapControl('Generate PDF');

@@ -9,7 +9,7 @@ const MARGIN = 54;
 const CONTENT_WIDTH = LETTER_SIZE.width - 2 * MARGIN;
 const ROW_HEIGHT = 26;
 
-export interface WorkOrder extends Pick<Job, 'title' | 'customerName' | 'siteAddress' | 'workOrderNo'> {
+interface WorkOrder extends Pick<Job, 'title' | 'customerName' | 'siteAddress' | 'workOrderNo'> {
   scopeLines: readonly string[];
 }
 

@@ -18,7 +18,7 @@ export type DrawingContext = Omit<CanvasFillStrokeStyles, 'createPattern'> &
 /** `variant` changes labels and colours, so that no two pictures of a subject are the same. */
 export type DrawPicture = (context: DrawingContext, variant: number) => void;
 
-export type Box = [x: number, y: number, width: number, height: number];
+type Box = [x: number, y: number, width: number, height: number];
 export type Circle = [x: number, y: number, radius: number];
 type Curve = [number, number, number, number, number, number, number, number];
 

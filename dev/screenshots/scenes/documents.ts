@@ -9,6 +9,7 @@ import {
 } from '@/dev/record-builders';
 import { buildDrawingSet, buildPageMarkup } from '@/dev/samples/drawing-records';
 import type { Scene } from '@/dev/screenshots/scene';
+import { createTapSequence } from '@/dev/screenshots/tap-controls';
 
 const drawingSet = buildDrawingSet(12);
 const workOrder = buildDocument({ id: 'order', thumbnailUri: 'jobs/job-1/order-thumbnail.jpg' });
@@ -46,16 +47,10 @@ function waitForThumbnails({ page }: Preview): Promise<void> {
     .waitFor({ state: 'attached' });
 }
 
-function tapControls(...names: (string | RegExp)[]): (preview: Preview) => Promise<void> {
-  return async (preview) => {
-    for (const name of names) await preview.tapControl(name);
-  };
-}
-
 export const scenes: Scene[] = [
   { name: 'empty', ...emptyJob, path: TAB_PATH },
   { name: 'list', ...job, path: TAB_PATH },
-  { name: 'attach', ...emptyJob, path: TAB_PATH, prepare: tapControls('Attach work order') },
+  { name: 'attach', ...emptyJob, path: TAB_PATH, prepare: createTapSequence('Attach work order') },
   {
     name: 'refused',
     ...emptyJob,
@@ -69,12 +64,12 @@ export const scenes: Scene[] = [
       await preview.waitForText('partly downloaded');
     },
   },
-  { name: 'menu', ...job, path: TAB_PATH, prepare: tapControls('Options for WO-48213.pdf') },
+  { name: 'menu', ...job, path: TAB_PATH, prepare: createTapSequence('Options for WO-48213.pdf') },
   {
     name: 'remove',
     ...job,
     path: TAB_PATH,
-    prepare: tapControls(`Options for ${drawingSet.fileName}`, 'Remove'),
+    prepare: createTapSequence(`Options for ${drawingSet.fileName}`, 'Remove'),
   },
   {
     name: 'viewer',

@@ -11,6 +11,7 @@ import { getPagePoint } from '@/dev/samples/documents/floor-layout';
 import { FLOOR_PLAN_PAGE_SIZE } from '@/dev/samples/documents/floor-plan';
 import { createSampleMarkup } from '@/dev/samples/sample-markup';
 import type { Scene } from '@/dev/screenshots/scene';
+import { tapControls } from '@/dev/screenshots/tap-controls';
 import { serializeMarkupContent } from '@/lib/markup/markup-content';
 import { summarizeMarkup } from '@/lib/markup/summarize-markup';
 
@@ -52,10 +53,6 @@ function createScene(name: string, annotationId: string | undefined, prepare?: S
       await prepare?.(preview);
     },
   };
-}
-
-async function tapControls(preview: Preview, ...names: string[]): Promise<void> {
-  for (const name of names) await preview.tapControl(name);
 }
 
 async function tapFeet(preview: Preview, ...points: [xFeet: number, yFeet: number][]): Promise<void> {

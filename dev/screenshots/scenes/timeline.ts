@@ -1,17 +1,11 @@
-import type { Preview } from '@/dev/driver/open-preview';
 import { buildJobRecord } from '@/dev/record-builders';
 import { buildLargeTimelineRecord, buildTimelineRecord } from '@/dev/samples/timeline-records';
 import type { Scene } from '@/dev/screenshots/scene';
+import { createTapSequence } from '@/dev/screenshots/tap-controls';
 
 const timeline = { path: '/jobs/job-1', records: [buildTimelineRecord()] };
 const workItems = { ...timeline, path: '/jobs/job-1?tab=work-items' };
 const largeRecords = [buildLargeTimelineRecord(1000, 500)];
-
-function createTapSequence(...names: (string | RegExp)[]): (preview: Preview) => Promise<void> {
-  return async (preview) => {
-    for (const name of names) await preview.tapControl(name);
-  };
-}
 
 export const scenes: Scene[] = [
   { name: 'empty', ...timeline, records: [buildJobRecord()] },
