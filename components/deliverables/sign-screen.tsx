@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { ConfirmationSheet, DiscardChangesSheet } from '@/components/ui/confirmation-sheet';
+import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
 import { playHaptic } from '@/components/ui/haptics';
 import { useJobRecord } from '@/context/job-context';
 import { useDisabledSwipeBack } from '@/hooks/use-disabled-swipe-back';
@@ -93,9 +93,14 @@ export function SignScreen(): ReactElement {
         onConfirm={submit}
         onClose={failureSheet.close}
       />
-      <DiscardChangesSheet
-        guard={leaveGuard}
-        message="The signature is only kept once the PDF is generated. The customer would have to sign again."
+      <ConfirmationSheet
+        isOpen={leaveGuard.isAsking}
+        title="Discard the signature?"
+        message="It is only kept once the PDF is generated. The customer would have to sign again."
+        confirmLabel="Discard"
+        cancelLabel="Keep it"
+        onConfirm={leaveGuard.confirmLeave}
+        onClose={leaveGuard.cancelLeave}
       />
     </>
   );

@@ -302,7 +302,7 @@ describe('before signing', () => {
 
     await pressControl('Back');
 
-    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+    expect(screen.getByText('Discard the signature?')).toBeOnTheScreen();
     expect(screen).toHavePathname(`${JOB_URL}/sign`);
   });
 });

@@ -131,7 +131,7 @@ export const scenes: Scene[] = [
       await preview.tapControl('Sign & export');
       await drawSignature(preview);
       await preview.tapControl('Back');
-      await preview.waitForText('Discard changes?');
+      await preview.waitForText('Discard the signature?');
     },
   },
   {
