@@ -75,7 +75,10 @@ export function useEditorPersistence(markup: LoadedMarkup): EditorPersistence {
     if (isNew && getContent(state).annotations.length === 0) {
       leaveGuard.cancelLeave();
       showSnackbar('There’s nothing to save yet. Add a mark first.');
-    } else if (!isChanged(state) || (await saveMarkup(getContent(state)))) {
+    } else if (!isChanged(state)) {
+      leave();
+    } else if (await saveMarkup(getContent(state))) {
+      showSnackbar('Markup saved to the timeline');
       leave();
     }
   }
