@@ -15,7 +15,7 @@ import { PageViewer } from './page-viewer';
 import { SourceLoader } from './source-loader';
 import { RemovedDocumentScreen } from './source-screens';
 
-const REPORT_TITLE = 'Signed report';
+const REPORT_TITLE = 'Signed PDF';
 
 interface ViewerScreenProps {
   documentId?: string;
