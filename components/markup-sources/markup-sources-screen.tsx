@@ -26,7 +26,7 @@ export function MarkupSourcesScreen(): ReactElement {
   const record = useJobRecord();
   const rows = buildSourceRows(record);
   const openMarkup = useOpenMarkup();
-  const { markUpDocument, sheet: markupSheet } = useStartMarkup();
+  const { markUpDocument, markUpPhoto, sheet: markupSheet } = useStartMarkup();
   const attacher = useAttachDocument(markUpDocument);
   const camera = useTakePhoto();
 
@@ -64,7 +64,7 @@ export function MarkupSourcesScreen(): ReactElement {
               <Touchable
                 key={columnIndex}
                 aria-label={joinDetails([`Photo ${number}`, photo.caption])}
-                onPress={() => openMarkup({ photoId: photo.id })}
+                onPress={() => markUpPhoto(photo)}
                 style={styles.photoCell}
               >
                 <StoredImage path={photo.thumbnailUri} style={styles.photo} />

@@ -9,6 +9,7 @@ import { useOpenMarkup, type MarkupTarget } from '@/hooks/use-open-markup';
 import { useSheet } from '@/hooks/use-sheet';
 import { getDocumentFile } from '@/lib/documents/document-labels';
 import { listMarkupEntries, type MarkupEntry } from '@/lib/markup-storage/markup-entries';
+import type { PhotoCapture } from '@/lib/storage/schemas/capture';
 import type { JobDocument } from '@/lib/storage/schemas/document';
 
 import { MarkupEntryRow } from './markup-entry-row';
@@ -16,6 +17,8 @@ import { MarkupEntryRow } from './markup-entry-row';
 export interface MarkupStarter {
   /** Opens the editor. On a page that has markups, it first asks whether to continue one. */
   markUpPage: (documentId: string, pageIndex: number) => void;
+  /** Like `markUpPage`, for a photo. */
+  markUpPhoto: (photo: PhotoCapture) => void;
   /** Goes through the page grid when the document may have several pages. */
   markUpDocument: (jobDocument: JobDocument) => void;
   listMarkedPageIndexes: (documentId: string) => number[];
@@ -33,11 +36,19 @@ export function useStartMarkup(): MarkupStarter {
   const listEntries = (documentId: string): MarkupEntry[] =>
     listMarkupEntries(record).filter((entry) => entry.sourceDocumentId === documentId);
 
-  function markUpPage(documentId: string, pageIndex: number): void {
-    const newTarget = { documentId, pageIndex };
-    const entries = listEntries(documentId).filter((entry) => entry.pageIndex === pageIndex);
+  function startMarkup(newTarget: MarkupTarget, entries: MarkupEntry[]): void {
     if (entries.length === 0) openMarkup(newTarget);
     else choiceSheet.open({ newTarget, entries });
+  }
+
+  function markUpPage(documentId: string, pageIndex: number): void {
+    const entries = listEntries(documentId).filter((entry) => entry.pageIndex === pageIndex);
+    startMarkup({ documentId, pageIndex }, entries);
+  }
+
+  function markUpPhoto(photo: PhotoCapture): void {
+    const entries = listMarkupEntries(record).filter((entry) => entry.sourceUri === photo.localUri);
+    startMarkup({ photoId: photo.id }, entries);
   }
 
   function markUpDocument(jobDocument: JobDocument): void {
@@ -53,6 +64,7 @@ export function useStartMarkup(): MarkupStarter {
 
   return {
     markUpPage,
+    markUpPhoto,
     markUpDocument,
     listMarkedPageIndexes: (documentId) => listEntries(documentId).map((entry) => entry.pageIndex),
     sheet: (

@@ -4,13 +4,13 @@ import { useState, type ReactElement } from 'react';
 
 import { NotFoundScreen } from '@/components/app/not-found-screen';
 import { useCaptureActions } from '@/components/captures/use-capture-actions';
+import { useStartMarkup } from '@/components/markup-sources/use-start-markup';
 import { AppBar } from '@/components/ui/app-bar';
 import { DarkThemeScope } from '@/components/ui/paper-theme';
 import { Screen } from '@/components/ui/screen';
 import { useJobRecord } from '@/context/job-context';
 import { useDisabledSwipeBack } from '@/hooks/use-disabled-swipe-back';
 import { useGoBack } from '@/hooks/use-go-back';
-import { useOpenMarkup } from '@/hooks/use-open-markup';
 import { formatInteger } from '@/lib/format/format-count';
 import { clamp } from '@/lib/geometry/points';
 import { buildTimeline } from '@/lib/timeline/build-timeline';
@@ -25,7 +25,7 @@ export function PhotoViewerScreen({ initialPhotoId }: { initialPhotoId: string }
   useDisabledSwipeBack();
   const goBack = useGoBack();
   const isFocused = useIsFocused();
-  const openMarkup = useOpenMarkup();
+  const { markUpPhoto, sheet: markupSheet } = useStartMarkup();
   const { photos } = buildTimeline(record);
   // An index, not an id, so that the next photo takes the place of a deleted one.
   const [requestedIndex, setRequestedIndex] = useState(() =>
@@ -46,7 +46,7 @@ export function PhotoViewerScreen({ initialPhotoId }: { initialPhotoId: string }
       onPrevious={index > 0 ? () => showPhoto(index - 1) : undefined}
       onNext={index < lastIndex ? () => showPhoto(index + 1) : undefined}
       onCaption={() => actions.editCaption(photo)}
-      onMarkUp={() => openMarkup({ photoId: photo.id })}
+      onMarkUp={() => markUpPhoto(photo)}
       onMove={() => actions.chooseDestination([photo])}
       onDelete={() => actions.confirmDeletion([photo])}
     />
@@ -66,6 +66,7 @@ export function PhotoViewerScreen({ initialPhotoId }: { initialPhotoId: string }
           </>
         )}
         {actions.sheets}
+        {markupSheet}
       </Screen>
     </DarkThemeScope>
   );

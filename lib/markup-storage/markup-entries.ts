@@ -9,6 +9,7 @@ export interface MarkupEntry {
   id: string;
   title: string;
   sourceDocumentId?: string;
+  sourceUri: string;
   pageIndex: number;
   annotationCount: number;
   changedAt: string;
@@ -35,6 +36,7 @@ export function listMarkupEntries(record: JobRecord): MarkupEntry[] {
       id,
       title: getMarkupTitle({ source }),
       sourceDocumentId,
+      sourceUri: source.uri,
       pageIndex: source.pageIndex,
       annotationCount: summary.annotationCount,
       changedAt,

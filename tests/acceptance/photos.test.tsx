@@ -1,7 +1,13 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createFakeServices } from '@/dev/fake-services';
-import { buildJobRecord, buildPhoto, buildWorkItem, DEFAULT_JOB_ID } from '@/dev/record-builders';
+import {
+  buildJobRecord,
+  buildMarkup,
+  buildPhoto,
+  buildWorkItem,
+  DEFAULT_JOB_ID,
+} from '@/dev/record-builders';
 import { buildPickedPhoto } from '@/tests/support/photo-fixtures';
 import { readCaptureField } from '@/tests/support/read-capture-field';
 import { advanceTime, pressControl, renderApp, typeText } from '@/tests/support/render-app';
@@ -204,6 +210,15 @@ describe('the photo viewer', () => {
     await pressControl(/First/);
     return services;
   }
+
+  test('Mark up offers the markup that the photo already has', async () => {
+    const source = { ...buildMarkup().source, uri: photos[0].localUri, name: 'Rack front' };
+    await openViewer([...photos, buildMarkup({ source })]);
+
+    await pressControl('Mark up');
+
+    expect(screen.getByText('Already marked up')).toBeOnTheScreen();
+  });
 
   test('Next photo shows the following photo and its number', async () => {
     await openViewer();
