@@ -2,7 +2,7 @@ import { useState, type PropsWithChildren, type ReactElement } from 'react';
 
 import { createRequiredContext } from './create-required-context';
 
-export interface SnackbarAction {
+interface SnackbarAction {
   label: string;
   onPress: () => void;
 }

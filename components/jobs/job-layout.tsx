@@ -7,6 +7,7 @@ import { JobContext } from '@/context/job-context';
 import { useStores } from '@/context/stores-context';
 import { useJobsState } from '@/hooks/use-jobs-state';
 
+import { JobReadFailureScreen } from './job-read-failure-screen';
 import { UnreadableJobScreen } from './unreadable-job-screen';
 
 /** Reads the job's record, then provides it to every screen of the job. */
@@ -14,6 +15,7 @@ export function JobLayout({ jobId }: { jobId: string }): ReactElement {
   const { jobsStore } = useStores();
   const storedRecord = useJobsState((state) => state.records[jobId]);
   const unreadableReason = useJobsState((state) => state.unreadableJobs[jobId]);
+  const isListed = useJobsState((state) => jobId in state.summaries);
   const [hasFailed, setHasFailed] = useState(false);
 
   // The screens of a deleted job keep its last record while they slide away.
@@ -21,8 +23,8 @@ export function JobLayout({ jobId }: { jobId: string }): ReactElement {
   if (storedRecord && storedRecord !== record) setRecord(storedRecord);
 
   useEffect(() => {
-    jobsStore.loadJob(jobId).catch(() => setHasFailed(true));
-  }, [jobsStore, jobId]);
+    if (!hasFailed) jobsStore.loadJob(jobId).catch(() => setHasFailed(true));
+  }, [jobsStore, jobId, hasFailed]);
 
   if (record) {
     return (
@@ -33,5 +35,6 @@ export function JobLayout({ jobId }: { jobId: string }): ReactElement {
   }
   if (!hasFailed) return <Screen />;
   if (unreadableReason) return <UnreadableJobScreen jobId={jobId} reason={unreadableReason} />;
+  if (isListed) return <JobReadFailureScreen onRetry={() => setHasFailed(false)} />;
   return <NotFoundScreen title="Job not found" message="It may have been deleted from this phone." />;
 }

@@ -1,14 +1,12 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { DURATION_MS } from '@/constants/theme';
+import { SLIDE_TIMING } from '@/components/ui/slide-timing';
 import type { Size } from '@/lib/geometry/types';
 import type { PhotoCapture } from '@/lib/storage/schemas/capture';
 
 import { ZoomablePhoto } from './zoomable-photo';
-
-const SLIDE_TIMING = { duration: DURATION_MS.long, easing: Easing.out(Easing.cubic) };
 
 interface PhotoPagerProps {
   photos: readonly PhotoCapture[];

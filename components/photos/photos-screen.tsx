@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { StateMessage } from '@/components/ui/state-message';
 import { ActiveWorkItemChip } from '@/components/work-items/work-item-chip';
-import { SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useJobRecord } from '@/context/job-context';
 import { useGoBack } from '@/hooks/use-go-back';
 import type { PhotoSource } from '@/lib/photos/pending-photo-target';
@@ -37,6 +37,7 @@ export function PhotosScreen({ initialSource }: { initialSource: PhotoSource }):
           icon="image-multiple-outline"
           variant="secondary"
           isDisabled={isBusy}
+          maxFontScale={MAX_FONT_SCALE.bar}
           onPress={() => openSource('library')}
           style={styles.libraryButton}
         />
@@ -44,6 +45,7 @@ export function PhotosScreen({ initialSource }: { initialSource: PhotoSource }):
           label="Take photo"
           icon="camera"
           isDisabled={isBusy}
+          maxFontScale={MAX_FONT_SCALE.bar}
           onPress={() => openSource('camera')}
           style={styles.cameraButton}
         />

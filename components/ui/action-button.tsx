@@ -24,7 +24,7 @@ interface ButtonColors {
   foreground: ColorName;
 }
 
-export interface ActionButtonProps {
+interface ActionButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;

@@ -4,10 +4,10 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SIZE, SPACING } from '@/constants/theme';
 
-import { useBottomPadding } from './screen';
+import { useBottomPadding, useFooterHeight } from './screen';
 
-/** Clears a one-button ScreenFooter and the field's error message. */
-const FOCUSED_FIELD_CLEARANCE = SIZE.row + SPACING.lg + SPACING.xxxl;
+/** Room under the focused field for its error message or a row of chips. */
+const FOCUSED_FIELD_CLEARANCE = SIZE.touchTarget + SPACING.xxl;
 
 /** A screen's scrolling content, with the gutter. It keeps the focused field above the keyboard. */
 export function FormScrollView({
@@ -15,9 +15,11 @@ export function FormScrollView({
   ...scrollViewProps
 }: ComponentProps<typeof KeyboardAwareScrollView>): ReactElement {
   const paddingBottom = useBottomPadding();
+  // A ScreenFooter sits on the keyboard, with its bottom padding behind it.
+  const footerHeight = Math.max(useFooterHeight() - paddingBottom, 0);
   return (
     <KeyboardAwareScrollView
-      bottomOffset={FOCUSED_FIELD_CLEARANCE}
+      bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       {...scrollViewProps}
       contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}

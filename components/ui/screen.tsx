@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACING } from '@/constants/theme';
 import { createRequiredContext } from '@/context/create-required-context';
 import { useColors } from '@/hooks/use-colors';
+import { useDisabledSwipeBack } from '@/hooks/use-disabled-swipe-back';
 
 import { ScreenSnackbar } from './screen-snackbar';
 
@@ -13,7 +14,9 @@ import { ScreenSnackbar } from './screen-snackbar';
 const [SheetCountContext, useSetOpenSheetCount] =
   createRequiredContext<(update: (count: number) => number) => void>('SheetCountContext');
 
-export { useSetOpenSheetCount };
+const [FooterHeightContext, useFooterHeight] = createRequiredContext<number>('FooterHeightContext');
+
+export { useFooterHeight, useSetOpenSheetCount };
 
 interface ScreenProps extends PropsWithChildren {
   /** A ScreenFooter or a BottomBar. The snackbar shows above it. */
@@ -33,6 +36,8 @@ export function Screen({ footer, isFullWidth = false, children }: ScreenProps): 
   const [footerHeight, setFooterHeight] = useState(0);
   const hasOpenSheet = openSheetCount > 0;
   const safeAreaStyle = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+  // A sheet is not a native modal, so the swipe would pop the screen with the sheet's text or recording.
+  useDisabledSwipeBack(hasOpenSheet);
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
@@ -40,7 +45,9 @@ export function Screen({ footer, isFullWidth = false, children }: ScreenProps): 
         <Portal.Host>
           <View aria-hidden={hasOpenSheet} collapsable={false} style={[styles.fill, safeAreaStyle]}>
             <View style={[styles.fill, !isFullWidth && styles.readableWidth]}>
-              <View style={styles.fill}>{children}</View>
+              <View style={styles.fill}>
+                <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
+              </View>
               <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</View>
             </View>
           </View>

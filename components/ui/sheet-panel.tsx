@@ -3,18 +3,18 @@ import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 're
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { DURATION_MS, MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
 import { CardColorContext } from './card';
 import { useBottomPadding } from './screen';
+import { SLIDE_TIMING } from './slide-timing';
 import { Typography } from './typography';
 
-const SLIDE_TIMING = { duration: DURATION_MS.long, easing: Easing.out(Easing.cubic) };
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
 const MAX_SHEET_WIDTH = 560;

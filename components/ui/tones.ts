@@ -1,6 +1,6 @@
 import type { ColorName } from '@/constants/theme';
 
-export interface ColorPair {
+interface ColorPair {
   background: ColorName;
   foreground: ColorName;
 }

@@ -5,7 +5,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime } from './render-app';
 
-export const VIEWPORT_SIZE = { width: 390, height: 600 };
+const VIEWPORT_SIZE = { width: 390, height: 600 };
 
 /** Longer than the double-tap timeout and the viewport's animation. */
 const GESTURE_GAP_MS = 400;

@@ -3,7 +3,7 @@ import { createCanvas, loadImage } from '@napi-rs/canvas';
 import { createFakeServices } from '@/dev/fake-services';
 import { createFakePrinter } from '@/dev/pdf.fake';
 import { printHtmlInBrowser } from '@/dev/server/print-html';
-import { fitSize } from '@/lib/geometry/sizes';
+import { scaleDownToFit } from '@/lib/device/pixel-sizes';
 
 import { launchJobServices, seedJob } from './job-services';
 
@@ -17,11 +17,8 @@ export async function createPrintingServices(browser, record, filesByPath = {}) 
   services.imageProcessor = {
     async renderImage(uri, { maxSize, quality }) {
       const image = await loadImage(await files.readBytes(uri));
-      const { width, height } = fitSize(image, {
-        width: Math.min(maxSize.width, image.width),
-        height: Math.min(maxSize.height, image.height),
-      });
-      const canvas = createCanvas(Math.round(width), Math.round(height));
+      const { width, height } = scaleDownToFit(image, maxSize);
+      const canvas = createCanvas(width, height);
       canvas.getContext('2d').drawImage(image, 0, 0, canvas.width, canvas.height);
       const bytes = await canvas.encode('jpeg', Math.round(quality * 100));
       return { uri: await writeTemporaryFile('jpg', bytes), width, height, sourceSize: image };
