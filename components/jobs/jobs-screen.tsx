@@ -6,7 +6,7 @@ import { ActionButton } from '@/components/ui/action-button';
 import { RoundButton } from '@/components/ui/round-button';
 import { Screen, useBottomPadding } from '@/components/ui/screen';
 import { Typography } from '@/components/ui/typography';
-import { FLOATING_SHADOW, MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
+import { FLOATING_SHADOW, MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useJobsState } from '@/hooks/use-jobs-state';
 import { useStartNewJob } from '@/hooks/use-start-new-job';
 
@@ -22,7 +22,7 @@ export function JobsScreen(): ReactElement {
   );
 
   return (
-    <Screen>
+    <Screen snackbarOffset={hasJobs ? bottomPadding + SIZE.row : 0}>
       <View style={styles.header}>
         <Typography role="heading" variant="screenTitle" maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
           Jobs

@@ -16,8 +16,12 @@ import { useCaptureSelection } from './use-capture-selection';
 import { useFilteredTimeline } from './use-filtered-timeline';
 import { useRevealAddedCapture } from './use-reveal-added-capture';
 
-/** FlashList's default waits 250 ms, which would leave the day heading behind the rows. */
-const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
+const VIEWABILITY_CONFIG = {
+  // The default of 250 ms would leave the toolbar's heading behind the rows.
+  minimumViewTime: 0,
+  // A row of which only the margin shows must not name the heading.
+  viewAreaCoveragePercentThreshold: 8,
+};
 
 export function TimelineTab(): ReactElement {
   const record = useJobRecord();

@@ -23,13 +23,20 @@ interface ScreenProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Uses a tablet's whole width, as a drawing does. Other content stays at a readable width. */
   isFullWidth?: boolean;
+  /** The height at the bottom that the snackbar leaves to a floating button. */
+  snackbarOffset?: number;
 }
 
 /**
  * The root of every screen: background, top and side safe areas, sheets and the snackbar. A sheet renders at
  * this level, so it sees only the contexts that are provided above the Screen.
  */
-export function Screen({ footer, isFullWidth = false, children }: ScreenProps): ReactElement {
+export function Screen({
+  footer,
+  isFullWidth = false,
+  snackbarOffset = 0,
+  children,
+}: ScreenProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [openSheetCount, setOpenSheetCount] = useState(0);
@@ -55,7 +62,7 @@ export function Screen({ footer, isFullWidth = false, children }: ScreenProps): 
       </SheetCountContext>
       <ScreenSnackbar
         edge={hasOpenSheet ? 'top' : 'bottom'}
-        bottomOffset={Math.max(footerHeight, insets.bottom)}
+        bottomOffset={Math.max(footerHeight, insets.bottom, snackbarOffset)}
       />
     </View>
   );
