@@ -4,7 +4,8 @@ import type { Point } from '@/lib/geometry/types';
 import { createElement } from './create-element';
 
 /** The view that holds the gesture handler of a drawing, a document or a photo. */
-const VIEWPORT_SELECTOR = '[data-testid="page-viewport"] [style*="touch-action: none"]';
+const VIEWPORT_SELECTOR =
+  ':is([data-testid="page-viewport"], [data-testid="photo-pager"]) [style*="touch-action: none"]';
 const INITIAL_RADIUS_PX = 40;
 const WHEEL_PIXELS_PER_DOUBLING = 300;
 /** A trackpad reports its pinch as small wheel steps with `ctrlKey`. */

@@ -104,6 +104,18 @@ test('the viewer shows the full-resolution original of a zoomed photo', async (c
   assert.equal((await readDisplayedImage(original)).width, 3200);
 });
 
+test('the mouse wheel zooms a photo', async (context) => {
+  const { page, getControl } = await openTestPreview(context, {
+    path: `${JOB_PATH}/photo/first`,
+    records: [buildJobRecord({ captures: [buildPhoto({ id: 'first' })] })],
+  });
+
+  await page.getByRole('img', { name: /^Photo, / }).hover();
+  await page.mouse.wheel(0, -600);
+
+  await getControl(/^Fit to screen/).waitFor();
+});
+
 test('the Timeline scrolls back to a library photo that was taken before everything else', async (context) => {
   const preview = await openTestPreview(context, {
     path: JOB_PATH,
