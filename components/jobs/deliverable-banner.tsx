@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/banner';
+import { MAX_FONT_SCALE } from '@/constants/theme';
 import { useJobRecord } from '@/context/job-context';
 import { useCurrentTimestamp } from '@/hooks/use-current-timestamp';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
@@ -26,6 +27,7 @@ export function DeliverableBanner(): ReactElement | null {
         icon="file-alert-outline"
         title="Deliverable out of date"
         message={isShortWindow ? undefined : `Changed since it was signed ${signedTime}`}
+        maxFontScale={MAX_FONT_SCALE.bar}
         onPress={() => router.navigate({ pathname: '/jobs/[jobId]/sign', params: { jobId } })}
       />
     );
@@ -36,6 +38,7 @@ export function DeliverableBanner(): ReactElement | null {
       icon="file-check-outline"
       title={`Signed ${signedTime}`}
       message={isShortWindow ? undefined : 'View or share the PDF'}
+      maxFontScale={MAX_FONT_SCALE.bar}
       onPress={() =>
         router.navigate({
           pathname: '/jobs/[jobId]/delivered',

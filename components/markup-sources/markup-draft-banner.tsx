@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/banner';
+import { MAX_FONT_SCALE } from '@/constants/theme';
 import { useJobRecord } from '@/context/job-context';
 import { useOpenMarkup } from '@/hooks/use-open-markup';
 import { getMarkupTitle } from '@/lib/captures/capture-labels';
@@ -15,6 +16,8 @@ export function MarkupDraftBanner(): ReactElement | null {
       icon="file-restore-outline"
       title="You have unsaved marks"
       message={`Continue on ${getMarkupTitle(draft)}`}
+      maxMessageLineCount={1}
+      maxFontScale={MAX_FONT_SCALE.bar}
       onPress={() => openMarkup({ markupId: draft.id })}
     />
   );

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Typography } from '@/components/ui/typography';
 import { MAX_FONT_SCALE } from '@/constants/theme';
+import { clamp } from '@/lib/geometry/points';
 import { formatTime } from '@/lib/time/format-time';
 
-/** Fits `10:05` at the largest scale that the label allows. */
+/** At a font scale of 1. */
 const TIME_COLUMN_WIDTH = 50;
 
 const TEXT_PROPS = {
@@ -18,8 +19,9 @@ const TEXT_PROPS = {
 /** The time column of a row: `9:12` over a smaller `AM`. */
 export function TimeLabel({ timestamp }: { timestamp: string }): ReactElement {
   const [time, period] = formatTime(timestamp).split(' ');
+  const width = TIME_COLUMN_WIDTH * clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE.bar);
   return (
-    <Typography {...TEXT_PROPS} isTabular style={styles.time}>
+    <Typography {...TEXT_PROPS} isTabular style={[styles.time, { width }]}>
       {`${time}\n`}
       <Typography {...TEXT_PROPS} style={styles.period}>
         {period}
@@ -29,6 +31,6 @@ export function TimeLabel({ timestamp }: { timestamp: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  time: { width: TIME_COLUMN_WIDTH, fontSize: 13 },
+  time: { fontSize: 13 },
   period: { fontSize: 11 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
 import { Icon, type IconName } from './icon';
@@ -13,6 +13,8 @@ interface BannerProps {
   title: string;
   message?: string;
   maxMessageLineCount?: number;
+  /** Defaults to the limit for content. A banner that does not scroll away takes the limit for bars. */
+  maxFontScale?: number;
   tone?: Tone;
   icon?: IconName;
   /** Makes the banner a button, with a chevron. */
@@ -24,6 +26,7 @@ export function Banner({
   title,
   message,
   maxMessageLineCount,
+  maxFontScale = MAX_FONT_SCALE.content,
   tone = 'warning',
   icon = 'alert-circle-outline',
   onPress,
@@ -36,7 +39,12 @@ export function Banner({
     <>
       <Icon name={icon} color={foreground} />
       <View style={styles.texts}>
-        <Typography variant="secondary" weight="semibold" color={foreground}>
+        <Typography
+          variant="secondary"
+          weight="semibold"
+          color={foreground}
+          maxFontSizeMultiplier={maxFontScale}
+        >
           {title}
         </Typography>
         {message !== undefined && (
@@ -44,6 +52,7 @@ export function Banner({
             variant="secondary"
             color={foreground}
             numberOfLines={maxMessageLineCount}
+            maxFontSizeMultiplier={maxFontScale}
             style={styles.message}
           >
             {message}

@@ -31,6 +31,7 @@ export function BarButton({
         color={color}
         weight="semibold"
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
       >
         {label}
