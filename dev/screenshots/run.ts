@@ -54,6 +54,18 @@ function getDevices(scene: Scene): DeviceName[] {
   );
 }
 
+/** Resolves to the shots of the scene's first device. */
+async function saveScene(
+  scenePath: string,
+  { shots, problems }: SceneCapture,
+): Promise<SceneCapture['shots']> {
+  for (const shot of shots) await writeOutput(`${scenePath}/${shot.device}-${shot.colorScheme}`, shot.png);
+  await writeContactSheet(scenePath, shots);
+  console.log([`${problems.length > 0 ? 'FAIL' : 'ok  '} ${scenePath}`, ...problems].join('\n     '));
+  if (problems.length > 0) process.exitCode = 1;
+  return shots.filter((shot) => shot.device === shots[0]?.device);
+}
+
 async function captureGroup(groupName: string, browser: Browser, serverUrl: string): Promise<void> {
   const overviewShots = await limitConcurrency.map(await loadScenes(groupName), async (scene) =>
     saveScene(`${groupName}/${scene.name}`, await captureScene(scene, getDevices(scene), browser, serverUrl)),
