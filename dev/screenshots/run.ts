@@ -67,9 +67,12 @@ async function saveScene(
 }
 
 async function captureGroup(groupName: string, browser: Browser, serverUrl: string): Promise<void> {
-  const overviewShots = await limitConcurrency.map(await loadScenes(groupName), async (scene) =>
-    saveScene(`${groupName}/${scene.name}`, await captureScene(scene, getDevices(scene), browser, serverUrl)),
-  );
+  const overviewShots = await limitConcurrency.map(await loadScenes(groupName), async (scene) => {
+    const capture = await captureScene(scene, getDevices(scene), browser, serverUrl).catch(
+      (error: unknown) => ({ shots: [], problems: [String(error)] }),
+    );
+    return saveScene(`${groupName}/${scene.name}`, capture);
+  });
   for (let sheetNumber = 1; overviewShots.length > 0; sheetNumber += 1) {
     await writeContactSheet(
       `${groupName}-${sheetNumber}`,
