@@ -82,10 +82,13 @@ export function renderStyles(contentSize: Size): Html {
     .warning {
       color: ${warning};
     }
+    .location,
     .offset {
       color: ${onSurfaceVariant};
       font-size: 7.5pt;
       font-weight: 400;
+    }
+    .offset {
       white-space: nowrap;
     }
     .label {

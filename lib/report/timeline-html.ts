@@ -82,7 +82,9 @@ function keepTogether(content: HtmlContent): Html {
 
 function renderHeading(heading: WorkItemHeading | undefined): HtmlContent {
   if (!heading) return false;
-  const location = heading.location !== undefined && [' · ', renderUserText(heading.location)];
+  const location =
+    heading.location !== undefined &&
+    html` <span class="location">· ${renderUserText(heading.location)}</span>`;
   return html`<h3>${renderBookmarkAnchor(heading.bookmarkId, renderUserText(heading.name))}${location}</h3>`;
 }
 
