@@ -1,5 +1,13 @@
 import { memo, type ReactElement } from 'react';
-import { G, Path, Rect, Text, type ColumnMajorTransformMatrix, type TextProps } from 'react-native-svg';
+import {
+  G,
+  Path,
+  Rect,
+  Text,
+  type ColumnMajorTransformMatrix,
+  type PathProps,
+  type TextProps,
+} from 'react-native-svg';
 
 import { FONT_FAMILY, PAGE_COLOR } from '@/constants/theme';
 import type { Point } from '@/lib/geometry/types';
@@ -11,7 +19,6 @@ import type {
   ShapeAnnotation,
   TextAnnotation,
 } from '@/lib/markup/annotation';
-import { getRunLabelCenter } from '@/lib/markup/annotation-bounds';
 import {
   DEVICE_LABEL_BASELINE,
   DEVICE_LABEL_FONT_SIZE,
@@ -25,8 +32,8 @@ import {
 import { getAnnotationPath, PIN_PATH } from '@/lib/markup/annotation-paths';
 import { SYMBOL_SIZE } from '@/lib/markup/device-symbols';
 import { getTextColorOnInk, getTextColorOnPage } from '@/lib/markup/ink-colors';
-import { formatRunLength } from '@/lib/markup/lengths';
-import type { Calibration } from '@/lib/markup/markup-content';
+import { isPaintedOnTop } from '@/lib/markup/paint-order';
+import type { RunLabel } from '@/lib/markup/run-labels';
 import {
   layOutText,
   measureText,
@@ -43,16 +50,33 @@ const MAX_PIN_TEXT_WIDTH = 20;
 /** From the middle of Inter's capitals and digits to their baseline, in ems. */
 const BASELINE_OFFSET = 0.36;
 
-interface AnnotationGraphicProps {
-  annotation: Annotation;
-  calibration: Calibration | undefined;
+interface AnnotationGraphicsProps {
+  annotations: readonly Annotation[];
+  runLabels: readonly RunLabel[];
+}
+
+/** Lines, then the lengths of runs, then text, pins and devices. */
+export function AnnotationGraphics({ annotations, runLabels }: AnnotationGraphicsProps): ReactElement {
+  const renderAnnotation = (annotation: Annotation): ReactElement => (
+    <AnnotationGraphic key={annotation.id} annotation={annotation} />
+  );
+  return (
+    <>
+      {annotations.filter((annotation) => !isPaintedOnTop(annotation)).map(renderAnnotation)}
+      {runLabels.map((label) => (
+        <RunLabelGraphic key={label.runId} {...label} />
+      ))}
+      {annotations.filter(isPaintedOnTop).map(renderAnnotation)}
+    </>
+  );
 }
 
 /** Annotations are immutable, so one renders again only after it is edited. */
-export const AnnotationGraphic = memo(function AnnotationGraphic({
+const AnnotationGraphic = memo(function AnnotationGraphic({
   annotation,
-  calibration,
-}: AnnotationGraphicProps): ReactElement {
+}: {
+  annotation: Annotation;
+}): ReactElement {
   switch (annotation.type) {
     case 'text':
       return <TextGraphic annotation={annotation} />;
@@ -60,8 +84,6 @@ export const AnnotationGraphic = memo(function AnnotationGraphic({
       return <PinGraphic annotation={annotation} />;
     case 'device':
       return <DeviceGraphic annotation={annotation} />;
-    case 'cable_run':
-      return <CableRunGraphic annotation={annotation} calibration={calibration} />;
     default:
       return <LineGraphic annotation={annotation} />;
   }
@@ -72,52 +94,51 @@ export function getLocalTransform({ x, y }: Point, scale: number): ColumnMajorTr
   return [scale, 0, 0, scale, x, y];
 }
 
-function LineGraphic({ annotation }: { annotation: PolylineAnnotation | ShapeAnnotation }): ReactElement {
-  const strokeWidth = getStrokeWidth(annotation);
-  return (
-    <Path
-      d={getAnnotationPath(annotation)}
-      fill="none"
-      stroke={annotation.color}
-      strokeWidth={strokeWidth}
-      strokeOpacity={annotation.type === 'highlighter' ? HIGHLIGHTER_OPACITY : undefined}
-      strokeDasharray={annotation.type === 'cable_run' ? [2.2 * strokeWidth, 2.2 * strokeWidth] : undefined}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    />
-  );
+export function getLineProps(line: Pick<Annotation, 'type' | 'color' | 'lineWidth' | 'scale'>): PathProps {
+  const strokeWidth = getStrokeWidth(line);
+  return {
+    fill: 'none',
+    stroke: line.color,
+    strokeWidth,
+    strokeOpacity: line.type === 'highlighter' ? HIGHLIGHTER_OPACITY : undefined,
+    strokeDasharray: line.type === 'cable_run' ? [2.2 * strokeWidth, 2.2 * strokeWidth] : undefined,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  };
 }
 
-function CableRunGraphic({
-  annotation,
-  calibration,
-}: AnnotationGraphicProps & { annotation: PolylineAnnotation }): ReactElement {
-  if (!calibration || annotation.points.length < 2) return <LineGraphic annotation={annotation} />;
-  const label = formatRunLength(annotation.points, calibration);
-  const width = measureText(label, RUN_LABEL_FONT_SIZE) + RUN_LABEL_HEIGHT;
-  return (
-    <>
-      <LineGraphic annotation={annotation} />
-      <G transform={getLocalTransform(getRunLabelCenter(annotation.points), getSymbolScale(annotation))}>
-        <Rect
-          x={-width / 2}
-          y={-RUN_LABEL_HEIGHT / 2}
-          width={width}
-          height={RUN_LABEL_HEIGHT}
-          rx={RUN_LABEL_HEIGHT / 2}
-          fill={annotation.color}
-        />
-        <CenteredText
-          y={BASELINE_OFFSET * RUN_LABEL_FONT_SIZE}
-          fontSize={RUN_LABEL_FONT_SIZE}
-          fill={getTextColorOnInk(annotation.color)}
-        >
-          {label}
-        </CenteredText>
-      </G>
-    </>
-  );
+function LineGraphic({ annotation }: { annotation: PolylineAnnotation | ShapeAnnotation }): ReactElement {
+  return <Path d={getAnnotationPath(annotation)} {...getLineProps(annotation)} />;
 }
+
+const RunLabelGraphic = memo(function RunLabelGraphic({
+  x,
+  y,
+  text,
+  color,
+  width,
+  scale,
+}: RunLabel): ReactElement {
+  return (
+    <G transform={getLocalTransform({ x, y }, scale)}>
+      <Rect
+        x={-width / 2}
+        y={-RUN_LABEL_HEIGHT / 2}
+        width={width}
+        height={RUN_LABEL_HEIGHT}
+        rx={RUN_LABEL_HEIGHT / 2}
+        fill={color}
+      />
+      <CenteredText
+        y={BASELINE_OFFSET * RUN_LABEL_FONT_SIZE}
+        fontSize={RUN_LABEL_FONT_SIZE}
+        fill={getTextColorOnInk(color)}
+      >
+        {text}
+      </CenteredText>
+    </G>
+  );
+});
 
 function TextGraphic({ annotation }: { annotation: TextAnnotation }): ReactElement {
   const { lines, width, height } = layOutText(annotation.text);

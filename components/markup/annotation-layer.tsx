@@ -4,9 +4,9 @@ import { doRectsIntersect } from '@/lib/geometry/rects';
 import type { Annotation } from '@/lib/markup/annotation';
 import { getAnnotationBounds } from '@/lib/markup/annotation-bounds';
 import type { Calibration } from '@/lib/markup/markup-content';
-import { sortByPaintOrder } from '@/lib/markup/paint-order';
+import { getRunLabelRect, layOutRunLabels } from '@/lib/markup/run-labels';
 
-import { AnnotationGraphic } from './annotation-graphic';
+import { AnnotationGraphics } from './annotation-graphic';
 import { PageSvg, type PageSvgProps } from './page-svg';
 
 interface AnnotationLayerProps extends PageSvgProps {
@@ -28,15 +28,12 @@ export const AnnotationLayer = memo(function AnnotationLayer({
   const visibleAnnotations = annotations.filter((annotation) =>
     doRectsIntersect(getAnnotationBounds(annotation), pageRect),
   );
+  // Laid out before culling, so that a label has the same position in every view of the page.
+  const runLabels = layOutRunLabels(annotations, calibration);
+  const visibleLabels = runLabels.filter((label) => doRectsIntersect(getRunLabelRect(label), pageRect));
   return (
     <PageSvg pageRect={pageRect} size={size}>
-      {sortByPaintOrder(visibleAnnotations).map((annotation) => (
-        <AnnotationGraphic
-          key={annotation.id}
-          annotation={annotation}
-          calibration={annotation.type === 'cable_run' ? calibration : undefined}
-        />
-      ))}
+      <AnnotationGraphics annotations={visibleAnnotations} runLabels={visibleLabels} />
       {children}
     </PageSvg>
   );

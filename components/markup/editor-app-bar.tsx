@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ActionButton } from '@/components/ui/action-button';
 import { AppBar } from '@/components/ui/app-bar';
@@ -25,9 +25,9 @@ export function EditorAppBar({ source, isSaving, onSave }: EditorAppBarProps): R
   const isUndoable = useEditorState(canUndo);
   const isRedoable = useEditorState(canRedo);
   const applyAction = useEditorAction();
-  const hasRoomForPageNumber = useWindowDimensions().width >= MIN_FULL_SUBTITLE_WIDTH;
+  const isWideWindow = useWindowDimensions().width >= MIN_FULL_SUBTITLE_WIDTH;
   const subtitle = joinDetails([
-    source.pageCount > 1 && hasRoomForPageNumber && `Page ${source.pageIndex + 1}`,
+    source.pageCount > 1 && isWideWindow && `Page ${source.pageIndex + 1}`,
     annotationCount === 0 ? 'No marks' : formatCount(annotationCount, 'mark'),
   ]);
   return (
@@ -44,7 +44,19 @@ export function EditorAppBar({ source, isSaving, onSave }: EditorAppBarProps): R
         isDisabled={!isRedoable}
         onPress={() => applyAction(redo)}
       />
-      <ActionButton label="Save" size="compact" isBusy={isSaving} onPress={onSave} />
+      <ActionButton
+        label={isSaving ? '' : 'Save'}
+        accessibilityLabel="Save"
+        size="compact"
+        isBusy={isSaving}
+        onPress={onSave}
+        style={styles.saveButton}
+      />
     </AppBar>
   );
 }
+
+const styles = StyleSheet.create({
+  // The spinner replaces the label at the same width, so Undo and Redo do not move.
+  saveButton: { minWidth: 68, gap: 0 },
+});

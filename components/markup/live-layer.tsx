@@ -6,11 +6,13 @@ import type { Point } from '@/lib/geometry/types';
 import { getPolylinePath } from '@/lib/markup/annotation-paths';
 import { getPreviewCalibration, getSelectedAnnotation } from '@/lib/markup/editor-state';
 import { getHandles, getSelectionRect, hasVertexHandles } from '@/lib/markup/handles';
-import { sortByPaintOrder } from '@/lib/markup/paint-order';
+import { layOutRunLabels } from '@/lib/markup/run-labels';
+import { IDLE_STATE } from '@/lib/markup/tools/tool';
 import { getPickedPoints, getPreviews } from '@/lib/markup/tools/tool-state';
 import type { ViewportFrame } from '@/lib/viewport/viewport';
 
-import { AnnotationGraphic } from './annotation-graphic';
+import { AnnotationGraphics } from './annotation-graphic';
+import { LiveStroke } from './live-stroke';
 import { PageSvg } from './page-svg';
 import { useEditorState } from './use-editor';
 
@@ -23,6 +25,7 @@ export function LiveLayer({ frame }: { frame: ViewportFrame }): ReactElement {
   const scale = 1 / frame.viewport.zoomScale;
   return (
     <PageSvg pageRect={frame.visibleRect} size={frame.size}>
+      <LiveStroke />
       <Previews />
       <SelectionOutline scale={scale} />
       <PickedPoints scale={scale} />
@@ -30,12 +33,14 @@ export function LiveLayer({ frame }: { frame: ViewportFrame }): ReactElement {
   );
 }
 
-function Previews(): ReactElement[] {
-  const toolState = useEditorState((state) => state.toolState);
+export function Previews(): ReactElement {
+  // A stroke has no preview, so its moves must not change the selected state.
+  const toolState = useEditorState((state) =>
+    state.toolState.status === 'drawing' ? IDLE_STATE : state.toolState,
+  );
   const calibration = useEditorState(getPreviewCalibration);
-  return sortByPaintOrder(getPreviews(toolState)).map((annotation) => (
-    <AnnotationGraphic key={annotation.id} annotation={annotation} calibration={calibration} />
-  ));
+  const previews = getPreviews(toolState);
+  return <AnnotationGraphics annotations={previews} runLabels={layOutRunLabels(previews, calibration)} />;
 }
 
 function PickedPoints({ scale }: { scale: number }): ReactElement[] {

@@ -8,7 +8,7 @@ import type { PageImage } from '@/lib/documents/source-page';
 import { clamp } from '@/lib/geometry/points';
 import type { Point, Size } from '@/lib/geometry/types';
 import { isLocation } from '@/lib/markup/annotation';
-import { getPreviewCalibration } from '@/lib/markup/editor-state';
+import { getContent } from '@/lib/markup/editor-state';
 import { getFocusPoint, getPreviews } from '@/lib/markup/tools/tool-state';
 import {
   alignViewport,
@@ -20,6 +20,7 @@ import {
 import { getLocalTransform } from './annotation-graphic';
 import { AnnotationLayer } from './annotation-layer';
 import { useRestingAnnotations } from './committed-layer';
+import { Previews } from './live-layer';
 import { useEditorState } from './use-editor';
 
 const DIAMETER = 128;
@@ -59,9 +60,9 @@ function MagnifiedPage({
   pageImages,
   focusPoint,
 }: MagnifierProps & { focusPoint: Point }): ReactElement {
-  const previews = getPreviews(useEditorState((state) => state.toolState));
+  const isMovingLocation = useEditorState(({ toolState }) => getPreviews(toolState).some(isLocation));
   const restingAnnotations = useRestingAnnotations();
-  const calibration = useEditorState(getPreviewCalibration);
+  const calibration = useEditorState((state) => getContent(state).calibration);
   const zoomScale = frame.viewport.zoomScale * MAGNIFICATION;
   const { viewport, visibleRect, size } = createViewportFrame(
     alignViewport(focusPoint, { x: RADIUS_POINTS, y: RADIUS_POINTS }, zoomScale),
@@ -74,12 +75,13 @@ function MagnifiedPage({
       <View style={styles.clip}>
         <PageImageLayer images={pageImages} viewport={viewport} />
         <AnnotationLayer
-          annotations={[...restingAnnotations, ...previews]}
+          annotations={restingAnnotations}
           calibration={calibration}
           pageRect={visibleRect}
           size={size}
         >
-          {!previews.some(isLocation) && (
+          <Previews />
+          {!isMovingLocation && (
             <Path
               d={CROSSHAIR_PATH}
               transform={getLocalTransform(focusPoint, 1 / zoomScale)}

@@ -1,4 +1,3 @@
-import { getDistance, interpolatePoints, listSegments } from '@/lib/geometry/points';
 import {
   getBoundingRect,
   getCenteredRect,
@@ -6,7 +5,7 @@ import {
   inflateRect,
   uniteRects,
 } from '@/lib/geometry/rects';
-import type { Point, Rect } from '@/lib/geometry/types';
+import type { Rect } from '@/lib/geometry/types';
 
 import type { Annotation, DeviceAnnotation, PinAnnotation, TextAnnotation } from './annotation';
 import {
@@ -41,10 +40,10 @@ export const getAnnotationBounds = memoizeByReference((annotation: Annotation): 
     case 'cloud':
       return inflateRect(frame, halfStrokeWidth + getCloudArcWidth(annotation) / 3);
     case 'cable_run': {
+      // Its label can be centred on any point of it.
       const scale = getSymbolScale(annotation);
-      const labelCenter = getRunLabelCenter(annotation.points);
-      const labelRect = getCenteredRect(labelCenter, MAX_RUN_LABEL_WIDTH * scale, RUN_LABEL_HEIGHT * scale);
-      return uniteRects([inflateRect(frame, halfStrokeWidth), labelRect]);
+      const width = frame.width + MAX_RUN_LABEL_WIDTH * scale;
+      return getCenteredRect(getRectCenter(frame), width, frame.height + RUN_LABEL_HEIGHT * scale);
     }
     default:
       return inflateRect(frame, halfStrokeWidth);
@@ -89,12 +88,4 @@ function getLocalFrame(annotation: TextAnnotation | PinAnnotation | DeviceAnnota
       return { x: -width / 2, y: -SYMBOL_SIZE / 2, width, height };
     }
   }
-}
-
-/** The middle of the longest segment. */
-export function getRunLabelCenter(points: readonly Point[]): Point {
-  const [longestSegment] = listSegments(points).sort(
-    (first, second) => getDistance(...second) - getDistance(...first),
-  );
-  return longestSegment ? interpolatePoints(...longestSegment, 0.5) : (points[0] ?? { x: 0, y: 0 });
 }

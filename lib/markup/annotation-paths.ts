@@ -57,6 +57,11 @@ export function getSmoothPath(points: readonly Point[], scale: number): string {
   return commands.join('');
 }
 
+/** Extends `path` by a curve through the corner at `previous`, as far as halfway to `point`. */
+export function extendSmoothPath(path: string, previous: Point, point: Point): string {
+  return `${path}Q${formatPoint(previous)} ${formatPoint(interpolatePoints(previous, point, 0.5))}`;
+}
+
 function getCurveEnd(corner: Point, neighbor: Point, cornerRadius: number): Point {
   return interpolatePoints(corner, neighbor, Math.min(0.5, cornerRadius / getDistance(corner, neighbor)));
 }

@@ -28,11 +28,11 @@ const REGION_NAMES = [
   ['bottom left', 'bottom', 'bottom right'],
 ];
 
-/** `Pin 1`, `Data drop D-07` or `Arrow` */
+/** `Pin 1`, `D-07 · Data drop` or `Arrow` */
 export function getAnnotationTitle(annotation: Annotation): string {
   if (annotation.type === 'pin') return `Pin ${annotation.number}`;
   if (annotation.type === 'device')
-    return `${DEVICE_SYMBOLS[annotation.deviceType].name} ${annotation.label}`;
+    return joinDetails([annotation.label, DEVICE_SYMBOLS[annotation.deviceType].name]);
   return ANNOTATION_TYPE_NAMES[annotation.type];
 }
 

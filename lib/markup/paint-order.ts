@@ -1,9 +1,14 @@
 import type { Annotation } from './annotation';
 
-/** Bottom to top. Annotations with a position (text, pins, devices) stay readable above every line. */
+/** Text, pins and devices stay readable above every line. */
+export function isPaintedOnTop(annotation: Annotation): boolean {
+  return 'position' in annotation;
+}
+
+/** Bottom to top. */
 export function sortByPaintOrder(annotations: readonly Annotation[]): Annotation[] {
   return [
-    ...annotations.filter((annotation) => !('position' in annotation)),
-    ...annotations.filter((annotation) => 'position' in annotation),
+    ...annotations.filter((annotation) => !isPaintedOnTop(annotation)),
+    ...annotations.filter(isPaintedOnTop),
   ];
 }

@@ -163,7 +163,7 @@ test('an emptied label is refused, and the device keeps the one it had', async (
   for (const text of ['D-0', 'D', '']) await typeText('Label', text);
 
   expect(screen.getByText('A device needs a label.')).toBeOnTheScreen();
-  expect(screen.getByRole('heading', { name: 'Data drop D-07' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'D-07 · Data drop' })).toBeOnTheScreen();
 });
 
 test('Show on plan opens the markup zoomed in, with the pin selected', async () => {

@@ -10,11 +10,12 @@ export function isPointerClaimed(state: ToolState): boolean {
   return state.status === 'picking' ? state.pointer !== undefined : state.status !== 'idle';
 }
 
-/** What the live layer draws. */
+/** The annotations that the live layer draws. A stroke in progress has only path data. */
 export function getPreviews(state: ToolState): Annotation[] {
   switch (state.status) {
     case 'idle':
     case 'pressing':
+    case 'drawing':
       return [];
     case 'dragging':
       return state.previews;

@@ -17,6 +17,15 @@ export const TAP_SLOP = 6;
 /** A pointer that the tool does not claim at `down` pans the page, and sends only `tap`. */
 export type ToolEvent = { type: 'down' | 'move' | 'up' | 'tap'; point: Point } | { type: 'cancel' };
 
+export interface DrawingState {
+  status: 'drawing';
+  /** It keeps its identity until the pointer lifts. */
+  stroke: Omit<PolylineAnnotation, 'points'>;
+  rawPoints: Point[];
+  /** SVG path data for `rawPoints`. */
+  path: string;
+}
+
 /** Collects the points of a cable run or a calibration, one touch for each. */
 export interface PickingState {
   status: 'picking';
@@ -43,10 +52,10 @@ export interface DraggingState extends Omit<PressingState, 'status'> {
 /** The unfinished work of a tool. None of it is in the content or the history. */
 export type ToolState =
   | { status: 'idle' }
-  | { status: 'drawing'; rawPoints: Point[]; annotation: PolylineAnnotation }
   | { status: 'sizing'; origin: Point; annotation: PolylineAnnotation | ShapeAnnotation }
   | { status: 'placing'; annotation: LocationAnnotation }
   | { status: 'typing'; annotation: Annotation }
+  | DrawingState
   | PickingState
   | PressingState
   | DraggingState;
