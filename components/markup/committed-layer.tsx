@@ -17,7 +17,7 @@ import { AnnotationLayer } from './annotation-layer';
 import { useEditorState } from './use-editor';
 
 /** The committed annotations, without those that are being dragged or typed. A pointer move does not change them. */
-export function useRestingAnnotations(): readonly Annotation[] {
+export function useStaticAnnotations(): readonly Annotation[] {
   const annotations = useEditorState((state) => getContent(state).annotations);
   const replacedIds = useEditorState(useShallow(({ toolState }) => getReplacedIds(toolState)));
   return replacedIds.length === 0 ? annotations : annotations.filter(({ id }) => !replacedIds.includes(id));
@@ -28,7 +28,7 @@ export const CommittedLayer = memo(function CommittedLayer({
 }: {
   frame: ViewportFrame;
 }): ReactElement {
-  const annotations = useRestingAnnotations();
+  const annotations = useStaticAnnotations();
   const calibration = useEditorState((state) => getContent(state).calibration);
   return (
     <AnnotationLayer

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { DarkThemeScope } from '@/components/ui/paper-theme';
@@ -13,6 +13,9 @@ import {
   SPACING,
   type ColorName,
 } from '@/constants/theme';
+
+/** Under this window width, enlarged labels fit only without their icons. */
+const MIN_WIDTH_FOR_LARGE_TEXT = 360;
 
 /** A dark pill of buttons over the page. */
 export function FloatingBar({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactElement {
@@ -36,9 +39,11 @@ export function FloatingButton({
   onPress,
   color = 'onSurface',
 }: FloatingButtonProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = fontScale <= 1 || width >= MIN_WIDTH_FOR_LARGE_TEXT;
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
-      <Icon name={icon} color={color} size={18} />
+      {hasIcon && <Icon name={icon} color={color} size={18} />}
       <Typography
         variant="secondary"
         weight="semibold"

@@ -26,14 +26,14 @@ export function LiveLayer({ frame }: { frame: ViewportFrame }): ReactElement {
   return (
     <PageSvg pageRect={frame.visibleRect} size={frame.size}>
       <LiveStroke />
-      <Previews />
+      <ToolPreviews />
       <SelectionOutline scale={scale} />
       <PickedPoints scale={scale} />
     </PageSvg>
   );
 }
 
-export function Previews(): ReactElement {
+export function ToolPreviews(): ReactElement {
   // A stroke has no preview, so its moves must not change the selected state.
   const toolState = useEditorState((state) =>
     state.toolState.status === 'drawing' ? IDLE_STATE : state.toolState,

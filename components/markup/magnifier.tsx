@@ -19,8 +19,8 @@ import {
 
 import { getLocalTransform } from './annotation-graphic';
 import { AnnotationLayer } from './annotation-layer';
-import { useRestingAnnotations } from './committed-layer';
-import { Previews } from './live-layer';
+import { useStaticAnnotations } from './committed-layer';
+import { ToolPreviews } from './live-layer';
 import { useEditorState } from './use-editor';
 
 const DIAMETER = 128;
@@ -61,7 +61,7 @@ function MagnifiedPage({
   focusPoint,
 }: MagnifierProps & { focusPoint: Point }): ReactElement {
   const isMovingLocation = useEditorState(({ toolState }) => getPreviews(toolState).some(isLocation));
-  const restingAnnotations = useRestingAnnotations();
+  const staticAnnotations = useStaticAnnotations();
   const calibration = useEditorState((state) => getContent(state).calibration);
   const zoomScale = frame.viewport.zoomScale * MAGNIFICATION;
   const { viewport, visibleRect, size } = createViewportFrame(
@@ -75,12 +75,12 @@ function MagnifiedPage({
       <View style={styles.clip}>
         <PageImageLayer images={pageImages} viewport={viewport} />
         <AnnotationLayer
-          annotations={restingAnnotations}
+          annotations={staticAnnotations}
           calibration={calibration}
           pageRect={visibleRect}
           size={size}
         >
-          <Previews />
+          <ToolPreviews />
           {!isMovingLocation && (
             <Path
               d={CROSSHAIR_PATH}

@@ -69,9 +69,9 @@ function getRotationHandles(device: DeviceAnnotation, scale: number): Handle[] {
 export function findHandleAt(annotation: Annotation, point: Point, scale: number): Handle | undefined {
   // The handles of a small annotation must leave its middle free for moving it.
   const centerDistance = getDistance(point, getRectCenter(getAnnotationFrame(annotation)));
-  const reach = Math.min(TOUCH_RADIUS * scale, centerDistance);
+  const maxDistance = Math.min(TOUCH_RADIUS * scale, centerDistance);
   return getHandles(annotation, scale)
-    .filter(({ position }) => getDistance(position, point) <= reach)
+    .filter(({ position }) => getDistance(position, point) <= maxDistance)
     .sort((first, second) => getDistance(first.position, point) - getDistance(second.position, point))[0];
 }
 

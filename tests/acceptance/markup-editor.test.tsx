@@ -24,7 +24,7 @@ const STROKE = [
 const DRAFT_DELAY_MS = 5000;
 
 /** The props object of each annotation's Path. React replaces it whenever the annotation renders. */
-function getCommittedPathProps(color: string) {
+function getPathProps(color: string) {
   return screen
     .UNSAFE_getAllByType(Path)
     .map(({ props }) => props)
@@ -83,26 +83,38 @@ test('drawing a stroke renders no committed annotation again', async () => {
     annotations: [buildPolyline({ color: INK_COLORS.green }), buildShape({ color: INK_COLORS.green })],
   });
   await pressControl('Pen', 'tab');
-  const initialProps = getCommittedPathProps(INK_COLORS.green);
+  const initialProps = getPathProps(INK_COLORS.green);
 
   await touchPage(...STROKE);
 
   expect(screen.getByText('3 marks')).toBeOnTheScreen();
-  expect(
-    getCommittedPathProps(INK_COLORS.green).map((props, index) => props === initialProps[index]),
-  ).toEqual([true, true]);
+  expect(getPathProps(INK_COLORS.green).map((props, index) => props === initialProps[index])).toEqual([
+    true,
+    true,
+  ]);
+});
+
+test('a stroke shows while the finger is still down', async () => {
+  await openEditor();
+
+  await sendTouch('Down', { x: 108, y: 108 });
+  await sendTouch('Move', { x: 148, y: 108 });
+  await advanceTime(100);
+
+  const [{ jestAnimatedProps }] = getPathProps(INK_COLORS.red);
+  expect(jestAnimatedProps.value.d).toMatch(/^M100 100.* 120 100$/);
 });
 
 test('dragging one annotation renders no other annotation again', async () => {
   const pin = buildPin({ position: { x: 200, y: 450 } });
   await openEditor({ annotations: [buildShape({ color: INK_COLORS.green }), pin] });
   await touchPage({ x: 208, y: 440 });
-  const [initialProps] = getCommittedPathProps(INK_COLORS.green);
+  const [initialProps] = getPathProps(INK_COLORS.green);
 
   await touchPage({ x: 208, y: 440 }, { x: 230, y: 460 }, { x: 260, y: 480 });
 
   expect(screen.getByRole('button', { name: 'Undo' })).toBeEnabled();
-  expect(getCommittedPathProps(INK_COLORS.green)[0]).toBe(initialProps);
+  expect(getPathProps(INK_COLORS.green)[0]).toBe(initialProps);
 });
 
 test('annotations outside the zoomed view are not drawn', async () => {
@@ -113,7 +125,7 @@ test('annotations outside the zoomed view are not drawn', async () => {
 
   await pinchPage({ x: 100, y: 420 }, 4);
 
-  expect(getCommittedPathProps(INK_COLORS.green)).toEqual([]);
+  expect(getPathProps(INK_COLORS.green)).toEqual([]);
 });
 
 test('the magnifier shows while a pin is held, and goes when it is placed', async () => {

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ANNOTATION_ICONS } from '@/components/markup/annotation-icons';
 import { DeviceIcon } from '@/components/markup/device-symbol';
@@ -48,10 +48,11 @@ export function AnnotationListSheet({ onSelect, ...sheetProps }: AnnotationListS
 function AnnotationList({ onSelect }: Pick<AnnotationListSheetProps, 'onSelect'>): ReactElement {
   const content = useEditorState(getContent);
   const { annotations } = content;
+  const rowHeight = ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
   if (annotations.length === 0)
     return <Typography color="onSurfaceVariant">No marks left on this page.</Typography>;
   return (
-    <View style={[styles.list, { height: Math.min(annotations.length, MAX_VISIBLE_ROW_COUNT) * ROW_HEIGHT }]}>
+    <View style={[styles.list, { height: Math.min(annotations.length, MAX_VISIBLE_ROW_COUNT) * rowHeight }]}>
       <FlashList
         data={annotations}
         keyExtractor={({ id }) => id}

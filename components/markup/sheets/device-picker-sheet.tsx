@@ -11,7 +11,7 @@ import { useCardColor } from '@/components/ui/card';
 import { playHaptic } from '@/components/ui/haptics';
 import { Touchable } from '@/components/ui/touchable';
 import { SectionLabel, Typography } from '@/components/ui/typography';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { DEVICE_SYMBOLS } from '@/lib/markup/device-symbols';
 import { selectDeviceType } from '@/lib/markup/editor-actions';
@@ -70,7 +70,13 @@ function DeviceTile({ deviceType, isSelected, onPress }: DeviceTileProps): React
       style={[styles.tile, { backgroundColor: isSelected ? colors.primaryContainer : cardColor }]}
     >
       <DeviceIcon deviceType={deviceType} color={colors[color]} size={28} />
-      <Typography variant="caption" weight={isSelected ? 'semibold' : 'medium'} color={color} isCentered>
+      <Typography
+        variant="caption"
+        weight={isSelected ? 'semibold' : 'medium'}
+        color={color}
+        isCentered
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+      >
         {name}
       </Typography>
     </Touchable>

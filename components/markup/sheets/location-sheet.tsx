@@ -12,7 +12,7 @@ import { Icon } from '@/components/ui/icon';
 import { MenuRow } from '@/components/ui/menu-row';
 import { RoundButton } from '@/components/ui/round-button';
 import { WorkItemPickerSheet } from '@/components/work-items/work-item-picker-sheet';
-import { RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useJobRecord } from '@/context/job-context';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { SAVE_FAILURE_MESSAGE, useEditJob } from '@/hooks/use-edit-job';
@@ -124,6 +124,7 @@ function OpenedLocationSheet({
           <ActionButton
             label="Take photo here"
             icon="camera"
+            maxFontScale={MAX_FONT_SCALE.bar}
             isBusy={photoAction.isRunning}
             onPress={photoAction.run}
             style={styles.photoButton}

@@ -13,7 +13,7 @@ export function SelectOptions({ onOpenList }: { onOpenList: () => void }): React
   if (!hasAnnotations) return <Prompt text="No marks yet. Pick a tool to add one." />;
   return (
     <>
-      <Prompt text="Tap a mark to move or change it." />
+      <Prompt text="Tap a mark to change it." />
       <ActionButton
         label="All marks"
         icon="format-list-bulleted"
@@ -66,7 +66,6 @@ export function RunOptions(): ReactElement {
         {...buttonProps}
         label="Finish"
         accessibilityLabel="Finish run"
-        icon="check"
         isDisabled={!canFinish}
         onPress={() => applyAction(finishTool)}
       />

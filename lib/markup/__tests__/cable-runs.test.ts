@@ -15,7 +15,7 @@ function startRun(taps: Coordinates[], annotations = []) {
   return editor;
 }
 
-function calibrate(editor: ReturnType<typeof createEditor>, lengthMeters: number) {
+function calibratePage(editor: ReturnType<typeof createEditor>, lengthMeters: number) {
   editor.activateTool('calibration');
   editor.tap([100, 700], [200, 700]);
   const { start, end } = editor.request;
@@ -186,8 +186,8 @@ test('the length of a run follows the latest calibration', () => {
     [300, 200],
   ]);
 
-  calibrate(editor, 5);
-  calibrate(editor, 2);
+  calibratePage(editor, 5);
+  calibratePage(editor, 2);
 
   assert.equal(summarizeMarkup(editor.content).cableRuns[0].lengthMeters, 6);
 });

@@ -50,6 +50,16 @@ for (const toolName of ['pen', 'arrow', 'cloud', 'pin', 'device', 'cable_run', '
   });
 }
 
+test('each pen move appends one curve to the path of the stroke', () => {
+  const editor = createEditor();
+  editor.press([100, 100]);
+
+  editor.send({ type: 'move', point: { x: 120, y: 100 } });
+  editor.send({ type: 'move', point: { x: 120, y: 140 } });
+
+  assert.equal(editor.state.toolState.path, 'M100 100h0Q100 100 110 100Q120 100 120 120');
+});
+
 test('a straight pen stroke is stored as its two ends', () => {
   const editor = createEditor();
 

@@ -17,12 +17,12 @@ import { summarizeMarkup } from '@/lib/markup/summarize-markup';
 
 import { createEditor, NO_LOCATIONS, PAGE_SIZE } from './editor-driver';
 
-function summarize(...annotations: Annotation[]) {
+function summarizeAnnotations(...annotations: Annotation[]) {
   return summarizeMarkup({ ...createMarkupContent(PAGE_SIZE), annotations });
 }
 
 test('pin numbers continue from the other markups of the job', () => {
-  assert.equal(getNextPinNumber([buildPin({ number: 1 })], summarize(buildPin({ number: 4 }))), 5);
+  assert.equal(getNextPinNumber([buildPin({ number: 1 })], summarizeAnnotations(buildPin({ number: 4 }))), 5);
 });
 
 test('pins keep their numbers when another is deleted', () => {
@@ -42,10 +42,10 @@ test('pins keep their numbers when another is deleted', () => {
 test('getOtherLocations counts both a draft and its saved markup, and leaves out the open markup', () => {
   const record = buildJobRecord({
     captures: [
-      buildMarkup({ id: 'open', summary: summarize(buildPin({ number: 1 })) }),
-      buildMarkup({ id: 'other', summary: summarize(buildPin({ number: 2 })) }),
+      buildMarkup({ id: 'open', summary: summarizeAnnotations(buildPin({ number: 1 })) }),
+      buildMarkup({ id: 'other', summary: summarizeAnnotations(buildPin({ number: 2 })) }),
     ],
-    markupDrafts: [{ id: 'other', summary: summarize(buildPin({ number: 3 })) }],
+    markupDrafts: [{ id: 'other', summary: summarizeAnnotations(buildPin({ number: 3 })) }],
   });
 
   assert.deepEqual(
@@ -69,7 +69,7 @@ test('each device type has a sequence of its own', () => {
 });
 
 test('device labels skip those on the other markups of the job', () => {
-  const otherLocations = summarize(buildDevice({ label: 'D-02' }), buildDevice({ label: 'D-03' }));
+  const otherLocations = summarizeAnnotations(buildDevice({ label: 'D-02' }), buildDevice({ label: 'D-03' }));
   assert.equal(getNextDeviceLabel('data_drop', [buildDevice({ label: 'D-01' })], otherLocations), 'D-04');
 });
 
@@ -97,7 +97,10 @@ for (const [label, expectedLabel] of [
 
 test('a label on another markup is a duplicate, whatever its letter case', () => {
   const device = buildDevice({ label: 'd-01' });
-  assert.equal(isLabelDuplicated(device, [device], summarize(buildDevice({ label: 'D-01' }))), true);
+  assert.equal(
+    isLabelDuplicated(device, [device], summarizeAnnotations(buildDevice({ label: 'D-01' }))),
+    true,
+  );
 });
 
 test('a device is not a duplicate of itself', () => {

@@ -4,7 +4,7 @@ import { clampToPage } from '@/lib/markup/coordinates';
 import { snapToAngles } from '@/lib/markup/snapping';
 
 import { createAnnotationBase } from './new-annotation';
-import { IDLE_RESULT, IDLE_STATE, TAP_SLOP, type Tool } from './tool';
+import { IDLE_RESULT, IDLE_STATE, MIN_DRAG_DISTANCE, type Tool } from './tool';
 
 /** The drag runs from the tail to the head. */
 export const arrowTool: Tool = (state, event, context) => {
@@ -24,6 +24,6 @@ export const arrowTool: Tool = (state, event, context) => {
   const head = clampToPage(snapToAngles(event.point, [state.origin], scale), content.pageSize);
   const annotation = { ...state.annotation, points: [state.origin, head] };
   if (event.type === 'move') return { state: { ...state, annotation } };
-  const isTap = getDistance(state.origin, head) < TAP_SLOP * scale;
+  const isTap = getDistance(state.origin, head) < MIN_DRAG_DISTANCE * scale;
   return isTap ? IDLE_RESULT : { state: IDLE_STATE, changes: [annotation] };
 };

@@ -7,7 +7,7 @@ import { moveAnnotation, moveAttachedRuns } from '@/lib/markup/transforms';
 import {
   IDLE_RESULT,
   IDLE_STATE,
-  TAP_SLOP,
+  MIN_DRAG_DISTANCE,
   type DraggingState,
   type PressingState,
   type ToolContext,
@@ -30,7 +30,7 @@ export function dragAnnotation(
 ): ToolResult {
   if (event.type === 'cancel') return IDLE_RESULT;
   const isTap =
-    state.status === 'pressing' && getDistance(state.origin, event.point) < TAP_SLOP * context.scale;
+    state.status === 'pressing' && getDistance(state.origin, event.point) < MIN_DRAG_DISTANCE * context.scale;
   if (isTap) return event.type === 'up' ? handleTap(state.origin) : { state };
 
   const drag = getDrag(state, getOffset(state.origin, event.point), context);

@@ -4,7 +4,7 @@ import { clampToPage } from '@/lib/markup/coordinates';
 import { simplifyStroke, smoothStroke } from '@/lib/markup/strokes';
 
 import { createAnnotationBase } from './new-annotation';
-import { IDLE_RESULT, IDLE_STATE, TAP_SLOP, type Tool } from './tool';
+import { IDLE_RESULT, IDLE_STATE, MIN_DRAG_DISTANCE, type Tool } from './tool';
 
 /** A move only appends to the stroke. It is smoothed and simplified once, when the pointer lifts. */
 export function createFreehandTool(type: 'pen' | 'highlighter'): Tool {
@@ -26,7 +26,7 @@ export function createFreehandTool(type: 'pen' | 'highlighter'): Tool {
       return { state: { ...state, rawPoints, path } };
     }
 
-    const isTap = rawPoints.every((rawPoint) => getDistance(rawPoint, point) < TAP_SLOP * scale);
+    const isTap = rawPoints.every((rawPoint) => getDistance(rawPoint, point) < MIN_DRAG_DISTANCE * scale);
     if (isTap) return IDLE_RESULT;
     const points = simplifyStroke(smoothStroke(rawPoints, scale), scale);
     return { state: IDLE_STATE, changes: [{ ...state.stroke, points }] };

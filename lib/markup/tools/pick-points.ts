@@ -6,7 +6,7 @@ import { clampToPage } from '@/lib/markup/coordinates';
 import { createAnnotationBase } from './new-annotation';
 import {
   IDLE_STATE,
-  TAP_SLOP,
+  MIN_DRAG_DISTANCE,
   type PickingState,
   type ToolContext,
   type ToolEvent,
@@ -47,7 +47,9 @@ export function pickPoints(
       pointer: { origin, position, previewPoints: [...points, position] },
     };
   }
-  const isRepeated = points.slice(-1).some((point) => getDistance(point, position) < TAP_SLOP * scale);
+  const isRepeated = points
+    .slice(-1)
+    .some((point) => getDistance(point, position) < MIN_DRAG_DISTANCE * scale);
   return withPoints(annotation, isRepeated ? points : [...points, position]);
 }
 

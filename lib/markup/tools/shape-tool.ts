@@ -4,7 +4,7 @@ import type { ShapeAnnotation } from '@/lib/markup/annotation';
 import { clampToPage, roundRect } from '@/lib/markup/coordinates';
 
 import { createAnnotationBase } from './new-annotation';
-import { IDLE_RESULT, IDLE_STATE, TAP_SLOP, type Tool } from './tool';
+import { IDLE_RESULT, IDLE_STATE, MIN_DRAG_DISTANCE, type Tool } from './tool';
 
 /** The drag runs between opposite corners. */
 export function createShapeTool(type: ShapeAnnotation['type']): Tool {
@@ -19,7 +19,7 @@ export function createShapeTool(type: ShapeAnnotation['type']): Tool {
 
     const annotation = { ...state.annotation, rect: roundRect(getBoundingRect([state.origin, point])) };
     if (event.type === 'move') return { state: { ...state, annotation } };
-    const isTap = getDistance(state.origin, point) < TAP_SLOP * context.scale;
+    const isTap = getDistance(state.origin, point) < MIN_DRAG_DISTANCE * context.scale;
     return isTap ? IDLE_RESULT : { state: IDLE_STATE, changes: [annotation] };
   };
 }

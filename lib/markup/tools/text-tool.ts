@@ -3,7 +3,7 @@ import { findSmallestWithin } from '@/lib/markup/hit-test';
 
 import { dragOrOpenAnnotation, isHoldingAnnotation } from './drag-annotation';
 import { createAnnotationBase } from './new-annotation';
-import { IDLE_RESULT, IDLE_STATE, TAP_SLOP, type Tool } from './tool';
+import { IDLE_RESULT, IDLE_STATE, MIN_DRAG_DISTANCE, type Tool } from './tool';
 
 /** A tap asks for new text, or edits the text under it. The annotation is added when its text is entered. */
 export const textTool: Tool = (state, event, context) => {
@@ -11,7 +11,7 @@ export const textTool: Tool = (state, event, context) => {
   const { content, scale } = context;
   if (event.type === 'down') {
     const texts = content.annotations.filter(({ type }) => type === 'text');
-    const annotation = findSmallestWithin(texts, event.point, TAP_SLOP * scale);
+    const annotation = findSmallestWithin(texts, event.point, MIN_DRAG_DISTANCE * scale);
     return annotation ? { state: { status: 'pressing', origin: event.point, annotation } } : IDLE_RESULT;
   }
   if (event.type !== 'tap') return IDLE_RESULT;

@@ -12,7 +12,7 @@ import type { JobLocations } from '@/lib/markup/numbering';
 import type { AnnotationStyle, DeviceType } from '@/lib/storage/schemas/markup';
 
 /** In screen points. A pointer that stays within this distance has tapped. */
-export const TAP_SLOP = 6;
+export const MIN_DRAG_DISTANCE = 6;
 
 /** A pointer that the tool does not claim at `down` pans the page, and sends only `tap`. */
 export type ToolEvent = { type: 'down' | 'move' | 'up' | 'tap'; point: Point } | { type: 'cancel' };
