@@ -13,10 +13,6 @@ import { ActionButton } from './action-button';
 import { DarkThemeScope } from './paper-theme';
 import { Typography } from './typography';
 
-const MIN_VISIBLE_DURATION_MS = 2500;
-const READING_MS_PER_CHARACTER = 50;
-const ACTION_DURATION_MS = 3000;
-
 interface ScreenSnackbarProps {
   edge: 'top' | 'bottom';
   bottomOffset: number;
@@ -44,16 +40,12 @@ function Snackbar({ message: { text, action } }: { message: SnackbarMessage }): 
   const { hideSnackbar } = useSnackbar();
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  const durationMs =
-    MIN_VISIBLE_DURATION_MS + text.length * READING_MS_PER_CHARACTER + (action ? ACTION_DURATION_MS : 0);
 
   useAnnouncement(text);
 
   useEffect(() => {
     opacity.set(withTiming(1, { duration: DURATION_MS.short }));
-    const timeout = setTimeout(hideSnackbar, durationMs);
-    return () => clearTimeout(timeout);
-  }, [opacity, hideSnackbar, durationMs]);
+  }, [opacity]);
 
   return (
     <Animated.View style={[styles.snackbar, !action && styles.untouchable, fadeStyle]}>

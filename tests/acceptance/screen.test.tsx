@@ -85,3 +85,17 @@ test('a job whose read fails can be opened on another try', async () => {
 
   expect(await screen.findByText('Sign & export')).toBeOnTheScreen();
 });
+
+test('the timeout of a snackbar does not restart on the next screen', async () => {
+  await renderApp({ url: JOB_URL, records: [record] });
+  await pressControl('Job options');
+  await pressControl('Delete job');
+  await pressControl('Delete job');
+  await advanceTime(2000);
+
+  await pressControl('Settings');
+  expect(screen.getByText('Job deleted')).toBeOnTheScreen();
+  await advanceTime(2000);
+
+  expect(screen.queryByText('Job deleted')).toBeNull();
+});
