@@ -40,6 +40,11 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* A phone composites the moving page, and each Svg on it, as a bitmap of its own. */
+      [data-testid='page-viewport'] > [role='img'] > div,
+      [data-testid='page-viewport'] > [role='img'] div[aria-hidden] {
+        will-change: transform;
+      }
     </style>
   </head>
   <body>
