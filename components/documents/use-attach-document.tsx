@@ -18,7 +18,7 @@ export const ATTACH_LABELS = {
   other: 'Attach other document',
 } satisfies Record<DocumentKind, string>;
 
-export interface DocumentAttacher {
+interface DocumentAttacher {
   /** Asks where the file is, then opens that picker. */
   attachDocument: (kind: DocumentKind) => void;
   /** True from the picker's return until the document is stored. */

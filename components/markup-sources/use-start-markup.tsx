@@ -14,7 +14,7 @@ import type { JobDocument } from '@/lib/storage/schemas/document';
 
 import { MarkupEntryRow } from './markup-entry-row';
 
-export interface MarkupStarter {
+interface MarkupStarter {
   /** Opens the editor. On a page that has markups, it first asks whether to continue one. */
   markUpPage: (documentId: string, pageIndex: number) => void;
   /** Like `markUpPage`, for a photo. */

@@ -159,5 +159,5 @@ const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, transformOrigin: 'top left', pointerEvents: 'none' },
   blankPage: { position: 'absolute', backgroundColor: PAGE_COLOR },
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
-  hidden: { opacity: 0 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
 });

@@ -6,10 +6,10 @@ import {
   type Dispatch,
   type SetStateAction,
 } from 'react';
-import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { DURATION_MS } from '@/constants/theme';
+import { SLIDE_TIMING } from '@/components/ui/slide-timing';
 import type { Rect, Size } from '@/lib/geometry/types';
 import {
   areViewportsEqual,
@@ -18,8 +18,6 @@ import {
   type ViewportFrame,
 } from '@/lib/viewport/viewport';
 import { getFocusViewport, resizeViewport, type ViewportBounds } from '@/lib/viewport/viewport-bounds';
-
-const ANIMATION = { duration: DURATION_MS.long, easing: Easing.out(Easing.cubic) };
 
 /** The functions are worklets, which can be called from either thread. */
 export interface ViewportMotion {
@@ -110,7 +108,7 @@ function createMotion(
       }
       beginMovement();
       liveViewport.set(
-        withTiming(viewport, ANIMATION, (isFinished) => {
+        withTiming(viewport, SLIDE_TIMING, (isFinished) => {
           if (isFinished) commitViewport(viewport);
         }),
       );

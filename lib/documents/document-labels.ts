@@ -15,7 +15,7 @@ export function getDocumentFile({ mimeType, localUri }: JobDocument): SourceFile
   return { type: mimeType === 'application/pdf' ? 'pdf' : 'image', path: localUri };
 }
 
-export function isPasswordProtected(jobDocument: JobDocument): boolean {
+function isPasswordProtected(jobDocument: JobDocument): boolean {
   return getDocumentFile(jobDocument).type === 'pdf' && jobDocument.pageCount === undefined;
 }
 

@@ -12,7 +12,7 @@ export interface SourceFile {
   path: string;
 }
 
-export type SourceFailure = PdfFailure | 'missing';
+type SourceFailure = PdfFailure | 'missing';
 
 export type OpenSourceResult = { status: 'ready'; pages: SourcePage[] } | { status: SourceFailure };
 

@@ -6,7 +6,7 @@ import type { Services } from '@/lib/services/services';
 
 import { renderPageImage, type PageImage, type SourcePage } from './source-page';
 
-export interface PageImageRequest {
+interface PageImageRequest {
   page: SourcePage;
   rect: Rect;
   pixelDensity: number;

@@ -23,7 +23,7 @@ export interface PageImage extends RenderedImage {
   rect: Rect;
 }
 
-export type PageRenderers = Pick<Services, 'pdfRenderer' | 'imageProcessor'>;
+type PageRenderers = Pick<Services, 'pdfRenderer' | 'imageProcessor'>;
 
 export function getPageRect({ size }: Pick<SourcePage, 'size'>): Rect {
   return { x: 0, y: 0, ...size };

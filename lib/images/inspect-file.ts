@@ -24,15 +24,15 @@ const MIME_TYPES = {
   bmp: 'image/bmp',
 } as const;
 
-export type FileExtension = keyof typeof MIME_TYPES;
+type FileExtension = keyof typeof MIME_TYPES;
 
-export interface InspectedFile {
+interface InspectedFile {
   extension: FileExtension;
   mimeType: string;
   byteCount: number;
 }
 
-export interface InspectOptions {
+interface InspectOptions {
   acceptsPdf?: boolean;
   maxByteCount?: number;
 }

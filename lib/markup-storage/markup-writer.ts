@@ -13,7 +13,7 @@ import { saveMarkup } from './save-markup';
 export const DRAFT_DELAY_MS = 500;
 
 /** Every write of one open markup. They run in order, so a late draft cannot follow a save or a discard. */
-export interface MarkupWriter {
+interface MarkupWriter {
   scheduleDraft(content: MarkupContent): void;
   /** Writes the scheduled draft now. After a failure, the draft stays scheduled for the next flush. */
   flushDraft(): Promise<void>;

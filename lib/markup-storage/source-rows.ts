@@ -12,7 +12,7 @@ interface CardPosition {
   isLast: boolean;
 }
 
-export interface NumberedPhoto {
+interface NumberedPhoto {
   photo: PhotoCapture;
   number: number;
 }

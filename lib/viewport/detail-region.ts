@@ -9,7 +9,7 @@ const BASE_IMAGE_SIDE_PX = 2048;
 /** The base image can be enlarged by this much before it looks soft. */
 const MAX_BASE_ENLARGEMENT = 1.1;
 
-export interface DetailRegion {
+interface DetailRegion {
   rect: Rect;
   pixelDensity: number;
 }

@@ -89,7 +89,7 @@ export function settleViewport(viewport: Viewport, bounds: ViewportBounds): View
 }
 
 /** Keeps the page point under `screenPoint` where it is. */
-export function zoomViewport(
+function zoomViewport(
   viewport: Viewport,
   factor: number,
   screenPoint: Point,
