@@ -51,7 +51,7 @@ export function DocumentsTab(): ReactElement {
     <StateMessage
       icon={isShortWindow ? undefined : 'file-document-multiple-outline'}
       title="No documents yet"
-      message="Work orders and drawings kept here open with no signal."
+      message="Attach the work order and drawings. They open without signal."
     >
       <ActionButton
         label={ATTACH_LABELS.work_order}

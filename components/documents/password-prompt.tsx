@@ -11,6 +11,7 @@ import { TextField } from '@/components/ui/text-field';
 import { Typography } from '@/components/ui/typography';
 import { SPACING } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 
 interface PasswordPromptProps {
   title: string;
@@ -19,6 +20,7 @@ interface PasswordPromptProps {
 }
 
 export function PasswordPrompt({ title, onSubmit }: PasswordPromptProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
   const [password, setPassword] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -39,7 +41,11 @@ export function PasswordPrompt({ title, onSubmit }: PasswordPromptProps): ReactE
       <AppBar title={title} />
       <FormScrollView>
         <View style={styles.introduction}>
-          <IconTile icon="lock-outline" size={64} />
+          {!isShortWindow && (
+            <View style={styles.icon}>
+              <IconTile icon="lock-outline" size={64} />
+            </View>
+          )}
           <Typography role="heading" variant="heading" isCentered>
             This PDF is locked
           </Typography>
@@ -71,4 +77,5 @@ export function PasswordPrompt({ title, onSubmit }: PasswordPromptProps): ReactE
 
 const styles = StyleSheet.create({
   introduction: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.lg },
+  icon: { marginBottom: SPACING.sm },
 });

@@ -14,8 +14,8 @@ export function MarkupDraftBanner(): ReactElement | null {
   return (
     <Banner
       icon="file-restore-outline"
-      title="You have unsaved marks"
-      message={`Continue on ${getMarkupTitle(draft)}`}
+      title="Unsaved markup"
+      message={getMarkupTitle(draft)}
       maxMessageLineCount={1}
       maxFontScale={MAX_FONT_SCALE.bar}
       onPress={() => openMarkup({ markupId: draft.id })}

@@ -29,7 +29,7 @@ export function MarkupEntryRow({ entry, isFirst, isLast, onPress }: MarkupEntryR
       label={title}
       description={bindUnits(
         joinDetails([
-          hasDraft && 'Not saved',
+          hasDraft && 'Unsaved',
           formatCount(annotationCount, 'mark'),
           formatRecentTime(changedAt, currentTimestamp),
         ]),

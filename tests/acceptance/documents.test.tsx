@@ -219,7 +219,7 @@ describe('Markup', () => {
     screen.unmount();
 
     await renderApp({ url: '/jobs/job-1', services });
-    await pressControl(/You have unsaved marks/);
+    await pressControl(/Unsaved markup/);
 
     expect(await screen.findByText(/1 mark$/)).toBeOnTheScreen();
   });
