@@ -5,13 +5,17 @@ import type { Annotation, DeviceAnnotation } from './annotation';
 import { DEVICE_SYMBOLS } from './device-symbols';
 
 /** The pins and devices on the job's other markups, oldest first. */
-export type JobLocations = Pick<MarkupSummary, 'pins' | 'devices'>;
+export interface JobLocations extends Pick<MarkupSummary, 'pins' | 'devices'> {
+  /** The numbers in work items named `Pin 3`. A new pin with such a number would take a deleted pin's photos. */
+  reservedPinNumbers?: number[];
+}
 
 const LAST_NUMBER_PATTERN = /\d+(?=\D*$)/;
+const PIN_NAME_PATTERN = /^pin \d{1,4}$/i;
 
 /** A draft and its saved markup both count, because either one can end up in the report. */
 export function getOtherLocations(
-  { captures, markupDrafts }: Pick<JobRecord, 'captures' | 'markupDrafts'>,
+  { captures, markupDrafts, workItems }: JobRecord,
   markupId: string,
 ): JobLocations {
   const markups = [...captures.filter((capture) => capture.type === 'markup'), ...markupDrafts];
@@ -19,12 +23,15 @@ export function getOtherLocations(
   return {
     pins: summaries.flatMap(({ pins }) => pins),
     devices: summaries.flatMap(({ devices }) => devices),
+    reservedPinNumbers: workItems
+      .filter(({ name }) => PIN_NAME_PATTERN.test(name))
+      .map(({ name }) => Number(name.slice('Pin '.length))),
   };
 }
 
 export function getNextPinNumber(annotations: readonly Annotation[], otherLocations: JobLocations): number {
   const pins = [...otherLocations.pins, ...annotations.filter((annotation) => annotation.type === 'pin')];
-  return pins.reduce((highestNumber, pin) => Math.max(highestNumber, pin.number), 0) + 1;
+  return Math.max(0, ...pins.map((pin) => pin.number), ...(otherLocations.reservedPinNumbers ?? [])) + 1;
 }
 
 /** The first unused label after the latest numbered label of `deviceType`: after 2A-07 comes 2A-08. */

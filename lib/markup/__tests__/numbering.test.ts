@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { buildDevice, buildPin } from '@/dev/annotation-builders';
-import { buildJobRecord, buildMarkup } from '@/dev/record-builders';
+import { buildJobRecord, buildMarkup, buildWorkItem } from '@/dev/record-builders';
 import type { Annotation } from '@/lib/markup/annotation';
 import { deleteAnnotation, setDeviceLabel } from '@/lib/markup/annotation-edits';
 import { selectDeviceType } from '@/lib/markup/editor-actions';
@@ -106,4 +106,10 @@ test('a label on another markup is a duplicate, whatever its letter case', () =>
 test('a device is not a duplicate of itself', () => {
   const device = buildDevice();
   assert.equal(isLabelDuplicated(device, [device], NO_LOCATIONS), false);
+});
+
+test('a new pin does not take the number of a deleted pin whose work item remains', () => {
+  const record = buildJobRecord({ workItems: [buildWorkItem({ name: 'Pin 2' })] });
+
+  assert.equal(getNextPinNumber([buildPin({ number: 1 })], getOtherLocations(record, 'open')), 3);
 });
