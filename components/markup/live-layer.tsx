@@ -2,18 +2,21 @@ import type { ReactElement } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 
 import { INK_COLORS, PAGE_COLOR } from '@/constants/theme';
+import { containsPoint, getRectCorners, inflateRect } from '@/lib/geometry/rects';
 import type { Point } from '@/lib/geometry/types';
+import type { Annotation } from '@/lib/markup/annotation';
 import { getPolylinePath } from '@/lib/markup/annotation-paths';
 import { getPreviewCalibration, getSelectedAnnotation } from '@/lib/markup/editor-state';
 import { getHandles, getSelectionRect, hasVertexHandles } from '@/lib/markup/handles';
 import { layOutRunLabels } from '@/lib/markup/run-labels';
 import { IDLE_STATE } from '@/lib/markup/tools/tool';
-import { getPickedPoints, getPreviews } from '@/lib/markup/tools/tool-state';
+import { getPickedPoints, getPreviews, getSlidingAnnotation } from '@/lib/markup/tools/tool-state';
 import type { ViewportFrame } from '@/lib/viewport/viewport';
 
 import { AnnotationGraphics } from './annotation-graphic';
 import { LiveStroke } from './live-stroke';
 import { PageSvg } from './page-svg';
+import { SlidingLayer } from './sliding-layer';
 import { useEditorState } from './use-editor';
 
 const SELECTION_COLOR = INK_COLORS.blue;
@@ -23,14 +26,31 @@ const PICKED_POINT_RADIUS = 4.5;
 /** What a pointer move redraws. Each part subscribes by itself, so that a move renders neither Svg nor the others. */
 export function LiveLayer({ frame }: { frame: ViewportFrame }): ReactElement {
   const scale = 1 / frame.viewport.zoomScale;
+  const slidingAnnotation = useEditorState(({ toolState }) => getSlidingAnnotation(toolState));
+  const isSelected = useEditorState(({ selectedId }) => selectedId === slidingAnnotation?.id);
+  // An Svg holds only the visible part of the page, so an annotation that reaches past it is redrawn instead.
+  if (slidingAnnotation && isWhollyVisible(slidingAnnotation, frame)) {
+    return (
+      <SlidingLayer frame={frame}>
+        <Previews annotations={[slidingAnnotation]} />
+        {isSelected && <SelectionOutline annotation={slidingAnnotation} scale={scale} />}
+      </SlidingLayer>
+    );
+  }
   return (
     <PageSvg pageRect={frame.visibleRect} size={frame.size}>
       <LiveStroke />
       <ToolPreviews />
-      <SelectionOutline scale={scale} />
+      <Selection scale={scale} />
       <PickedPoints scale={scale} />
     </PageSvg>
   );
+}
+
+function isWhollyVisible(annotation: Annotation, { viewport, visibleRect }: ViewportFrame): boolean {
+  const scale = 1 / viewport.zoomScale;
+  const outlineRect = inflateRect(getSelectionRect(annotation, scale), HANDLE_RADIUS * scale);
+  return getRectCorners(outlineRect).every((corner) => containsPoint(visibleRect, corner));
 }
 
 export function ToolPreviews(): ReactElement {
@@ -38,9 +58,14 @@ export function ToolPreviews(): ReactElement {
   const toolState = useEditorState((state) =>
     state.toolState.status === 'drawing' ? IDLE_STATE : state.toolState,
   );
+  return <Previews annotations={getPreviews(toolState)} />;
+}
+
+function Previews({ annotations }: { annotations: Annotation[] }): ReactElement {
   const calibration = useEditorState(getPreviewCalibration);
-  const previews = getPreviews(toolState);
-  return <AnnotationGraphics annotations={previews} runLabels={layOutRunLabels(previews, calibration)} />;
+  return (
+    <AnnotationGraphics annotations={annotations} runLabels={layOutRunLabels(annotations, calibration)} />
+  );
 }
 
 function PickedPoints({ scale }: { scale: number }): ReactElement[] {
@@ -50,12 +75,15 @@ function PickedPoints({ scale }: { scale: number }): ReactElement[] {
   ));
 }
 
-function SelectionOutline({ scale }: { scale: number }): ReactElement | null {
+function Selection({ scale }: { scale: number }): ReactElement | null {
   const annotation = useEditorState((state) => {
     const selectedAnnotation = getSelectedAnnotation(state);
     return selectedAnnotation && (getPreviews(state.toolState)[0] ?? selectedAnnotation);
   });
-  if (!annotation) return null;
+  return annotation ? <SelectionOutline annotation={annotation} scale={scale} /> : null;
+}
+
+function SelectionOutline({ annotation, scale }: { annotation: Annotation; scale: number }): ReactElement {
   const handles = getHandles(annotation, scale);
   const [rotationHandle] = handles.filter(({ type }) => type === 'rotation');
   return (

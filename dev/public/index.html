@@ -41,9 +41,10 @@
         visibility: hidden;
       }
       /* A phone composites the moving page, and each Svg on it, as a bitmap of its own. */
-      [data-testid='page-viewport'] > [role='img'] > div,
-      [data-testid='page-viewport'] > [role='img'] div[aria-hidden] {
+      [data-testid='page-viewport'] [role='img'] > div,
+      [data-testid='page-viewport'] [role='img'] div[aria-hidden] {
         will-change: transform;
+        contain: layout size;
       }
     </style>
   </head>

@@ -42,16 +42,19 @@ export function getContent(state: EditorState): MarkupContent {
   return state.history.current;
 }
 
+// Several selectors need the selection at every pointer move, and each would search the whole list.
+const getAnnotationsById = memoizeByReference(
+  (annotations: readonly Annotation[]) =>
+    new Map(annotations.map((annotation) => [annotation.id, annotation])),
+);
+
 export function findAnnotation(state: EditorState, id: string | undefined): Annotation | undefined {
-  return id === undefined
-    ? undefined
-    : getContent(state).annotations.find((annotation) => annotation.id === id);
+  return id === undefined ? undefined : getAnnotationsById(getContent(state).annotations).get(id);
 }
 
-// Several selectors need it at every pointer move, and each would search the whole list.
-export const getSelectedAnnotation = memoizeByReference((state: EditorState) =>
-  findAnnotation(state, state.selectedId),
-);
+export function getSelectedAnnotation(state: EditorState): Annotation | undefined {
+  return findAnnotation(state, state.selectedId);
+}
 
 /** The type of the selected annotation, or else the name of the tool. */
 export function getActiveType(state: EditorState): ToolName {

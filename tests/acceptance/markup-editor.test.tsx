@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 
 import { INK_COLORS } from '@/constants/theme';
@@ -92,6 +93,20 @@ test('drawing a stroke renders no committed annotation again', async () => {
     true,
     true,
   ]);
+});
+
+test('a dragged annotation follows the finger while it is still down', async () => {
+  await openEditor({ annotations: [buildShape({ rect: { x: 100, y: 100, width: 120, height: 120 } })] });
+  await touchPage({ x: 108, y: 168 });
+
+  await sendTouch('Down', { x: 108, y: 168 });
+  await sendTouch('Move', { x: 128, y: 178 });
+  await sendTouch('Move', { x: 148, y: 198 });
+  await advanceTime(100);
+
+  expect(
+    getAnimatedStyle(screen.getByTestId('sliding-layer', { includeHiddenElements: true })).transform,
+  ).toEqual([{ translateX: 40 }, { translateY: 30 }]);
 });
 
 test('a stroke shows while the finger is still down', async () => {

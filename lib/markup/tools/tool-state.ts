@@ -1,5 +1,7 @@
+import { getOffset } from '@/lib/geometry/points';
 import type { Point } from '@/lib/geometry/types';
 import type { Annotation } from '@/lib/markup/annotation';
+import { getAnnotationBounds } from '@/lib/markup/annotation-bounds';
 
 import type { ToolState } from './tool';
 
@@ -24,6 +26,18 @@ export function getPreviews(state: ToolState): Annotation[] {
     default:
       return [state.annotation];
   }
+}
+
+/** The annotation that a drag only translates: no handle reshapes it, and no magnifier or cable run follows it. */
+export function getSlidingAnnotation(state: ToolState): Annotation | undefined {
+  return state.status === 'dragging' && !state.handle && !state.focusPoint ? state.annotation : undefined;
+}
+
+/** How far the sliding annotation has moved, in page units. */
+export function getSlideOffset(state: ToolState): Point | undefined {
+  const annotation = getSlidingAnnotation(state);
+  const [preview] = getPreviews(state);
+  return annotation && preview && getOffset(getAnnotationBounds(annotation), getAnnotationBounds(preview));
 }
 
 /** The ids of the committed annotations that a preview stands in for. */
