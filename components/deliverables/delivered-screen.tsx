@@ -14,6 +14,7 @@ import { Typography } from '@/components/ui/typography';
 import { SPACING } from '@/constants/theme';
 import { useJobRecord } from '@/context/job-context';
 import { useCurrentTimestamp } from '@/hooks/use-current-timestamp';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useRatingPrompt } from '@/hooks/use-rating-prompt';
 import {
   describeFile,
@@ -64,6 +65,7 @@ function DeliverableDetails({
   const cover = useCoverImage(deliverable.pdfUri);
   const sharing = useShareDeliverable(deliverable);
   const requestRating = useRatingPrompt();
+  const isShortWindow = useIsShortWindow();
   const state = getDeliverableState(record, deliverable);
   const jobId = record.job.id;
 
@@ -102,13 +104,16 @@ function DeliverableDetails({
     <Screen
       footer={
         <ScreenFooter>
-          <ActionButton
-            label="Share PDF"
-            icon="export-variant"
-            isBusy={sharing.isRunning}
-            onPress={sharing.run}
-          />
-          <ActionButton label="View PDF" variant="secondary" onPress={openViewer} />
+          <View style={isShortWindow ? styles.buttonRow : styles.buttonColumn}>
+            <ActionButton
+              label="Share PDF"
+              icon="export-variant"
+              isBusy={sharing.isRunning}
+              onPress={sharing.run}
+              style={styles.button}
+            />
+            <ActionButton label="View PDF" variant="secondary" onPress={openViewer} style={styles.button} />
+          </View>
         </ScreenFooter>
       }
     >
@@ -118,7 +123,7 @@ function DeliverableDetails({
         )}
       </AppBar>
       <ScrollView contentContainerStyle={styles.content}>
-        <ReportCover cover={cover} hasCheck={state === 'current'} />
+        <ReportCover cover={cover} state={state} />
         <View style={styles.texts}>
           <Typography role="heading" variant="heading" isCentered>
             {TITLES[state]}
@@ -126,6 +131,11 @@ function DeliverableDetails({
           <Typography color="onSurfaceVariant" isCentered>
             {describeSigning(record, deliverable, currentTimestamp)}
           </Typography>
+          {state === 'outdated' && (
+            <Typography variant="secondary" weight="medium" color="warning" isCentered>
+              Later changes aren’t in this PDF.
+            </Typography>
+          )}
         </View>
         <Card style={styles.fileCard}>
           <IconTile icon="file-pdf-box" />
@@ -151,6 +161,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
+  buttonColumn: { gap: SPACING.sm },
+  buttonRow: { flexDirection: 'row-reverse', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1 },
   texts: { gap: SPACING.xs },
   fileCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
   fileTexts: { flex: 1 },

@@ -15,6 +15,9 @@ import { listReportImages } from '@/lib/report/report-images';
 import { estimateReportBytes, type ImageQuality } from '@/lib/report/report-size';
 import { buildTimeline } from '@/lib/timeline/build-timeline';
 
+/** The options stack where a row would wrap their labels. */
+const MIN_OPTION_WIDTH = 160;
+
 const OPTIONS: { quality: ImageQuality; label: string }[] = [
   { quality: 'full', label: 'Full quality' },
   { quality: 'email', label: 'Email size' },
@@ -80,13 +83,15 @@ export function ImageQualityPicker({ value, onChange }: ImageQualityPickerProps)
 
 const styles = StyleSheet.create({
   picker: { gap: 6 },
-  options: { flexDirection: 'row', gap: SPACING.sm },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   option: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: MIN_OPTION_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    padding: SPACING.sm,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
     borderWidth: 1.5,
     borderRadius: RADIUS.field,
   },

@@ -19,7 +19,9 @@ export function JobSummaryCard(): ReactElement {
   return (
     <RowCard>
       <View style={styles.summary}>
-        <Typography variant="cardTitle">{job.title}</Typography>
+        <Typography variant="cardTitle" numberOfLines={3}>
+          {job.title}
+        </Typography>
         {subtitle !== '' && (
           <Typography variant="secondary" color="onSurfaceVariant">
             {subtitle}

@@ -3,11 +3,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
-import { Icon } from '@/components/ui/icon';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { LightThemeScope } from '@/components/ui/paper-theme';
 import { Spinner } from '@/components/ui/spinner';
-import { DURATION_MS, FLOATING_SHADOW, INK_COLORS, PAGE_COLOR, RADIUS, SPACING } from '@/constants/theme';
+import {
+  DURATION_MS,
+  FLOATING_SHADOW,
+  INK_COLORS,
+  PAGE_COLOR,
+  RADIUS,
+  SPACING,
+  type ColorName,
+} from '@/constants/theme';
 import { useServices } from '@/context/services-context';
 import { useColors } from '@/hooks/use-colors';
+import type { DeliverableState } from '@/lib/deliverables/deliverable-labels';
 import { clamp } from '@/lib/geometry/points';
 import { getPaperSize } from '@/lib/report/page-layout';
 
@@ -17,10 +27,21 @@ import type { CoverImage } from './use-cover-image';
 const OTHER_CONTENT_HEIGHT = 430;
 const MIN_COVER_HEIGHT = 150;
 const MAX_COVER_WINDOW_FRACTION = 0.4;
-const CHECK_SIZE = 56;
+const BADGE_SIZE = 56;
 
-/** The report's first page as a sheet of paper, with a check mark while the job is Delivered. */
-export function ReportCover({ cover, hasCheck }: { cover: CoverImage; hasCheck: boolean }): ReactElement {
+interface Badge {
+  icon: IconName;
+  iconColor: ColorName;
+  backgroundColor: string;
+}
+
+const BADGES: Partial<Record<DeliverableState, Badge>> = {
+  current: { icon: 'check-bold', iconColor: 'onPrimary', backgroundColor: INK_COLORS.green },
+  outdated: { icon: 'exclamation-thick', iconColor: 'onSurface', backgroundColor: INK_COLORS.amber },
+};
+
+/** The report's first page as a sheet of paper, with a badge for its `state`. */
+export function ReportCover({ cover, state }: { cover: CoverImage; state: DeliverableState }): ReactElement {
   const colors = useColors();
   const { appInfo } = useServices();
   const windowHeight = useWindowDimensions().height;
@@ -30,6 +51,7 @@ export function ReportCover({ cover, hasCheck }: { cover: CoverImage; hasCheck: 
     windowHeight * MAX_COVER_WINDOW_FRACTION,
   );
   const pageSize = cover.status === 'ready' ? cover.image : getPaperSize(appInfo.regionCode);
+  const badge = BADGES[state];
   return (
     <View style={[styles.page, { height, width: (height * pageSize.width) / pageSize.height }]}>
       {cover.status === 'ready' && (
@@ -42,13 +64,15 @@ export function ReportCover({ cover, hasCheck }: { cover: CoverImage; hasCheck: 
         />
       )}
       {cover.status === 'loading' && <Spinner color="primary" accessibilityLabel="Opening the PDF" />}
-      {cover.status === 'failed' && <Icon name="file-pdf-box" color="primary" size={CHECK_SIZE} />}
-      {hasCheck && (
+      {cover.status === 'failed' && <Icon name="file-pdf-box" color="primary" size={BADGE_SIZE} />}
+      {badge && (
         <Animated.View
           entering={ZoomIn.duration(DURATION_MS.long)}
-          style={[styles.check, { borderColor: colors.background }]}
+          style={[styles.badge, { borderColor: colors.background, backgroundColor: badge.backgroundColor }]}
         >
-          <Icon name="check-bold" color="onPrimary" size={CHECK_SIZE / 2} />
+          <LightThemeScope>
+            <Icon name={badge.icon} color={badge.iconColor} size={BADGE_SIZE / 2} />
+          </LightThemeScope>
         </Animated.View>
       )}
     </View>
@@ -64,16 +88,15 @@ const styles = StyleSheet.create({
     backgroundColor: PAGE_COLOR,
     boxShadow: FLOATING_SHADOW,
   },
-  check: {
+  badge: {
     position: 'absolute',
     right: -SPACING.lg,
     bottom: -SPACING.lg,
-    width: CHECK_SIZE,
-    height: CHECK_SIZE,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 3,
     borderRadius: RADIUS.round,
-    backgroundColor: INK_COLORS.green,
   },
 });

@@ -2,8 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TaskCheck } from '@/components/tasks/task-check';
 import { useCardRowStyle } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
 import { Typography } from '@/components/ui/typography';
 import { SIZE, SPACING } from '@/constants/theme';
 import { useJobRecord } from '@/context/job-context';
@@ -37,7 +37,8 @@ function ReviewTaskRow({
   const rowStyle = useCardRowStyle(isFirst, isLast);
   return (
     <View accessible style={[styles.row, rowStyle]}>
-      <Icon name={task.done ? 'check-circle' : 'circle-outline'} color={task.done ? 'success' : 'outline'} />
+      {/* The key keeps a recycled row from animating between two tasks. */}
+      <TaskCheck key={task.id} isDone={task.done} />
       <View style={styles.texts}>
         <Typography>{task.text}</Typography>
         {task.doneAt === undefined ? (

@@ -29,7 +29,7 @@ export function SignOffNotices({ onPendingNotesPress }: { onPendingNotesPress: (
         <Banner
           tone="error"
           icon="image-off-outline"
-          title="A picture is missing"
+          title="A photo or markup is missing"
           message={missingImagesMessage}
         />
       )}

@@ -25,7 +25,7 @@ import { SignOffForm } from './sign-off-form';
 import { SignOffNotices } from './sign-off-notices';
 import { useExport } from './use-export';
 
-const FAILURE_MESSAGE = 'Something went wrong while making it. Nothing in the job has changed.';
+const FAILURE_MESSAGE = 'Something went wrong. Nothing in the job has changed.';
 
 export function SignScreen(): ReactElement {
   const router = useRouter();
@@ -85,7 +85,7 @@ export function SignScreen(): ReactElement {
       />
       <ConfirmationSheet
         isOpen={failureSheet.isOpen}
-        title="The PDF wasn’t made"
+        title="The PDF wasn’t generated"
         message={`${failureSheet.subject} The signature is still on the pad.`}
         confirmLabel="Try again"
         cancelLabel="Close"

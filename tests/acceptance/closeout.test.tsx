@@ -199,7 +199,7 @@ describe('generating the PDF', () => {
     await advanceTime(10_000);
 
     expect(screen.getByRole('button', { name: 'Clear' })).toBeEnabled();
-    expect(screen.queryByText('The PDF wasn’t made')).toBeNull();
+    expect(screen.queryByText('The PDF wasn’t generated')).toBeNull();
     expect(await countDeliverables(services)).toBe(0);
   });
 

@@ -121,7 +121,7 @@ export const scenes: Scene[] = [
         ],
       },
     ],
-    prepare: (preview) => preview.waitForText('A picture is missing'),
+    prepare: (preview) => preview.waitForText('A photo or markup is missing'),
   },
   {
     ...signScene,
@@ -152,7 +152,7 @@ export const scenes: Scene[] = [
     settings: { freeSpace: 'none' },
     async prepare(preview) {
       await signAndGenerate(preview);
-      await preview.waitForText('The PDF wasn’t made');
+      await preview.waitForText('The PDF wasn’t generated');
     },
   },
   {
