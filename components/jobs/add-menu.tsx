@@ -29,7 +29,7 @@ export function AddMenu({ isOpen, onClose }: { isOpen: boolean; onClose: () => v
             onPress: () => router.navigate({ pathname: '/jobs/[jobId]/import-checklist', params: { jobId } }),
           },
           {
-            label: 'Photos from library',
+            label: 'Add photos from library',
             leading: <IconTile icon="image-multiple-outline" />,
             onPress: () =>
               router.navigate({ pathname: '/jobs/[jobId]/photos', params: { jobId, source: 'library' } }),

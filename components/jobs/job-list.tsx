@@ -11,6 +11,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { StateMessage } from '@/components/ui/state-message';
 import { SIZE, SPACING } from '@/constants/theme';
 import { useCurrentTimestamp } from '@/hooks/use-current-timestamp';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useJobsState } from '@/hooks/use-jobs-state';
 import { filterJobs, searchJobs, sortJobs, type StatusFilter } from '@/lib/jobs/job-list';
 import type { JobSummary } from '@/lib/storage/schemas/job-summary';
@@ -26,6 +27,7 @@ export function JobList(): ReactElement {
   const router = useRouter();
   const currentTimestamp = useCurrentTimestamp();
   const bottomPadding = useBottomPadding();
+  const isShortWindow = useIsShortWindow();
   const listRef = useRef<FlashListRef<JobSummary>>(null);
   const [query, setQuery] = useState('');
   const [statusFilter, setStatusFilter] = useState<StatusFilter>('all');
@@ -65,7 +67,7 @@ export function JobList(): ReactElement {
       </ChipRow>
       {visibleJobs.length === 0 && sortedJobs.length > 0 ? (
         <StateMessage
-          icon="magnify"
+          icon={isShortWindow ? undefined : 'magnify'}
           tone="neutral"
           title="No matching jobs"
           message={

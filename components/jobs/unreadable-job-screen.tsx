@@ -38,7 +38,7 @@ export function UnreadableJobScreen({
       <AppBar />
       <StateMessage icon="file-alert-outline" tone="warning" title={title} message={message}>
         <ActionButton label="Back to Jobs" onPress={goBack} />
-        <ActionButton label="Delete it" variant="text" onPress={deleteSheet.open} />
+        <ActionButton label="Delete job" variant="text" onPress={deleteSheet.open} />
       </StateMessage>
       <DeleteJobSheet jobId={jobId} isOpen={deleteSheet.isOpen} onClose={deleteSheet.close} />
     </Screen>

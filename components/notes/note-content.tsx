@@ -40,7 +40,6 @@ export function NoteContent({ capture, isReadOnly = false, onLongPress }: NoteCo
           accessibilityHint="Edits the note"
           onPress={() => editSheet.open(capture)}
           onLongPress={onLongPress}
-          style={capture.type === 'text' && styles.typedText}
         >
           <Typography numberOfLines={MAX_COLLAPSED_LINE_COUNT} style={styles.text}>
             {text}
@@ -73,5 +72,4 @@ function NoteTextSheet({ note, sheet }: { note: Note; sheet: SheetState<Note> })
 
 const styles = StyleSheet.create({
   text: { fontSize: 15, lineHeight: 21 },
-  typedText: { justifyContent: 'center' },
 });

@@ -23,7 +23,7 @@ export function TypedNoteSheet({ isOpen, onClose }: { isOpen: boolean; onClose: 
     <TextPromptSheet
       isOpen={isOpen}
       onClose={onClose}
-      title="Typed note"
+      title="New note"
       headerAction={<ActiveWorkItemChip />}
       label="Note"
       placeholder="What you did, found or changed"

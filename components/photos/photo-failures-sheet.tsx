@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/action-button';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { RowCard } from '@/components/ui/card';
+import { SheetMessage } from '@/components/ui/sheet-message';
 import { Typography } from '@/components/ui/typography';
 import { SPACING } from '@/constants/theme';
 import type { PhotoBatch } from '@/lib/photos/add-photos';
@@ -21,9 +22,9 @@ export function PhotoFailuresSheet({ isOpen, onClose, batch }: PhotoFailuresShee
   return (
     <BottomSheet isOpen={isOpen} title={getFailureTitle(batch)} onClose={onClose}>
       {savedCount > 0 && (
-        <Typography color="onSurfaceVariant">
+        <SheetMessage>
           {savedCount === 1 ? 'The other one is' : `The other ${savedCount} are`} saved.
-        </Typography>
+        </SheetMessage>
       )}
       <RowCard>
         {batch.failures.map(({ fileName, userMessage }, index) => (

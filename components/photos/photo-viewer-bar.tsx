@@ -49,14 +49,14 @@ export function PhotoViewerBar({
           </Typography>
         </View>
         <RoundButton
-          icon="chevron-left"
+          icon="arrow-left"
           accessibilityLabel="Previous photo"
           background="surfaceVariant"
           isDisabled={!onPrevious}
           onPress={() => onPrevious?.()}
         />
         <RoundButton
-          icon="chevron-right"
+          icon="arrow-right"
           accessibilityLabel="Next photo"
           background="surfaceVariant"
           isDisabled={!onNext}

@@ -13,7 +13,7 @@ export function SavingProgress({ batch }: { batch: PhotoBatch }): ReactElement {
     <StateMessage
       icon="image-multiple-outline"
       title={`Saving ${finishedCount + 1} of ${totalCount}`}
-      message="Tap Done to keep working. Saving carries on while Demarc is open."
+      message="Tap Done to keep working. Saving continues while Demarc is open."
     >
       <ProgressTrack
         progress={finishedCount / totalCount}

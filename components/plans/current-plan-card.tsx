@@ -29,7 +29,7 @@ export function FreePlanCard(): ReactElement {
       <ProgressTrack progress={openJobCount / MAX_FREE_OPEN_JOB_COUNT} accessibilityLabel={usageLabel} />
       <Typography variant="secondary" color="onSurfaceVariant">
         {isLimitReached
-          ? `The free plan holds ${MAX_FREE_OPEN_JOB_COUNT} open jobs. To start another, sign off a job or go Pro. `
+          ? `The free plan holds ${MAX_FREE_OPEN_JOB_COUNT} open jobs. To start another, deliver ${formatCount(openJobCount - MAX_FREE_OPEN_JOB_COUNT + 1, 'job')} or go Pro. `
           : 'Delivered jobs don’t count. '}
         Every tool is included on every plan.
       </Typography>

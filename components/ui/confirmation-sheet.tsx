@@ -5,7 +5,7 @@ import type { LeaveGuard } from '@/hooks/use-leave-guard';
 import { ActionButton } from './action-button';
 import { BottomSheet, type BottomSheetProps } from './bottom-sheet';
 import { playHaptic } from './haptics';
-import { Typography } from './typography';
+import { SheetMessage } from './sheet-message';
 
 interface ConfirmationSheetProps extends Pick<BottomSheetProps, 'isOpen' | 'onClose' | 'title'> {
   message: string;
@@ -33,7 +33,7 @@ export function ConfirmationSheet({
 
   return (
     <BottomSheet {...sheetProps}>
-      <Typography color="onSurfaceVariant">{message}</Typography>
+      <SheetMessage>{message}</SheetMessage>
       <ActionButton
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}

@@ -17,7 +17,6 @@ import { Typography } from './typography';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
-const MAX_SHEET_WIDTH = 560;
 
 export interface SheetPanelProps extends PropsWithChildren {
   isOpen: boolean;
@@ -128,7 +127,7 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1 },
   panel: {
     width: '100%',
-    maxWidth: MAX_SHEET_WIDTH,
+    maxWidth: SIZE.maxContentWidth,
     flexShrink: 1,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
@@ -147,7 +146,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.xl,
-    paddingVertical: SPACING.xs,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
   },
   title: { flexGrow: 1, flexShrink: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingTop: SPACING.xs },

@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.lg,
   },
   texts: { maxWidth: 320, gap: SPACING.sm },
-  actions: { minWidth: 180, gap: SPACING.xs, paddingTop: SPACING.xs },
+  actions: { minWidth: 240, gap: SPACING.xs, paddingTop: SPACING.xs },
 });

@@ -37,7 +37,8 @@ export function TextField({
   const colors = useColors();
   const backgroundColor = useCardColor();
   const [isFocused, setIsFocused] = useState(false);
-  const restingBorderColor = isFocused ? colors.primary : backgroundColor;
+  // Not `primary`, whose orange is hard to tell from the red of an error.
+  const restingBorderColor = isFocused ? colors.onSurfaceVariant : backgroundColor;
   const footnote = errorMessage ?? hint;
   useAnnouncement(errorMessage);
   return (
