@@ -87,7 +87,7 @@ export function ImportChecklistScreen(): ReactElement {
       const hasSelection = selectedRows.length > 0;
       return (
         <ActionButton
-          label={hasSelection ? `Add ${formatCount(selectedRows.length, 'task')}` : 'Tick the rows to add'}
+          label={hasSelection ? `Add ${formatCount(selectedRows.length, 'task')}` : 'Check the rows to add'}
           isDisabled={!hasSelection}
           isBusy={taskImport.isRunning}
           onPress={taskImport.run}
@@ -131,7 +131,7 @@ export function ImportChecklistScreen(): ReactElement {
         <FormScrollView>
           <TextField
             label="Checklist"
-            placeholder={'Mount and ground the rack\nLabel both ends of each drop\nCertify all drops'}
+            placeholder="Paste or type your list"
             hint="Each line becomes a task. Bullets and numbers are removed."
             errorMessage={pasteError}
             multiline
@@ -165,7 +165,7 @@ function FilePrompt({ errorMessage }: { errorMessage: string | undefined }): Rea
     <StateMessage
       icon="file-document-check-outline"
       title="Turn a list into tasks"
-      message="Choose a text, Markdown or CSV file. You can check every task before it’s added."
+      message="Choose a text, Markdown or CSV file. You can review every task before it’s added."
     />
   );
 }

@@ -79,7 +79,6 @@ export function SourceCard({ preview, onChangeSource, onChangeColumn }: SourceCa
             ...listColumnOptions(table).map(({ taskColumn, ...labels }) => ({
               ...labels,
               isSelected: taskColumn === table.taskColumn,
-              trailingIcon: taskColumn === table.taskColumn ? ('check' as const) : undefined,
               onPress: () =>
                 taskColumn !== table.taskColumn && requestChange(() => onChangeColumn(taskColumn)),
             })),
@@ -90,7 +89,7 @@ export function SourceCard({ preview, onChangeSource, onChangeColumn }: SourceCa
         isOpen={discardSheet.isOpen}
         onClose={discardSheet.close}
         title="Start the preview again?"
-        message="Your ticks, renames and order will be lost."
+        message="Your selection, renames and order will be lost."
         confirmLabel="Start again"
         cancelLabel="Keep editing"
         onConfirm={() => discardSheet.subject?.()}

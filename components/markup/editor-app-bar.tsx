@@ -26,12 +26,15 @@ export function EditorAppBar({ source, isSaving, onSave }: EditorAppBarProps): R
   const isRedoable = useEditorState(canRedo);
   const applyAction = useEditorAction();
   const isWideWindow = useWindowDimensions().width >= MIN_FULL_SUBTITLE_WIDTH;
+  const pageLabel = source.pageCount > 1 ? `Page ${source.pageIndex + 1}` : undefined;
+  // A narrow window has room for the page number, but only for the first letters of the name.
+  const title = isWideWindow ? source.name : (pageLabel ?? source.name);
   const subtitle = joinDetails([
-    source.pageCount > 1 && isWideWindow && `Page ${source.pageIndex + 1}`,
+    isWideWindow && pageLabel,
     annotationCount === 0 ? 'No marks' : formatCount(annotationCount, 'mark'),
   ]);
   return (
-    <AppBar navigationType="close" title={source.name} subtitle={isSaving ? 'Saving…' : subtitle}>
+    <AppBar navigationType="close" title={title} subtitle={isSaving ? 'Saving…' : subtitle}>
       <RoundButton
         icon="undo"
         accessibilityLabel="Undo"

@@ -55,7 +55,7 @@ export function LogoRow(): ReactElement {
         title="Logo"
         items={[
           {
-            label: 'Choose from photos',
+            label: 'Choose from library',
             icon: 'image-multiple-outline',
             onPress: () => logoChange.run('photos'),
           },

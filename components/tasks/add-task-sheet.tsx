@@ -40,8 +40,8 @@ export function AddTaskSheet({ isOpen, onClose, onAdded }: AddTaskSheetProps): R
         onClose();
       }}
       title="New task"
-      placeholder={addedCount === 0 ? 'Label both ends of each drop' : 'Next task'}
-      hint={addedMessage ?? 'Add as many as you need, one by one.'}
+      placeholder={addedCount === 0 ? 'What needs doing?' : 'Next task'}
+      hint={addedMessage ?? 'Add as many as you need.'}
       submitLabel="Add"
       staysOpen
       onSubmit={addTask}

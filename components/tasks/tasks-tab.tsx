@@ -132,7 +132,7 @@ function NoTasksMessage({ onAddTask }: { onAddTask: () => void }): ReactElement 
     <StateMessage
       icon={isShortWindow ? undefined : 'format-list-checks'}
       title="No tasks yet"
-      message="Tick off work as you go, and the PDF shows when it was done."
+      message="Check off work as you go, and the PDF shows when it was done."
     >
       <ActionButton
         label="Import checklist"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { LightThemeScope } from '@/components/ui/paper-theme';
 import { StoredImage } from '@/components/ui/stored-image';
 import { Touchable } from '@/components/ui/touchable';
 import { PAGE_COLOR, RADIUS } from '@/constants/theme';
@@ -27,12 +28,14 @@ export function CaptureImage({ capture, interaction, style }: CaptureImageProps)
       <StoredImage path={capture.thumbnailUri} accessibilityLabel={accessibilityLabel} style={styles.image} />
     ) : (
       // A markup fills the card's width, where the lines of its thumbnail would blur.
-      <StoredImage
-        path={capture.flattenedImage.uri}
-        contentFit="contain"
-        accessibilityLabel={accessibilityLabel}
-        style={[styles.image, styles.page, { borderColor: colors.outlineVariant }]}
-      />
+      <LightThemeScope>
+        <StoredImage
+          path={capture.flattenedImage.uri}
+          contentFit="contain"
+          accessibilityLabel={accessibilityLabel}
+          style={[styles.image, styles.page, { borderColor: colors.outlineVariant }]}
+        />
+      </LightThemeScope>
     );
   return (
     <View style={style}>

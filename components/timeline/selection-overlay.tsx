@@ -15,17 +15,17 @@ const CHECK_SIZE = 22;
 interface SelectionCheckProps {
   isSelected: boolean;
   /** A white ring on a tint, which shows on any photo. */
-  isOnImage?: boolean;
+  isOnPhoto?: boolean;
 }
 
-export function SelectionCheck({ isSelected, isOnImage = false }: SelectionCheckProps): ReactElement {
+export function SelectionCheck({ isSelected, isOnPhoto = false }: SelectionCheckProps): ReactElement {
   const colors = useColors();
   return (
     <View
       style={[
         styles.check,
         { borderColor: isSelected ? colors.primary : colors.outline },
-        isOnImage && { backgroundColor: colors.backdrop, borderColor: colors.onPrimary },
+        isOnPhoto && { backgroundColor: colors.backdrop, borderColor: colors.onPrimary },
         isSelected && { backgroundColor: colors.primary },
       ]}
     >
@@ -57,7 +57,7 @@ export function SelectionOverlay({ capture, interaction }: SelectionOverlayProps
         { borderColor: isSelected ? colors.primary : 'transparent' },
       ]}
     >
-      <SelectionCheck isSelected={isSelected} isOnImage={isOnImage} />
+      <SelectionCheck isSelected={isSelected} isOnPhoto={capture.type === 'photo'} />
     </Touchable>
   );
 }

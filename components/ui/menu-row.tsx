@@ -22,9 +22,10 @@ export interface MenuRowProps {
   leading?: ReactNode;
   /** The current setting, at the end of the row. */
   value?: string;
-  /** `chevron-right` for a row that opens something, `check` for the chosen option. */
+  /** `chevron-right` for a row that opens something. */
   trailingIcon?: IconName;
   variant?: keyof typeof LABEL_COLORS;
+  /** The chosen option, which defaults to the primary variant and a trailing check. */
   isSelected?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -36,9 +37,9 @@ export function MenuRow({
   icon,
   leading,
   value,
-  trailingIcon,
-  variant = 'default',
   isSelected,
+  trailingIcon = isSelected ? 'check' : undefined,
+  variant = isSelected ? 'primary' : 'default',
   style,
 }: MenuRowProps): ReactElement {
   const labelColor = LABEL_COLORS[variant];

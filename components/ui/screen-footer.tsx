@@ -37,5 +37,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.bottomBar,
     borderTopRightRadius: RADIUS.bottomBar,
     backgroundColor: DARK_COLORS.surface,
+    // In the dark theme, the cards that scroll under the bar have the same colour.
+    boxShadow: `0 -1px 0 ${DARK_COLORS.outlineVariant}`,
   },
 });

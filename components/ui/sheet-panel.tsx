@@ -69,7 +69,8 @@ export function SheetPanel({
       aria-hidden={!isOpen}
       style={[
         styles.overlay,
-        { paddingTop: insets.top + SPACING.sm, pointerEvents: isOpen ? 'auto' : 'none' },
+        { paddingTop: insets.top + SPACING.sm, paddingLeft: insets.left, paddingRight: insets.right },
+        { pointerEvents: isOpen ? 'auto' : 'none' },
       ]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]}>

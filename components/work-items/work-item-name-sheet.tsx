@@ -11,7 +11,7 @@ import { validateWorkItemName } from '@/lib/work-items/work-item-names';
 
 const NAME_FIELD_PROPS = {
   label: 'Name',
-  placeholder: 'IDF-2 rack',
+  placeholder: 'e.g. IDF-2 rack',
   autoCorrect: false,
   maxLength: MAX_WORK_ITEM_NAME_LENGTH,
   requiredMessage: 'Name the area or device.',
@@ -46,7 +46,7 @@ export function NewWorkItemSheet({
       {...sheetProps}
       {...NAME_FIELD_PROPS}
       title="New work item"
-      hint="An area or a device. It heads its photos and notes in the PDF."
+      hint="An area or a device. Its photos and notes are grouped in the PDF."
       submitLabel="Create"
       initialText={initialName}
       validateText={(name) => validateWorkItemName(record, name)}

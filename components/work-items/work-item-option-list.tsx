@@ -57,8 +57,6 @@ export function WorkItemOptionList({ options, onCreate }: WorkItemOptionListProp
               icon={item.icon}
               value={item.value}
               isSelected={item.isSelected}
-              variant={item.isSelected ? 'primary' : 'default'}
-              trailingIcon={item.isSelected ? 'check' : undefined}
               onPress={() => {
                 playHaptic('selection');
                 item.onPress();

@@ -49,8 +49,8 @@ export function WorkItemsTab(): ReactElement {
       />
       {record.workItems.length === 0 && (
         <Typography variant="secondary" color="onSurfaceVariant" style={styles.hint}>
-          A work item is an area or a device, such as “Rack A”. Photos and notes are filed to the active one,
-          and appear under its name in the PDF.
+          A work item is an area or a device, such as “Rack&nbsp;A”. Photos and notes are filed to the active
+          one, and appear under its name in the PDF.
         </Typography>
       )}
     </>

@@ -45,7 +45,7 @@ function getLengthNotice(selectedRows: readonly PreviewRow[]): PreviewNotice | u
   return {
     severity: 'error',
     title: `${formatCount(rowCount, 'task is', 'tasks are')} too long`,
-    message: `A task holds ${MAX_TASK_TEXT_LENGTH} characters. Edit or untick what’s marked, or tap here to shorten it.`,
+    message: `A task holds ${MAX_TASK_TEXT_LENGTH} characters. Edit or uncheck what’s marked, or tap here to shorten it.`,
     fix: shortenRows,
   };
 }
@@ -54,14 +54,14 @@ function getCountNotice(rows: readonly PreviewRow[], selectedCount: number): Pre
   const limitMessage = `One import adds up to ${formatInteger(MAX_IMPORTED_TASK_COUNT)} tasks.`;
   if (selectedCount > MAX_IMPORTED_TASK_COUNT) {
     const excessCount = selectedCount - MAX_IMPORTED_TASK_COUNT;
-    return { severity: 'error', title: `Untick ${formatCount(excessCount, 'task')}`, message: limitMessage };
+    return { severity: 'error', title: `Uncheck ${formatCount(excessCount, 'task')}`, message: limitMessage };
   }
   const taskRows = rows.filter(isTaskRow);
   if (taskRows.length <= MAX_IMPORTED_TASK_COUNT) return undefined;
   const rowCount = taskRows.filter((row) => !row.isSelected).length;
   return {
     severity: 'warning',
-    title: `${formatCount(rowCount, 'more task is', 'more tasks are')} not ticked`,
+    title: `${formatCount(rowCount, 'more task is', 'more tasks are')} not checked`,
     message: `${limitMessage} Import the rest from a second list.`,
   };
 }
@@ -99,7 +99,7 @@ function getTitleNotice({ guessedTitleCount }: TableDetails): PreviewNotice | un
   return {
     severity: 'warning',
     title: `${formatCount(guessedTitleCount, 'row at the top looks', 'rows at the top look')} like a title`,
-    message: 'Titles aren’t ticked. Tick any that is a task.',
+    message: 'Titles aren’t checked. Check any that is a task.',
   };
 }
 
@@ -124,7 +124,7 @@ function getNoTasksNotice(rows: readonly PreviewRow[]): PreviewNotice | undefine
   return {
     severity: 'warning',
     title: 'No tasks found',
-    message: 'The list has only headings or empty rows. Tick any row that is a task.',
+    message: 'The list has only headings or empty rows. Check any row that is a task.',
   };
 }
 
@@ -138,7 +138,7 @@ function getCheckboxNotice(
   return {
     severity: 'suggestion',
     title: 'Keep only the checkbox lines',
-    message: `Tap here to untick the ${formatCount(otherCount, 'line')} without a checkbox.`,
+    message: `Tap here to uncheck the ${formatCount(otherCount, 'line')} without a checkbox.`,
     fix: (latestRows) => selectRows(latestRows, isCheckboxRow),
   };
 }

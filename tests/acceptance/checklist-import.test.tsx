@@ -30,7 +30,7 @@ test('acceptance check 3: five lines, one blank and two with "- ", give four tas
   expect(taskNames).toEqual(['Mount', 'Terminate', 'Label', 'Certify']);
 });
 
-test('a ticked line of pasted text is imported as an open task', async () => {
+test('a checked line of pasted text is imported as an open task', async () => {
   const services = await openImport();
   await pressControl('Paste text', 'tab');
   await typeText('Checklist', '[x] Mount');
@@ -42,7 +42,7 @@ test('a ticked line of pasted text is imported as an open task', async () => {
   expect(tasks).toMatchObject([{ text: 'Mount', done: false, source: 'import' }]);
 });
 
-test('an unticked row is not imported', async () => {
+test('an unchecked row is not imported', async () => {
   const services = await previewFile('checklist.txt', 'Mount\nLabel');
 
   await pressControl('Mount', 'checkbox');

@@ -104,7 +104,7 @@ describe('A missing technician name', () => {
 
 describe('The logo', () => {
   test.each([
-    ['Choose from photos', (services) => services.photoPicker.queuedPhotos],
+    ['Choose from library', (services) => services.photoPicker.queuedPhotos],
     ['Choose a file', (services) => services.documentPicker.queuedFiles],
   ])('"%s" puts the logo in the preview', async (itemLabel, getQueue) => {
     getQueue(await openSettings()).push(LOGO_FILE);
@@ -130,7 +130,7 @@ describe('The logo', () => {
     photoPicker.queuedPhotos.push(LOGO_FILE);
 
     await pressControl('Logo, Add');
-    await pressControl('Choose from photos');
+    await pressControl('Choose from library');
 
     expect(screen.getByText(/That logo wasn’t saved/)).toBeOnTheScreen();
   });
@@ -139,7 +139,7 @@ describe('The logo', () => {
     await openSettings({ settings: { photoLibrary: 'denied' } });
 
     await pressControl('Logo, Add');
-    await pressControl('Choose from photos');
+    await pressControl('Choose from library');
 
     expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
   });

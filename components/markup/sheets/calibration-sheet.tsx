@@ -43,7 +43,7 @@ export function CalibrationSheet({ sheet }: { sheet: SheetState<CalibrationLine>
       }}
       title="How long is it?"
       label="Real length"
-      placeholder={unitSystem === 'imperial' ? '12 ft 6 in' : '3.8 m'}
+      placeholder={unitSystem === 'imperial' ? 'e.g. 12 ft 6 in' : 'e.g. 3.8 m'}
       hint={`Like ${EXAMPLES}. A number alone is in ${unitSystem === 'imperial' ? 'feet' : 'meters'}.`}
       autoCapitalize="none"
       autoCorrect={false}

@@ -29,7 +29,7 @@ export function TextSheet({ sheet, onPreview }: TextSheetProps): ReactElement | 
       }}
       title={isNew ? 'Add text' : 'Edit text'}
       label="Text on the drawing"
-      placeholder="Moved 3 ft: duct in the way"
+      placeholder="e.g. Moved 3 ft: duct in the way"
       multiline
       initialText={annotation.text}
       maxLength={MAX_TEXT_LENGTH}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/components/ui/action-button';
 import { BottomSheet, type BottomSheetProps } from '@/components/ui/bottom-sheet';
-import { Typography } from '@/components/ui/typography';
+import { SheetMessage } from '@/components/ui/sheet-message';
 
 interface UnsavedMarkupSheetProps extends Pick<BottomSheetProps, 'isOpen' | 'onClose'> {
   isSaving: boolean;
@@ -18,9 +18,9 @@ export function UnsavedMarkupSheet({
 }: UnsavedMarkupSheetProps): ReactElement {
   return (
     <BottomSheet {...sheetProps} title="Save your changes?">
-      <Typography color="onSurfaceVariant">
+      <SheetMessage>
         Only saved marks show in the timeline and the PDF. Photos you took are kept either way.
-      </Typography>
+      </SheetMessage>
       <ActionButton label="Save" isBusy={isSaving} onPress={onSave} />
       <ActionButton label="Discard" variant="danger" isDisabled={isSaving} onPress={onDiscard} />
       <ActionButton

@@ -91,6 +91,6 @@ export const scenes: Scene[] = [
     `# Rack\n${LONG_TEXT}\n- [ ] Ground the caf\ufffd rack\n- [ ] Label drops`,
     /too long/,
   ),
-  createFileScene('import-over-limit', 'drops.txt', MANY_TEXTS.join('\n'), /not ticked/),
+  createFileScene('import-over-limit', 'drops.txt', MANY_TEXTS.join('\n'), /not checked/),
   createFileScene('import-refused', 'checklist.xlsx', 'PK\x03\x04\0', /Excel/),
 ];

@@ -34,11 +34,11 @@ test('only the first 500 tasks are selected, and a heading does not count', () =
 });
 
 test('a notice counts the tasks past the first 500', () => {
-  assert.deepEqual(getNoticeTitles(createRows(LONG_LIST)), ['warning: 120 more tasks are not ticked']);
+  assert.deepEqual(getNoticeTitles(createRows(LONG_LIST)), ['warning: 120 more tasks are not checked']);
 });
 
 test('selecting a 501st row blocks the import', () => {
-  assert.deepEqual(getNoticeTitles(toggleRow(createRows(LONG_LIST), '500')), ['error: Untick 1 task']);
+  assert.deepEqual(getNoticeTitles(toggleRow(createRows(LONG_LIST), '500')), ['error: Uncheck 1 task']);
 });
 
 test('a row of 201 characters blocks the import', () => {
