@@ -45,6 +45,7 @@ export function SelectionOverlay({ capture, interaction }: SelectionOverlayProps
   if (!interaction?.selectedIds) return null;
   const isSelected = interaction.selectedIds.has(capture.id);
   const isOnImage = capture.type === 'photo' || capture.type === 'markup';
+  const isOnPhoto = capture.type === 'markup' ? capture.source.type === 'image' : capture.type === 'photo';
   return (
     <Touchable
       role="checkbox"
@@ -57,7 +58,7 @@ export function SelectionOverlay({ capture, interaction }: SelectionOverlayProps
         { borderColor: isSelected ? colors.primary : 'transparent' },
       ]}
     >
-      <SelectionCheck isSelected={isSelected} isOnPhoto={capture.type === 'photo'} />
+      <SelectionCheck isSelected={isSelected} isOnPhoto={isOnPhoto} />
     </Touchable>
   );
 }

@@ -29,7 +29,9 @@ export function describeSigning(
   currentTimestamp: string,
 ): string {
   const { signerName, signedAt } = getSignature(record, deliverable);
-  return `Signed by ${signerName} ${formatTimePhrase(signedAt, currentTimestamp)}`;
+  // No-break spaces keep the time on one line after a long name.
+  const timePhrase = formatTimePhrase(signedAt, currentTimestamp).replace(/ /g, '\u00A0');
+  return `Signed by ${signerName} ${timePhrase}`;
 }
 
 /** `11 pages · 6.2 MB` */
