@@ -40,8 +40,7 @@
         display: flex !important;
         visibility: hidden;
       }
-      /* A phone composites the moving page, and each Svg on it, as a bitmap of its own. */
-      [data-testid='page-viewport'] [role='img'] > div,
+      /* A phone composites each Svg on the page as a bitmap of its own. */
       [data-testid='page-viewport'] [role='img'] div[aria-hidden] {
         will-change: transform;
         contain: layout size;
