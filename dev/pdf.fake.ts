@@ -2,7 +2,7 @@ import { ParseSpeeds, PDFDocument } from '@cantoo/pdf-lib';
 
 import type { Size } from '@/lib/geometry/types';
 import type { FileStorage } from '@/lib/services/file-storage';
-import { PdfError, type PdfRenderer } from '@/lib/services/pdf-renderer';
+import { PdfError, type PdfPageInfo, type PdfRenderer } from '@/lib/services/pdf-renderer';
 import type { Printer } from '@/lib/services/printer';
 
 import type { FakeSettings } from './fake-settings';
@@ -27,16 +27,17 @@ export function createFakePdfRenderer(
   files: FileStorage,
   writeTemporaryFile: WriteTemporaryFile,
 ): PdfRenderer {
-  async function getPageSizes(uri: string, password?: string): Promise<Size[]> {
+  async function getPageInfo(uri: string, pageIndex: number, password?: string): Promise<PdfPageInfo> {
     try {
       const pdf = await PDFDocument.load(await files.readBytes(uri), {
         password,
         parseSpeed: ParseSpeeds.Fastest,
       });
-      return pdf.getPages().map((page) => {
-        const { width, height } = page.getCropBox();
-        return page.getRotation().angle % 180 === 0 ? { width, height } : { width: height, height: width };
-      });
+      const page = pdf.getPage(pageIndex);
+      const { width, height } = page.getCropBox();
+      const size =
+        page.getRotation().angle % 180 === 0 ? { width, height } : { width: height, height: width };
+      return { size, pageCount: pdf.getPageCount() };
     } catch (error) {
       const isLocked = password !== undefined || /encrypted/.test(String(error));
       throw new PdfError(isLocked ? 'locked' : 'damaged', { cause: error });
@@ -44,9 +45,9 @@ export function createFakePdfRenderer(
   }
 
   return {
-    getPageSizes,
-    async renderRegion({ uri, password, region, widthPx }) {
-      await getPageSizes(uri, password);
+    getPageInfo,
+    async renderRegion({ uri, pageIndex, password, region, widthPx }) {
+      await getPageInfo(uri, pageIndex, password);
       return writeFakeImage(
         { width: widthPx, height: (widthPx * region.height) / region.width },
         writeTemporaryFile,

@@ -29,12 +29,11 @@ export function useCoverImage(pdfPath: string): CoverImage {
 }
 
 async function renderFirstPage(pdfRenderer: PdfRenderer, uri: string): Promise<RenderedImage> {
-  const [pageSize] = await pdfRenderer.getPageSizes(uri);
-  if (!pageSize) throw new PdfError('damaged');
+  const { size } = await pdfRenderer.getPageInfo(uri, 0);
   return pdfRenderer.renderRegion({
     uri,
     pageIndex: 0,
-    region: { x: 0, y: 0, ...pageSize },
+    region: { x: 0, y: 0, ...size },
     widthPx: COVER_WIDTH_PX,
   });
 }

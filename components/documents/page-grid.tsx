@@ -9,22 +9,22 @@ import { useBottomPadding } from '@/components/ui/screen';
 import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
 import { useFileCleanup } from '@/components/viewport/use-page-images';
-import { MAX_THUMBNAIL_SIDE_PX } from '@/constants/limits';
 import { PAGE_COLOR, RADIUS, SPACING } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
 import { useColors } from '@/hooks/use-colors';
+import type { OpenedSource } from '@/lib/documents/open-source-file';
 import {
   createPageImageQueue,
-  requestPageImage,
+  requestPageThumbnail,
   type PageImageQueue,
 } from '@/lib/documents/request-page-image';
-import { getPageRect, getPixelDensity, type PageImage, type SourcePage } from '@/lib/documents/source-page';
+import type { PageImage } from '@/lib/documents/source-page';
 
 const MIN_COLUMN_COUNT = 2;
 const MIN_COLUMN_WIDTH = 180;
 
 interface PageGridProps {
-  pages: readonly SourcePage[];
+  source: OpenedSource;
   /** The page that the grid opens at and outlines. */
   currentPageIndex?: number;
   markedPageIndexes: readonly number[];
@@ -33,7 +33,7 @@ interface PageGridProps {
 
 /** Thumbnails are rendered as their cells appear, and deleted when the grid closes. */
 export function PageGrid({
-  pages,
+  source,
   currentPageIndex,
   markedPageIndexes,
   onSelect,
@@ -43,17 +43,19 @@ export function PageGrid({
   const [queue] = useState(createPageImageQueue);
   const [thumbnails, setThumbnails] = useState<Record<number, PageImage>>({});
   useFileCleanup(Object.values(thumbnails));
+  const pageIndexes = Array.from({ length: source.pageCount }, (_, pageIndex) => pageIndex);
 
   return (
     <FlashList
-      data={pages}
+      data={pageIndexes}
       numColumns={columnCount}
       initialScrollIndex={currentPageIndex}
-      keyExtractor={({ pageIndex }) => String(pageIndex)}
+      keyExtractor={String}
       contentContainerStyle={{ paddingHorizontal: SPACING.lg - CELL_PADDING, paddingBottom }}
-      renderItem={({ item: page, index }) => (
+      renderItem={({ index }) => (
         <PageCell
-          page={page}
+          source={source}
+          pageIndex={index}
           queue={queue}
           thumbnail={thumbnails[index]}
           isCurrent={index === currentPageIndex}
@@ -67,7 +69,8 @@ export function PageGrid({
 }
 
 interface PageCellProps {
-  page: SourcePage;
+  source: OpenedSource;
+  pageIndex: number;
   queue: PageImageQueue;
   thumbnail: PageImage | undefined;
   isCurrent: boolean;
@@ -77,7 +80,8 @@ interface PageCellProps {
 }
 
 function PageCell({
-  page,
+  source,
+  pageIndex,
   queue,
   thumbnail,
   isCurrent,
@@ -87,22 +91,22 @@ function PageCell({
 }: PageCellProps): ReactElement {
   const services = useServices();
   const colors = useColors();
-  const [failedPage, setFailedPage] = useState<SourcePage>();
+  const [failedPageIndex, setFailedPageIndex] = useState<number>();
   const storeThumbnail = useEffectEvent(onRender);
 
   useEffect(() => {
     if (thumbnail) return;
-    return requestPageImage(services, queue, {
-      page,
-      rect: getPageRect(page),
-      pixelDensity: getPixelDensity(page.size, MAX_THUMBNAIL_SIDE_PX),
+    return requestPageThumbnail(services, queue, {
+      source,
+      pageIndex,
       onRender: (image) => storeThumbnail(image),
-      onError: () => setFailedPage(page),
+      onError: () => setFailedPageIndex(pageIndex),
     });
-  }, [services, queue, page, thumbnail]);
+  }, [services, queue, source, pageIndex, thumbnail]);
 
-  const label = `Page ${page.pageIndex + 1}`;
-  const { width, height } = page.size;
+  const label = `Page ${pageIndex + 1}`;
+  // A page's own size arrives with its thumbnail.
+  const { width, height } = thumbnail?.rect ?? source.firstPage.size;
   const toPercentage = (side: number): `${number}%` => `${(100 * side) / Math.max(width, height)}%`;
   return (
     <View style={styles.cell}>
@@ -136,7 +140,7 @@ function PageCell({
                 style={StyleSheet.absoluteFill}
               />
             )}
-            {!thumbnail && failedPage === page && <Icon name="image-off-outline" color="outline" />}
+            {!thumbnail && failedPageIndex === pageIndex && <Icon name="image-off-outline" color="outline" />}
           </View>
         </View>
         <View style={styles.caption}>

@@ -5,22 +5,22 @@ import { AppBar } from '@/components/ui/app-bar';
 import { RoundButton } from '@/components/ui/round-button';
 import { Screen } from '@/components/ui/screen';
 import { BottomBar } from '@/components/ui/screen-footer';
-import { PageViewport } from '@/components/viewport/page-viewport';
 import { RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useAndroidBackButton } from '@/hooks/use-android-back-button';
 import { useDisabledSwipeBack } from '@/hooks/use-disabled-swipe-back';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
-import type { SourcePage } from '@/lib/documents/source-page';
+import type { OpenedSource } from '@/lib/documents/open-source-file';
 import { formatCount } from '@/lib/format/format-count';
 import { clamp } from '@/lib/geometry/points';
 
 import { PageGrid } from './page-grid';
+import { SourcePageViewport } from './source-page-viewport';
 
 interface PageViewerProps {
   title: string;
   /** Shown for a file of one page. */
   subtitle: string;
-  pages: readonly SourcePage[];
+  source: OpenedSource;
   markedPageIndexes?: readonly number[];
   /** The main button, which should be compact. */
   renderAction: (pageIndex: number) => ReactNode;
@@ -31,7 +31,7 @@ interface PageViewerProps {
 export function PageViewer({
   title,
   subtitle,
-  pages,
+  source,
   markedPageIndexes = [],
   renderAction,
   sheets,
@@ -44,22 +44,22 @@ export function PageViewer({
   useDisabledSwipeBack();
   useAndroidBackButton(isGridOpen, () => setIsGridOpen(false));
 
-  const page = pages[pageIndex];
-  const hasSeveralPages = pages.length > 1;
-  const pageLabel = `Page ${pageIndex + 1} of ${pages.length}`;
-  const turnPage = (step: number): void => setPageIndex((index) => clamp(index + step, 0, pages.length - 1));
+  const { pageCount } = source;
+  const hasSeveralPages = pageCount > 1;
+  const pageLabel = `Page ${pageIndex + 1} of ${pageCount}`;
+  const turnPage = (step: number): void => setPageIndex((index) => clamp(index + step, 0, pageCount - 1));
 
   if (isGridOpen) {
     return (
       <Screen isFullWidth>
         <AppBar
           title={title}
-          subtitle={formatCount(pages.length, 'page')}
+          subtitle={formatCount(pageCount, 'page')}
           navigationType="close"
           onNavigate={() => setIsGridOpen(false)}
         />
         <PageGrid
-          pages={pages}
+          source={source}
           currentPageIndex={pageIndex}
           markedPageIndexes={markedPageIndexes}
           onSelect={(selectedIndex) => {
@@ -87,7 +87,7 @@ export function PageViewer({
             icon="arrow-right"
             accessibilityLabel="Next page"
             background={buttonBackground}
-            isDisabled={pageIndex === pages.length - 1}
+            isDisabled={pageIndex === pageCount - 1}
             onPress={() => turnPage(1)}
           />
         </>
@@ -114,14 +114,14 @@ export function PageViewer({
         {isPhoneLandscape && controls}
       </AppBar>
       <View style={[styles.page, !isPhoneLandscape && styles.pageUnderBar]}>
-        {page && (
-          <PageViewport
-            page={page}
-            label={hasSeveralPages ? `${title}, ${pageLabel}` : title}
-            insets={{ bottom: isPhoneLandscape ? 0 : RADIUS.bottomBar }}
-            onSwipe={(direction) => turnPage(direction === 'next' ? 1 : -1)}
-          />
-        )}
+        <SourcePageViewport
+          key={pageIndex}
+          source={source}
+          pageIndex={pageIndex}
+          label={hasSeveralPages ? `${title}, ${pageLabel}` : title}
+          insets={{ bottom: isPhoneLandscape ? 0 : RADIUS.bottomBar }}
+          onSwipe={(direction) => turnPage(direction === 'next' ? 1 : -1)}
+        />
       </View>
       {sheets}
     </Screen>

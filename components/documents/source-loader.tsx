@@ -1,8 +1,12 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { useServices } from '@/context/services-context';
-import { openSourceFile, type OpenSourceResult, type SourceFile } from '@/lib/documents/open-source-file';
-import type { SourcePage } from '@/lib/documents/source-page';
+import {
+  openSourceFile,
+  type OpenedSource,
+  type OpenSourceResult,
+  type SourceFile,
+} from '@/lib/documents/open-source-file';
 
 import { PasswordPrompt } from './password-prompt';
 import { SourceFailureScreen, SourceLoadingScreen } from './source-screens';
@@ -21,8 +25,8 @@ const FAILURE_TEXTS = {
 interface SourceLoaderProps {
   file: SourceFile;
   title: string;
-  /** Returns a Screen. `pages` is not empty, and keeps its identity. */
-  renderScreen: (pages: SourcePage[]) => ReactNode;
+  /** Returns a Screen. `source` keeps its identity. */
+  renderScreen: (source: OpenedSource) => ReactNode;
   /** The next step when the file is missing or damaged. */
   failureAction?: ReactNode;
 }
@@ -52,7 +56,7 @@ function FileLoader({
   }
 
   if (result === undefined) return <SourceLoadingScreen title={title} />;
-  if (result.status === 'ready') return renderScreen(result.pages);
+  if (result.status === 'ready') return renderScreen(result.source);
   if (result.status === 'locked') return <PasswordPrompt title={title} onSubmit={unlockFile} />;
   return (
     <SourceFailureScreen title={title} {...FAILURE_TEXTS[result.status]}>

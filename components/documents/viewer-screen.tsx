@@ -38,11 +38,11 @@ function DocumentViewer({ jobDocument }: { jobDocument: JobDocument }): ReactEle
     <SourceLoader
       file={getDocumentFile(jobDocument)}
       title={title}
-      renderScreen={(pages) => (
+      renderScreen={(source) => (
         <PageViewer
           title={title}
           subtitle={DOCUMENT_KIND_LABELS[jobDocument.kind]}
-          pages={pages}
+          source={source}
           markedPageIndexes={listMarkedPageIndexes(jobDocument.id)}
           sheets={sheet}
           renderAction={(pageIndex) => (
@@ -68,11 +68,11 @@ function DeliverableViewer({ deliverable }: { deliverable: Deliverable }): React
     <SourceLoader
       file={{ type: 'pdf', path: deliverable.pdfUri }}
       title={REPORT_TITLE}
-      renderScreen={(pages) => (
+      renderScreen={(source) => (
         <PageViewer
           title={REPORT_TITLE}
           subtitle={formatDateTime(deliverable.createdAt)}
-          pages={pages}
+          source={source}
           renderAction={() => (
             <ActionButton label="Share PDF" icon="export-variant" size="compact" onPress={sharing.run} />
           )}

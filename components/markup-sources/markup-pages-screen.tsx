@@ -22,11 +22,14 @@ export function MarkupPagesScreen({ documentId }: { documentId: string }): React
     <SourceLoader
       file={getDocumentFile(jobDocument)}
       title={title}
-      renderScreen={(pages) => (
+      renderScreen={(source) => (
         <Screen isFullWidth>
-          <AppBar title="Choose a page" subtitle={joinDetails([formatCount(pages.length, 'page'), title])} />
+          <AppBar
+            title="Choose a page"
+            subtitle={joinDetails([formatCount(source.pageCount, 'page'), title])}
+          />
           <PageGrid
-            pages={pages}
+            source={source}
             markedPageIndexes={listMarkedPageIndexes(documentId)}
             onSelect={(pageIndex) => markUpPage(documentId, pageIndex)}
           />

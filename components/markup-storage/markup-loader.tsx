@@ -9,7 +9,7 @@ import { useSnackbar } from '@/context/snackbar-context';
 import { useEditJob } from '@/hooks/use-edit-job';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useLandscape } from '@/hooks/use-landscape';
-import type { SourcePage } from '@/lib/documents/source-page';
+import type { OpenedSource } from '@/lib/documents/open-source-file';
 import { loadMarkup, type LoadedMarkup, type LoadMarkupResult } from '@/lib/markup-storage/load-markup';
 import { removeMarkupDraft } from '@/lib/markup-storage/markup-drafts';
 import { findMarkupOrigin, type MarkupOrigin, type MarkupRequest } from '@/lib/markup-storage/markup-target';
@@ -48,27 +48,27 @@ function OriginLoader({ renderEditor, ...request }: MarkupLoaderProps): ReactEle
       file={{ type: origin.source.type, path: origin.source.uri }}
       title={origin.source.name}
       failureAction={<DiscardDraftButton origin={origin} />}
-      renderScreen={(pages) => <ContentLoader origin={origin} pages={pages} renderEditor={renderEditor} />}
+      renderScreen={(source) => <ContentLoader origin={origin} source={source} renderEditor={renderEditor} />}
     />
   );
 }
 
 interface ContentLoaderProps extends Pick<MarkupLoaderProps, 'renderEditor'> {
   origin: MarkupOrigin;
-  pages: SourcePage[];
+  source: OpenedSource;
 }
 
-function ContentLoader({ origin, pages, renderEditor }: ContentLoaderProps): ReactNode {
-  const { files } = useServices();
+function ContentLoader({ origin, source, renderEditor }: ContentLoaderProps): ReactNode {
+  const services = useServices();
   const { showSnackbar } = useSnackbar();
   const [result, setResult] = useState<LoadMarkupResult>();
 
   useEffect(() => {
-    void loadMarkup(files, origin, pages).then((loaded) => {
+    void loadMarkup(services, origin, source).then((loaded) => {
       setResult(loaded);
       if (loaded.status === 'ready' && origin.isDraft) showSnackbar('Unsaved marks restored');
     });
-  }, [files, origin, pages, showSnackbar]);
+  }, [services, origin, source, showSnackbar]);
 
   if (result === undefined) return <SourceLoadingScreen title={origin.source.name} />;
   if (result.status === 'ready') return renderEditor(result.markup);

@@ -2,24 +2,26 @@ import pLimit from 'p-limit';
 
 import { MAX_BITMAP_SIDE_PX } from '@/constants/limits';
 import { PAGE_COLOR } from '@/constants/theme';
-import type { Size } from '@/lib/geometry/types';
 import type { RenderedImage } from '@/lib/services/images';
-import type { PdfRegionRequest, PdfRenderer } from '@/lib/services/pdf-renderer';
+import {
+  PdfError,
+  type PdfPageInfo,
+  type PdfRegionRequest,
+  type PdfRenderer,
+} from '@/lib/services/pdf-renderer';
 
 import { createCanvasContext, writeCanvasToFile } from './canvas';
 import { openPdfDocument } from './pdf-documents';
 
 const JPEG_QUALITY = 0.92;
 
-async function getPageSizes(uri: string, password?: string): Promise<Size[]> {
+async function getPageInfo(uri: string, pageIndex: number, password?: string): Promise<PdfPageInfo> {
   const pdfDocument = await openPdfDocument(uri, password);
-  const pages = await Promise.all(
-    Array.from({ length: pdfDocument.numPages }, (_, pageIndex) => pdfDocument.getPage(pageIndex + 1)),
-  );
-  return pages.map((page) => {
-    const { width, height } = page.getViewport({ scale: 1 });
-    return { width, height };
+  const page = await pdfDocument.getPage(pageIndex + 1).catch((error: unknown) => {
+    throw new PdfError('damaged', { cause: error });
   });
+  const { width, height } = page.getViewport({ scale: 1 });
+  return { size: { width, height }, pageCount: pdfDocument.numPages };
 }
 
 async function renderRegion(request: PdfRegionRequest): Promise<RenderedImage> {
@@ -36,7 +38,7 @@ async function renderRegion(request: PdfRegionRequest): Promise<RenderedImage> {
 export function createBrowserPdfRenderer(): PdfRenderer {
   const enqueue = pLimit(1);
   return {
-    getPageSizes: (uri, password) => enqueue(getPageSizes, uri, password),
+    getPageInfo: (uri, pageIndex, password) => enqueue(getPageInfo, uri, pageIndex, password),
     renderRegion: (request) => enqueue(renderRegion, request),
   };
 }

@@ -17,8 +17,8 @@ async function showShareDialog(
   fileName: string,
 ): Promise<void> {
   const file = await readFile(uri);
-  const pageSizes = await pdfRenderer.getPageSizes(uri);
-  const region = { x: 0, y: 0, width: 1, height: 1, ...pageSizes[0] };
+  const { size, pageCount } = await pdfRenderer.getPageInfo(uri, 0);
+  const region = { x: 0, y: 0, ...size };
   const thumbnail = await pdfRenderer.renderRegion({
     uri,
     pageIndex: 0,
@@ -26,7 +26,7 @@ async function showShareDialog(
     widthPx: THUMBNAIL_WIDTH_PX,
   });
   const downloadUrl = URL.createObjectURL(file);
-  const details = `PDF · ${formatCount(pageSizes.length, 'page')} · ${formatBytes(file.size)}`;
+  const details = `PDF · ${formatCount(pageCount, 'page')} · ${formatBytes(file.size)}`;
 
   const dialog = createElement('dialog', { className: 'share-sheet', ariaLabel: 'Share' }, [
     createElement('img', { src: thumbnail.uri, alt: 'First page' }),

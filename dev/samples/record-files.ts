@@ -38,11 +38,11 @@ export function createFileGenerators(
 
   async function renderFirstPage(pdfBytes: Uint8Array, widthPx: number): Promise<Uint8Array> {
     const uri = await services.writeTemporaryFile('pdf', pdfBytes);
-    const [pageSize = FLOOR_PLAN_PAGE_SIZE] = await services.pdfRenderer.getPageSizes(uri);
+    const { size } = await services.pdfRenderer.getPageInfo(uri, 0);
     const image = await services.pdfRenderer.renderRegion({
       uri,
       pageIndex: 0,
-      region: { x: 0, y: 0, ...pageSize },
+      region: { x: 0, y: 0, ...size },
       widthPx,
     });
     return services.files.readBytes(image.uri);

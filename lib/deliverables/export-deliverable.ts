@@ -135,9 +135,9 @@ async function verifyPdf(
   uri: string,
   expectedPageCount: number,
 ): Promise<number> {
-  const pageCount = (await pdfRenderer.getPageSizes(uri)).length;
+  const { pageCount } = await pdfRenderer.getPageInfo(uri, 0);
   const bytes = await files.getFileSize(uri);
-  if (pageCount === 0 || pageCount !== expectedPageCount || !bytes) {
+  if (pageCount !== expectedPageCount || !bytes) {
     throw new Error(
       `the PDF has pageCount ${pageCount} and ${bytes} bytes, expected ${expectedPageCount} pages`,
     );

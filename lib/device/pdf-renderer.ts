@@ -13,8 +13,12 @@ export function createDevicePdfRenderer(): PdfRenderer {
   // Each render allocates a bitmap of up to 64 MB.
   const enqueue = pLimit(1);
   return {
-    getPageSizes: (uri, password) =>
-      enqueue(() => PdfRendererModule.getPageSizes(uri, password ?? '').catch(throwPdfError)),
+    async getPageInfo(uri, pageIndex, password = '') {
+      const { width, height, pageCount } = await enqueue(() =>
+        PdfRendererModule.getPageInfo(uri, password, pageIndex).catch(throwPdfError),
+      );
+      return { size: { width, height }, pageCount };
+    },
     async renderRegion({ uri, password = '', pageIndex, region, widthPx }) {
       if (!(region.width > 0 && region.height > 0 && widthPx > 0)) {
         throw new RangeError(`region ${region.width} x ${region.height} at widthPx ${widthPx} is empty`);

@@ -1,4 +1,4 @@
-import { MAX_DOCUMENT_BYTES, MAX_THUMBNAIL_SIDE_PX } from '@/constants/limits';
+import { MAX_DOCUMENT_BYTES } from '@/constants/limits';
 import { ignoreFailure } from '@/lib/errors/ignore-failure';
 import { createDamagedFileError, inspectFile } from '@/lib/images/inspect-file';
 import { moveImageIntoJob, THUMBNAIL_OPTIONS } from '@/lib/images/store-image';
@@ -10,7 +10,7 @@ import type { Services } from '@/lib/services/services';
 import type { JobRecord } from '@/lib/storage/schemas/job-record';
 import type { DocumentKind, JobDocument } from '@/lib/storage/schemas/document';
 
-import { getPageRect, getPixelDensity, getRenderFormat, renderPageImage } from './source-page';
+import { getRenderFormat, renderPageThumbnail } from './source-page';
 
 export const DOCUMENT_MIME_TYPES = ['application/pdf', 'image/*'];
 
@@ -78,13 +78,9 @@ export function removeDocument(record: JobRecord, documentId: string): JobRecord
 
 async function previewPdf(services: Services, uri: string): Promise<DocumentPreview> {
   try {
-    const pageSizes = await services.pdfRenderer.getPageSizes(uri);
-    const [size] = pageSizes;
-    if (size === undefined) throw new PdfError('damaged');
-    const page = { type: 'pdf', uri, pageIndex: 0, size } as const;
-    const pixelDensity = getPixelDensity(size, MAX_THUMBNAIL_SIDE_PX);
-    const thumbnail = await renderPageImage(services, page, getPageRect(page), pixelDensity);
-    return { pageCount: pageSizes.length, thumbnail };
+    const { size, pageCount } = await services.pdfRenderer.getPageInfo(uri, 0);
+    const thumbnail = await renderPageThumbnail(services, { type: 'pdf', uri, pageIndex: 0, size });
+    return { pageCount, thumbnail };
   } catch (error) {
     if (!(error instanceof PdfError)) throw error;
     if (error.failure === 'locked') return {};

@@ -14,14 +14,20 @@ export interface SourceFile {
 
 type SourceFailure = PdfFailure | 'missing';
 
-export type OpenSourceResult = { status: 'ready'; pages: SourcePage[] } | { status: SourceFailure };
+/** An opened file. `readSourcePage` reads its other pages. */
+export interface OpenedSource {
+  firstPage: SourcePage;
+  pageCount: number;
+}
+
+export type OpenSourceResult = { status: 'ready'; source: OpenedSource } | { status: SourceFailure };
 
 const PROBE_SIZE = { width: 64, height: 64 };
 
 /** Accepted passwords by path. They are never stored, so each launch asks once for each file. */
 const passwordsByRenderer = new WeakMap<PdfRenderer, Map<string, string>>();
 
-/** Reads the size of each page. Without `typedPassword`, it uses the one that last opened the file. */
+/** Reads only the first page. Without `typedPassword`, it uses the one that last opened the file. */
 export async function openSourceFile(
   services: Services,
   { type, path }: SourceFile,
@@ -33,17 +39,25 @@ export async function openSourceFile(
   const password = typedPassword ?? passwords.get(path);
   try {
     if ((await files.getFileSize(uri)) === undefined) return { status: 'missing' };
-    const sizes =
-      type === 'pdf' ? await pdfRenderer.getPageSizes(uri, password) : [await readImageSize(services, uri)];
-    if (sizes.length === 0) return { status: 'damaged' };
+    const { size, pageCount } =
+      type === 'pdf'
+        ? await pdfRenderer.getPageInfo(uri, 0, password)
+        : { size: await readImageSize(services, uri), pageCount: 1 };
     if (password !== undefined) passwordsByRenderer.set(pdfRenderer, passwords.set(path, password));
-    return {
-      status: 'ready',
-      pages: sizes.map((size, pageIndex) => ({ type, uri, password, pageIndex, size })),
-    };
+    return { status: 'ready', source: { firstPage: { type, uri, password, pageIndex: 0, size }, pageCount } };
   } catch (error) {
     return { status: error instanceof PdfError ? error.failure : 'damaged' };
   }
+}
+
+export async function readSourcePage(
+  { pdfRenderer }: Pick<Services, 'pdfRenderer'>,
+  { firstPage }: OpenedSource,
+  pageIndex: number,
+): Promise<SourcePage> {
+  if (pageIndex === 0) return firstPage;
+  const { size } = await pdfRenderer.getPageInfo(firstPage.uri, pageIndex, firstPage.password);
+  return { ...firstPage, pageIndex, size };
 }
 
 /** Asks the decoder, because a header does not say whether the phone applies its orientation. */

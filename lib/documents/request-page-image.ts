@@ -4,15 +4,24 @@ import { ignoreFailure } from '@/lib/errors/ignore-failure';
 import type { Rect } from '@/lib/geometry/types';
 import type { Services } from '@/lib/services/services';
 
-import { renderPageImage, type PageImage, type SourcePage } from './source-page';
+import { readSourcePage, type OpenedSource } from './open-source-file';
+import { renderPageImage, renderPageThumbnail, type PageImage, type SourcePage } from './source-page';
 
-interface PageImageRequest {
-  page: SourcePage;
-  rect: Rect;
-  pixelDensity: number;
+interface RenderCallbacks {
   /** The receiver owns the image's file from then on. */
   onRender: (image: PageImage) => void;
   onError: () => void;
+}
+
+interface PageImageRequest extends RenderCallbacks {
+  page: SourcePage;
+  rect: Rect;
+  pixelDensity: number;
+}
+
+interface ThumbnailRequest extends RenderCallbacks {
+  source: OpenedSource;
+  pageIndex: number;
 }
 
 export type PageImageQueue = ReturnType<typeof pLimit>;
@@ -26,13 +35,33 @@ export function createPageImageQueue(): PageImageQueue {
 export function requestPageImage(
   services: Services,
   queue: PageImageQueue,
-  { page, rect, pixelDensity, onRender, onError }: PageImageRequest,
+  { page, rect, pixelDensity, ...callbacks }: PageImageRequest,
+): () => void {
+  return enqueueRender(services, queue, callbacks, () => renderPageImage(services, page, rect, pixelDensity));
+}
+
+/** Like `requestPageImage`, for the whole of a page whose size has not been read. */
+export function requestPageThumbnail(
+  services: Services,
+  queue: PageImageQueue,
+  { source, pageIndex, ...callbacks }: ThumbnailRequest,
+): () => void {
+  return enqueueRender(services, queue, callbacks, async () =>
+    renderPageThumbnail(services, await readSourcePage(services, source, pageIndex)),
+  );
+}
+
+function enqueueRender(
+  { files }: Services,
+  queue: PageImageQueue,
+  { onRender, onError }: RenderCallbacks,
+  renderImage: () => Promise<PageImage>,
 ): () => void {
   let isCancelled = false;
   queue(async () => {
     if (isCancelled) return;
-    const image = await renderPageImage(services, page, rect, pixelDensity);
-    if (isCancelled) await ignoreFailure(services.files.deleteFile(image.uri));
+    const image = await renderImage();
+    if (isCancelled) await ignoreFailure(files.deleteFile(image.uri));
     else onRender(image);
   }).catch(() => {
     if (!isCancelled) onError();

@@ -1,3 +1,4 @@
+import { MAX_THUMBNAIL_SIDE_PX } from '@/constants/limits';
 import type { Rect, Size } from '@/lib/geometry/types';
 import type { RenderedImage } from '@/lib/services/images';
 import type { Services } from '@/lib/services/services';
@@ -61,6 +62,15 @@ export async function renderPageImage(
     quality: JPEG_QUALITY,
   });
   return { uri, width, height, rect: crop };
+}
+
+export function renderPageThumbnail(renderers: PageRenderers, page: SourcePage): Promise<PageImage> {
+  return renderPageImage(
+    renderers,
+    page,
+    getPageRect(page),
+    getPixelDensity(page.size, MAX_THUMBNAIL_SIDE_PX),
+  );
 }
 
 /** These formats usually hold line art, which JPEG compression would blur. */

@@ -1,6 +1,7 @@
+import { readSourcePage, type OpenedSource } from '@/lib/documents/open-source-file';
 import type { SourcePage } from '@/lib/documents/source-page';
 import { createMarkupContent, markupContentSchema, type MarkupContent } from '@/lib/markup/markup-content';
-import type { FileStorage } from '@/lib/services/file-storage';
+import type { Services } from '@/lib/services/services';
 import { parseStoredValue, type UnreadableReason } from '@/lib/storage/parse-stored-value';
 import type { MarkupSource } from '@/lib/storage/schemas/markup';
 
@@ -20,13 +21,15 @@ export interface LoadedMarkup {
 
 export type LoadMarkupResult = { status: 'ready'; markup: LoadedMarkup } | { status: UnreadableReason };
 
-/** `pages` are the pages of `origin.source`. Never rejects. */
+/** `openedSource` is the file of `origin.source`. Never rejects. */
 export async function loadMarkup(
-  files: FileStorage,
+  { files, pdfRenderer }: Services,
   { annotationsUri, isDraft, ...origin }: MarkupOrigin,
-  pages: readonly SourcePage[],
+  openedSource: OpenedSource,
 ): Promise<LoadMarkupResult> {
-  const page = pages[origin.source.pageIndex];
+  const page = await readSourcePage({ pdfRenderer }, openedSource, origin.source.pageIndex).catch(
+    () => undefined,
+  );
   if (page === undefined) return { status: 'damaged' };
 
   let content = createMarkupContent(page.size);
@@ -36,6 +39,6 @@ export async function loadMarkup(
     if (result.status !== 'ready') return result;
     content = result.value;
   }
-  const source = { ...origin.source, pageCount: pages.length };
+  const source = { ...origin.source, pageCount: openedSource.pageCount };
   return { status: 'ready', markup: { ...origin, source, page, content, isRestoredDraft: isDraft } };
 }

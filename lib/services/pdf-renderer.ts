@@ -25,10 +25,17 @@ export interface PdfRegionRequest {
   password?: string;
 }
 
+export interface PdfPageInfo {
+  /** In points, after the page's rotation and crop box. */
+  size: Size;
+  /** Of the whole file. At least 1. */
+  pageCount: number;
+}
+
 /** Calls run one at a time, and reject with a PdfError when the file cannot be opened. */
 export interface PdfRenderer {
-  /** In points, after each page's rotation and crop box. */
-  getPageSizes(uri: string, password?: string): Promise<Size[]>;
+  /** Reads no other page. A page that is unreadable or out of range is `damaged`. */
+  getPageInfo(uri: string, pageIndex: number, password?: string): Promise<PdfPageInfo>;
   /** Renders a JPEG on white, with the PDF's own annotations and filled form fields. */
   renderRegion(request: PdfRegionRequest): Promise<RenderedImage>;
 }

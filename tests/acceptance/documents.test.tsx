@@ -116,6 +116,27 @@ describe('the viewer', () => {
     expect(screen.getByText('Page 2 of 3')).toBeOnTheScreen();
   });
 
+  test('opening reads only the first page', async () => {
+    const { services } = await renderWithPlan(DOCUMENTS_URL, 250);
+    const getPageInfo = jest.spyOn(services.pdfRenderer, 'getPageInfo');
+
+    await pressControl(/^Level 2.pdf/);
+    await layOutViewport();
+
+    expect(getPageInfo.mock.calls.map(([, pageIndex]) => pageIndex)).toEqual([0]);
+  });
+
+  test('a page whose size cannot be read can be tried again', async () => {
+    const { services } = await renderWithPlan(VIEWER_URL, 3);
+    jest.spyOn(services.pdfRenderer, 'getPageInfo').mockRejectedValueOnce(new Error('out of memory'));
+    await pressControl('Next page');
+
+    await pressControl('Try again');
+    await layOutViewport();
+
+    expect(screen.getByRole('img', { name: 'Level 2, Page 2 of 3' })).toBeOnTheScreen();
+  });
+
   test('the fit button shows the zoom and undoes it', async () => {
     await renderWithPlan(VIEWER_URL, 1);
     await layOutViewport();

@@ -3,7 +3,7 @@ import { PdfRendererModule } from '@/modules/pdf-renderer';
 import { createCodedError } from '@/tests/support/native-events';
 
 jest.mock('expo', () => ({
-  requireNativeModule: () => ({ getPageSizes: jest.fn(), renderRegion: jest.fn() }),
+  requireNativeModule: () => ({ getPageInfo: jest.fn(), renderRegion: jest.fn() }),
 }));
 
 const nativeModule = jest.mocked(PdfRendererModule);
@@ -15,8 +15,20 @@ const REQUEST = {
 };
 
 beforeEach(() => {
-  nativeModule.getPageSizes.mockReset().mockResolvedValue([]);
+  nativeModule.getPageInfo.mockReset().mockResolvedValue({ width: 612, height: 792, pageCount: 25 });
   nativeModule.renderRegion.mockReset().mockResolvedValue('file:///cache/region.jpg');
+});
+
+test('getPageInfo asks for one page, with an empty password when there is none', async () => {
+  await createDevicePdfRenderer().getPageInfo(REQUEST.uri, 2);
+
+  expect(nativeModule.getPageInfo).toHaveBeenCalledWith('file:///plan.pdf', '', 2);
+});
+
+test('getPageInfo resolves to the size and the page count', async () => {
+  const pageInfo = await createDevicePdfRenderer().getPageInfo(REQUEST.uri, 2);
+
+  expect(pageInfo).toEqual({ size: { width: 612, height: 792 }, pageCount: 25 });
 });
 
 test('renderRegion passes the region with its size in pixels', async () => {
@@ -46,9 +58,9 @@ test.each([
   ['ERR_PDF_LOCKED', 'locked'],
   ['ERR_PDF_DAMAGED', 'damaged'],
 ])('the code %s is the failure %s', async (code, failure) => {
-  nativeModule.getPageSizes.mockRejectedValue(createCodedError(code));
+  nativeModule.getPageInfo.mockRejectedValue(createCodedError(code));
 
-  await expect(createDevicePdfRenderer().getPageSizes(REQUEST.uri)).rejects.toMatchObject({ failure });
+  await expect(createDevicePdfRenderer().getPageInfo(REQUEST.uri, 0)).rejects.toMatchObject({ failure });
 });
 
 test('another error, such as a full disk, does not call the file damaged', async () => {
@@ -63,8 +75,8 @@ test('a call waits for the render before it', async () => {
   const renderer = createDevicePdfRenderer();
 
   void renderer.renderRegion(REQUEST);
-  void renderer.getPageSizes(REQUEST.uri);
+  void renderer.getPageInfo(REQUEST.uri, 0);
   await new Promise(setImmediate);
 
-  expect(nativeModule.getPageSizes).not.toHaveBeenCalled();
+  expect(nativeModule.getPageInfo).not.toHaveBeenCalled();
 });

@@ -21,12 +21,12 @@ describe('the browser services', () => {
   });
   after(() => preview?.close());
 
-  /** Resolves to the page sizes, or to the failure. */
+  /** Resolves to the first page's info, or to the failure. */
   function openPdf(bytes, password) {
     return services.evaluate(
       async ({ pdfRenderer, writeTemporaryFile }, file) =>
         pdfRenderer
-          .getPageSizes(await writeTemporaryFile('pdf', file.bytes), file.password)
+          .getPageInfo(await writeTemporaryFile('pdf', file.bytes), 0, file.password)
           .catch((error) => error.failure),
       { bytes, password },
     );
@@ -37,7 +37,10 @@ describe('the browser services', () => {
   });
 
   test('a PDF opens with its password', async () => {
-    assert.deepEqual(await openPdf(await createPdfBytes([LETTER_SIZE], 'secret'), 'secret'), [LETTER_SIZE]);
+    assert.deepEqual(await openPdf(await createPdfBytes([LETTER_SIZE], 'secret'), 'secret'), {
+      size: LETTER_SIZE,
+      pageCount: 1,
+    });
   });
 
   test('a file that is not a PDF is damaged', async () => {

@@ -231,9 +231,9 @@ test('photos that were reduced to Email size are not reduced again to be inlined
 
 test('a PDF that the renderer counts differently is not delivered', async () => {
   const services = await createJobServices(createPhotoJob());
-  services.pdfRenderer.getPageSizes = async () => [];
+  services.pdfRenderer.getPageInfo = async () => ({ size: { width: 612, height: 792 }, pageCount: 99 });
 
-  await assert.rejects(exportSignedPdf(services), /pageCount 0/);
+  await assert.rejects(exportSignedPdf(services), /pageCount 99/);
 });
 
 for (const [regionCode, width] of [

@@ -7,7 +7,7 @@ import { createPdfBytes } from '@/dev/pdf.fake';
 import { buildDocument, buildJobRecord, DEFAULT_JOB_ID } from '@/dev/record-builders';
 import { attachDocument, removeDocument } from '@/lib/documents/attach-document';
 import { getDocumentDetails, getDocumentFile, getDocumentTitle } from '@/lib/documents/document-labels';
-import { openSourceFile } from '@/lib/documents/open-source-file';
+import { openSourceFile, readSourcePage } from '@/lib/documents/open-source-file';
 import { createPageImageQueue, requestPageImage } from '@/lib/documents/request-page-image';
 import { getPageRect, renderPageImage } from '@/lib/documents/source-page';
 import { assertFaultTolerance } from '@/tests/support/fault-injection';
@@ -98,6 +98,14 @@ test('openSourceFile remembers an accepted password', async () => {
   assert.equal((await openSourceFile(services, getDocumentFile(jobDocument))).status, 'ready');
 });
 
+test('readSourcePage reads a later page of a locked PDF at its own size', async () => {
+  const size = { width: 1224, height: 792 };
+  const { services, jobDocument } = await attachContents(await createPdfBytes([LETTER_SIZE, size], 'secret'));
+  const { source } = await openSourceFile(services, getDocumentFile(jobDocument), 'secret');
+
+  assert.deepEqual((await readSourcePage(services, source, 1)).size, size);
+});
+
 test('getDocumentTitle drops an extension and keeps a revision number', () => {
   const titles = ['Level 2.PDF', 'Riser rev 2.10', '.pdf'].map((fileName) =>
     getDocumentTitle(buildDocument({ fileName })),
@@ -108,16 +116,21 @@ test('getDocumentTitle drops an extension and keeps a revision number', () => {
 
 test('renderPageImage cuts an image at whole pixels inside it', async () => {
   const { services, jobDocument } = await attachContents(createJpegBytes({ width: 800, height: 600 }));
-  const { pages } = await openSourceFile(services, getDocumentFile(jobDocument));
+  const { source } = await openSourceFile(services, getDocumentFile(jobDocument));
 
-  const image = await renderPageImage(services, pages[0], { x: 700.6, y: 10.2, width: 99.4, height: 20 }, 1);
+  const image = await renderPageImage(
+    services,
+    source.firstPage,
+    { x: 700.6, y: 10.2, width: 99.4, height: 20 },
+    1,
+  );
 
   assert.deepEqual(image.rect, { x: 700, y: 10, width: 100, height: 21 });
 });
 
 test('requestPageImage deletes an image that finishes after its request was cancelled', async () => {
   const { services, jobDocument } = await attachContents(await createPdfBytes([LETTER_SIZE]));
-  const [page] = (await openSourceFile(services, getDocumentFile(jobDocument))).pages;
+  const page = (await openSourceFile(services, getDocumentFile(jobDocument))).source.firstPage;
   const queue = createPageImageQueue();
   const { renderRegion } = services.pdfRenderer;
   const request = {

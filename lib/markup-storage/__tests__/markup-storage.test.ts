@@ -35,8 +35,8 @@ function buildPlanRecord({ job = {}, ...collections } = {}) {
 
 async function tryOpenMarkup(services, target = { documentId: 'plan' }, jobId = DEFAULT_JOB_ID) {
   const origin = findMarkupOrigin(await services.jobs.loadJob(jobId), { markupId: MARKUP_ID, ...target });
-  const { pages } = await openSourceFile(services, { type: origin.source.type, path: origin.source.uri });
-  return loadMarkup(services.files, origin, pages);
+  const { source } = await openSourceFile(services, { type: origin.source.type, path: origin.source.uri });
+  return loadMarkup(services, origin, source);
 }
 
 const openMarkup = async (...openArguments) => (await tryOpenMarkup(...openArguments)).markup;
