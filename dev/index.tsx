@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { registerApp } from '@/components/app/register-app';
 
 import { createBrowserServices } from './browser/browser-services';
+import { emulateFontScaling } from './browser/font-scale';
 import { createPreviewBridge } from './browser/preview-bridge';
 import { selectPreviewMode } from './browser/preview-mode';
 import { startFileServiceWorker } from './browser/private-file-system';
@@ -18,6 +19,7 @@ async function startPreview(): Promise<void> {
 
   suppressEmulatedClicks();
   emulatePinchWithWheel();
+  emulateFontScaling();
   await startFileServiceWorker();
   const services = createBrowserServices(readStoredSettings());
   window.previewBridge = createPreviewBridge(services, () => registerApp(services));

@@ -1,6 +1,7 @@
 import type { FakeSettings } from '@/dev/fake-settings';
 
 import type { BrowserServices } from './browser-services';
+import { setFontScale } from './font-scale';
 import { eraseStoredData, writeSeedData, type SeedData } from './seed-data';
 import { updateStoredSettings } from './stored-settings';
 
@@ -8,6 +9,8 @@ import { updateStoredSettings } from './stored-settings';
 export interface PreviewBridge {
   services: BrowserServices;
   launchApp(): void;
+  /** The system's text size, where 2 is 200%. It lasts until the page reloads. */
+  setFontScale(fontScale: number): void;
   updateSettings(changes: Partial<FakeSettings>): void;
   /** The app sees the data at its next launch. */
   writeSeedData(seed: SeedData): Promise<void>;
@@ -24,6 +27,7 @@ export function createPreviewBridge(services: BrowserServices, launchApp: () => 
   return {
     services,
     launchApp,
+    setFontScale,
     updateSettings: (changes) => updateStoredSettings(services.settings, changes),
     writeSeedData: (seed) => writeSeedData(services, seed),
     eraseStoredData: () => eraseStoredData(services),
