@@ -60,7 +60,7 @@ export function createFakeServices(settings: FakeSettings = createFakeSettings()
     appInfo: { version: '1.0.0', regionCode: 'US' },
     appLifecycle: createFakeAppLifecycle(),
     audioPlayer: createFakeAudioPlayer(memoryFiles),
-    audioRecorder: createFakeAudioRecorder(settings, writeTemporaryFile),
+    audioRecorder: createFakeAudioRecorder(settings, memoryFiles),
     billing: createFakeBilling(settings, keyValueStorage),
     clock: createFakeClock(),
     display: createFakeDisplay(),

@@ -1,14 +1,20 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { MAX_RECORDING_DURATION_MS } from '@/constants/limits';
-import { ignoreFailure } from '@/lib/errors/ignore-failure';
 import type { JobServices } from '@/lib/jobs/job-editor';
-import { saveVoiceNote, type RecordedAudio } from '@/lib/notes/save-voice-note';
+import {
+  deletePendingRecording,
+  recoverPendingRecording,
+  writePendingRecording,
+  type PendingRecording,
+  type RecordedAudio,
+} from '@/lib/notes/pending-recording';
+import { saveVoiceNote } from '@/lib/notes/save-voice-note';
 import type { Recording, RecordingProgress } from '@/lib/services/audio';
 
 export const LEVEL_HISTORY_LENGTH = 48;
 
-export type StopReason = 'user' | 'time_limit' | 'interruption' | 'background';
+export type StopReason = 'user' | 'time_limit' | 'interruption' | 'background' | 'process_exit';
 
 interface RecorderState {
   /** `unsaved` holds a finished recording whose save failed, until it is saved or discarded. */
@@ -19,10 +25,10 @@ interface RecorderState {
 }
 
 interface RecorderListener {
-  onSaved(stopReason: StopReason): void;
+  onSaved(stopReason: StopReason, jobId: string): void;
   onSaveFailed(error: unknown): void;
   /** The recorder produced no playable file. */
-  onRecordingLost(): void;
+  onRecordingLost(stopReason: StopReason): void;
 }
 
 export interface RecorderStore {
@@ -33,12 +39,12 @@ export interface RecorderStore {
   save(): Promise<void>;
   /** Never rejects. */
   discard(): Promise<void>;
+  /** Call at launch. Saves the recording that was unsaved when the process ended. */
+  recover(): Promise<void>;
 }
 
 interface Session {
-  jobId: string;
-  startedAt: string;
-  recording: Promise<Recording>;
+  opening: Promise<{ recording: Recording; pendingRecording: PendingRecording }>;
   allowSleep(): void;
 }
 
@@ -46,7 +52,7 @@ const IDLE_STATE: RecorderState = { status: 'idle', durationMs: 0, levels: [] };
 
 /** Lives as long as the app, so that no screen's unmounting can lose a recording. */
 export function createRecorderStore(services: JobServices, listener: RecorderListener): RecorderStore {
-  const { appLifecycle, audioRecorder, clock, display, files } = services;
+  const { appLifecycle, audioRecorder, clock, display, ids } = services;
   const state = createStore(() => IDLE_STATE);
   let activeSession: Session | undefined;
   let unsavedAudio: RecordedAudio | undefined;
@@ -60,18 +66,10 @@ export function createRecorderStore(services: JobServices, listener: RecorderLis
     if (state.getState().status !== 'idle') return;
     state.setState({ status: 'starting' });
 
-    const session: Session = {
-      jobId,
-      startedAt: clock.getTimestamp(),
-      recording: audioRecorder.startRecording({
-        onProgress: handleProgress,
-        onInterruption: () => void stopAndSave('interruption'),
-      }),
-      allowSleep: display.keepAwake(),
-    };
+    const session: Session = { opening: openRecording(jobId), allowSleep: display.keepAwake() };
     activeSession = session;
     try {
-      await session.recording;
+      await session.opening;
       if (activeSession === session) state.setState({ status: 'recording' });
     } catch (error) {
       if (activeSession !== session) return;
@@ -80,6 +78,17 @@ export function createRecorderStore(services: JobServices, listener: RecorderLis
       state.setState(IDLE_STATE);
       throw error;
     }
+  }
+
+  async function openRecording(jobId: string): Session['opening'] {
+    const startedAt = clock.getTimestamp();
+    const recording = await audioRecorder.startRecording({
+      onProgress: handleProgress,
+      onInterruption: () => void stopAndSave('interruption'),
+    });
+    const pendingRecording = { noteId: ids.createId(), jobId, path: recording.path, startedAt };
+    await writePendingRecording(services, pendingRecording);
+    return { recording, pendingRecording };
   }
 
   function handleProgress({ durationMs, level }: RecordingProgress): void {
@@ -91,14 +100,12 @@ export function createRecorderStore(services: JobServices, listener: RecorderLis
   /** Resolves to undefined when the recorder produced no file. */
   async function stopSession(session: Session): Promise<RecordedAudio | undefined> {
     activeSession = undefined;
-    try {
-      const { uri, durationMs } = await (await session.recording).stop();
-      return { jobId: session.jobId, startedAt: session.startedAt, uri, durationMs };
-    } catch {
-      return undefined;
-    } finally {
-      session.allowSleep();
-    }
+    const opened = await session.opening.catch(() => undefined);
+    const result = await opened?.recording.stop().catch(() => undefined);
+    session.allowSleep();
+    if (opened && result) return { ...opened.pendingRecording, durationMs: result.durationMs };
+    if (opened) await deletePendingRecording(services, opened.pendingRecording);
+    return undefined;
   }
 
   async function stopAndSave(stopReason: StopReason): Promise<void> {
@@ -107,12 +114,12 @@ export function createRecorderStore(services: JobServices, listener: RecorderLis
     const audio = await stopSession(activeSession);
     if (audio) return saveAudio(audio, stopReason);
     state.setState(IDLE_STATE);
-    listener.onRecordingLost();
+    listener.onRecordingLost(stopReason);
   }
 
   async function saveAudio(audio: RecordedAudio, stopReason: StopReason): Promise<void> {
     unsavedAudio = undefined;
-    state.setState({ status: 'saving' });
+    state.setState({ status: 'saving', durationMs: audio.durationMs });
     try {
       await saveVoiceNote(services, audio);
     } catch (error) {
@@ -122,15 +129,21 @@ export function createRecorderStore(services: JobServices, listener: RecorderLis
       return;
     }
     state.setState(IDLE_STATE);
-    listener.onSaved(stopReason);
+    listener.onSaved(stopReason, audio.jobId);
   }
 
   async function discard(): Promise<void> {
     if (!activeSession && !unsavedAudio) return;
     const audio = activeSession ? await stopSession(activeSession) : unsavedAudio;
     unsavedAudio = undefined;
+    if (audio) await deletePendingRecording(services, audio);
     state.setState(IDLE_STATE);
-    if (audio) await ignoreFailure(files.deleteFile(audio.uri));
+  }
+
+  async function recover(): Promise<void> {
+    const result = await recoverPendingRecording(services);
+    if (result.status === 'ready') await saveAudio(result.audio, 'process_exit');
+    if (result.status === 'unplayable') listener.onRecordingLost('process_exit');
   }
 
   return {
@@ -138,5 +151,6 @@ export function createRecorderStore(services: JobServices, listener: RecorderLis
     start,
     save: () => (unsavedAudio ? saveAudio(unsavedAudio, 'user') : stopAndSave('user')),
     discard,
+    recover,
   };
 }

@@ -38,7 +38,7 @@ export function createBrowserServices(settings: FakeSettings): BrowserServices {
     ...fakeServices,
     writeTemporaryFile,
     audioPlayer: createFakeAudioPlayer(files),
-    audioRecorder: createFakeAudioRecorder(settings, writeTemporaryFile),
+    audioRecorder: createFakeAudioRecorder(settings, files),
     billing: createFakeBilling(settings, keyValueStorage),
     documentPicker: createBrowserDocumentPicker(),
     files: addFileFailures(files, settings),

@@ -1,4 +1,4 @@
-import { createAudioBytes } from '@/dev/audio.fake';
+import { createAudioBytes, FAKE_RECORDING_DIRECTORY } from '@/dev/audio.fake';
 import type { BrowserServices } from '@/dev/browser/browser-services';
 import { SAMPLE_SIGNATURE_STROKES } from '@/dev/signature-strokes';
 import { setCaption } from '@/lib/captures/capture-edits';
@@ -94,8 +94,10 @@ export async function createSampleJob(
       await editJob((record) => setCaption(record, photoId, caption));
     },
     async recordNote(transcript, durationMs) {
-      const uri = await writeTemporaryFile('m4a', createAudioBytes(durationMs));
-      await saveVoiceNote(services, { jobId, uri, durationMs, startedAt: clock.getTimestamp() });
+      const noteId = services.ids.createId();
+      const path = `${FAKE_RECORDING_DIRECTORY}/${noteId}.m4a`;
+      await services.files.writeFile(services.files.getUri(path), createAudioBytes(durationMs));
+      await saveVoiceNote(services, { noteId, jobId, path, durationMs, startedAt: clock.getTimestamp() });
       for (const note of listPendingNotes(await jobs.loadJob(jobId))) {
         await editJob((record) =>
           finishTranscription(record, note.id, { transcriptStatus: 'done', transcript }),

@@ -76,6 +76,8 @@ function monitorRecording(recorder: NativeRecorder, listener: RecordingListener)
   }
 
   return {
+    // expo-audio records into a subdirectory of the document directory: `Audio` or `ExpoAudio`.
+    path: uri.split('/').slice(-2).join('/'),
     async stop() {
       stopMonitoring();
       try {
@@ -86,7 +88,7 @@ function monitorRecording(recorder: NativeRecorder, listener: RecordingListener)
         recorder.release();
       }
       if (!new File(uri).size) throw new Error(`the recording at uri ${uri} is missing or empty`);
-      return { uri, durationMs };
+      return { durationMs };
     },
   };
 }

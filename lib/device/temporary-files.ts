@@ -14,9 +14,6 @@ const CACHE_DIRECTORY_NAMES = [
   STAGING_DIRECTORY_NAME,
 ];
 
-/** Where expo-audio records on Android and on iOS, under the document directory. */
-const RECORDING_DIRECTORY_NAMES = ['Audio', 'ExpoAudio'];
-
 /**
  * A newer file may still be needed after a launch: Android can end the app while the camera writes a photo,
  * or while another app reads a shared PDF.
@@ -25,10 +22,7 @@ const MIN_STALE_AGE_MS = 60 * 60 * 1000;
 
 /** Deletes the temporary files that a crash or a forced stop left behind. */
 export async function deleteStaleTemporaryFiles(): Promise<void> {
-  const directories = [
-    ...CACHE_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name)),
-    ...RECORDING_DIRECTORY_NAMES.map((name) => new Directory(Paths.document, name)),
-  ];
+  const directories = CACHE_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name));
   const entries = directories.flatMap((directory) => (directory.exists ? directory.list() : []));
   for (const entry of entries) {
     const modificationTime = entry.info().modificationTime ?? 0;

@@ -1,30 +1,21 @@
 import { addCapture } from '@/lib/captures/capture-edits';
-import { ignoreFailure } from '@/lib/errors/ignore-failure';
 import type { JobServices } from '@/lib/jobs/job-editor';
 
-export interface RecordedAudio {
-  jobId: string;
-  /** A temporary file. */
-  uri: string;
-  durationMs: number;
-  startedAt: string;
-}
+import { deletePendingRecording, type RecordedAudio } from './pending-recording';
 
-/** Files the note to the active work item. After a failure `audio.uri` still exists, for another attempt. */
-export async function saveVoiceNote(
-  { files, ids, jobs, permissions }: JobServices,
-  audio: RecordedAudio,
-): Promise<void> {
+/** Files the note to the active work item, once. After a failure the recording remains, for another attempt. */
+export async function saveVoiceNote(services: JobServices, audio: RecordedAudio): Promise<void> {
+  const { files, jobs, permissions } = services;
   // The recording must not depend on the recogniser's module.
   const isSpeechGranted = await permissions.isGranted('speech').catch(() => false);
-  const id = ids.createId();
   await jobs.editJobWithFiles(audio.jobId, async (allocateFile) => {
     const audioFile = allocateFile('m4a');
     // Copied, not moved, because a failed edit deletes the allocated file. Ten minutes are about 2.4 MB.
-    await files.writeFile(audioFile.uri, await files.readBytes(audio.uri));
-    return (record) =>
-      addCapture(record, {
-        id,
+    await files.writeFile(audioFile.uri, await files.readBytes(files.getUri(audio.path)));
+    return (record) => {
+      if (record.captures.some(({ id }) => id === audio.noteId)) return record;
+      return addCapture(record, {
+        id: audio.noteId,
         jobId: audio.jobId,
         workItemId: record.job.activeWorkItemId,
         type: 'voice',
@@ -34,6 +25,7 @@ export async function saveVoiceNote(
         transcriptStatus: isSpeechGranted ? 'pending' : 'none',
         transcriptionAttemptCount: 0,
       });
+    };
   });
-  await ignoreFailure(files.deleteFile(audio.uri));
+  await deletePendingRecording(services, audio);
 }

@@ -11,8 +11,10 @@ export interface RecordingListener {
 }
 
 export interface Recording {
-  /** Finalises the .m4a, a temporary file that the caller moves or deletes. Call it once. */
-  stop(): Promise<{ uri: string; durationMs: number }>;
+  /** The .m4a being written, relative to the document directory. The caller deletes it. */
+  path: string;
+  /** Finalises the file. Call it once. */
+  stop(): Promise<{ durationMs: number }>;
 }
 
 export interface AudioRecorder {

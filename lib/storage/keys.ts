@@ -3,6 +3,8 @@ export const PROFILE_KEY = 'profile';
 export const UNREADABLE_PROFILE_KEY = 'unreadable-profile';
 /** Where to file the photo when Android ends the app while the camera is open. */
 export const PENDING_PHOTO_TARGET_KEY = 'pending-photo-target';
+/** The recording that has been neither saved nor discarded. */
+export const PENDING_RECORDING_KEY = 'pending-recording';
 /** A cache of each job's size by kind, for Settings. */
 export const DATA_USAGE_KEY = 'data-usage';
 

@@ -3,10 +3,11 @@ import { afterEach, beforeEach, mock, test } from 'node:test';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { MAX_RECORDING_DURATION_MS } from '@/constants/limits';
-import { FAKE_CACHE_DIRECTORY } from '@/dev/file-storage.fake';
+import { createAudioBytes, FAKE_RECORDING_DIRECTORY } from '@/dev/audio.fake';
 import { buildJobRecord, DEFAULT_JOB_ID } from '@/dev/record-builders';
+import { PENDING_RECORDING_KEY } from '@/lib/storage/keys';
 import { createRecorderStore } from '@/stores/recorder-store';
-import { createJobServices } from '@/tests/support/job-services';
+import { createJobServices, launchJobServices } from '@/tests/support/job-services';
 
 beforeEach(() => mock.timers.enable({ apis: ['setInterval'] }));
 afterEach(() => mock.timers.reset());
@@ -14,6 +15,10 @@ afterEach(() => mock.timers.reset());
 async function createRecorder(settings = {}) {
   const services = await createJobServices(buildJobRecord());
   Object.assign(services.settings, settings);
+  return attachRecorder(services);
+}
+
+function attachRecorder(services) {
   const events = [];
   const recorder = createRecorderStore(services, {
     onSaved: (stopReason) => events.push(`saved: ${stopReason}`),
@@ -21,6 +26,25 @@ async function createRecorder(settings = {}) {
     onRecordingLost: () => events.push('lost'),
   });
   return { services, recorder, events };
+}
+
+/** Abandons the running recorder, as the end of the process does, and launches again. */
+async function relaunchRecorder(services) {
+  const relaunched = attachRecorder(await launchJobServices(services));
+  await relaunched.recorder.recover();
+  return relaunched;
+}
+
+/** Records and stops, and leaves the save waiting for ever in the first call of `service[methodName]`. */
+async function suspendSave(recorder, service, methodName) {
+  await recordAudio(recorder, 2000);
+  mock.method(service, methodName, () => new Promise(() => {}), { times: 1 });
+  void recorder.save();
+  await flushPromises();
+}
+
+function listRecordingNames({ files }) {
+  return files.listDirectory(files.getUri(FAKE_RECORDING_DIRECTORY));
 }
 
 async function recordAudio(recorder, durationMs) {
@@ -120,6 +144,7 @@ test('a recording whose save failed can be saved again', async () => {
 test('a recorder that cannot finalise its file is reported', async (t) => {
   const { services, recorder, events } = await createRecorder();
   t.mock.method(services.audioRecorder, 'startRecording', async () => ({
+    path: 'Audio/recording.m4a',
     stop: () => Promise.reject(new Error('stop failed')),
   }));
   await recordAudio(recorder, 0);
@@ -135,8 +160,77 @@ test('discarding leaves no note and no temporary file', async () => {
 
   await recorder.discard();
 
+  assert.deepEqual([await readDurations(services), await listRecordingNames(services)], [[], []]);
+});
+
+test('a stopped recording is saved at the launch after the process ended', async () => {
+  const { services, recorder } = await createRecorder();
+  await suspendSave(recorder, services.files, 'writeFile');
+
+  const relaunched = await relaunchRecorder(services);
+
   assert.deepEqual(
-    [await readDurations(services), await services.files.listDirectory(FAKE_CACHE_DIRECTORY)],
-    [[], []],
+    [relaunched.events, await readDurations(relaunched.services)],
+    [['saved: process_exit'], [2000]],
   );
+});
+
+test('a recording that Android finalised after the process ended is saved with the file’s duration', async () => {
+  const { services, recorder } = await createRecorder();
+  await recordAudio(recorder, 2000);
+  const [fileName] = await listRecordingNames(services);
+  const uri = services.files.getUri(`${FAKE_RECORDING_DIRECTORY}/${fileName}`);
+  await services.files.writeFile(uri, createAudioBytes(2300));
+
+  const relaunched = await relaunchRecorder(services);
+
+  assert.deepEqual(await readDurations(relaunched.services), [2300]);
+});
+
+test('a recording that was never finalised is reported and deleted', async () => {
+  const { services, recorder } = await createRecorder();
+  await recordAudio(recorder, 2000);
+
+  const { events } = await relaunchRecorder(services);
+
+  assert.deepEqual([events, await listRecordingNames(services)], [['lost'], []]);
+});
+
+test('a note that was stored just before the process ended is not added twice', async () => {
+  const { services, recorder } = await createRecorder();
+  await suspendSave(recorder, services.files, 'deleteFile');
+
+  const relaunched = await relaunchRecorder(services);
+
+  assert.deepEqual(await readDurations(relaunched.services), [2000]);
+});
+
+test('a saved recording whose key was not removed is not reported as lost', async () => {
+  const { services, recorder } = await createRecorder();
+  await recordAudio(recorder, 2000);
+  const json = await services.keyValueStorage.getItem(PENDING_RECORDING_KEY);
+  await recorder.save();
+  await services.keyValueStorage.setItem(PENDING_RECORDING_KEY, json);
+
+  assert.deepEqual((await relaunchRecorder(services)).events, []);
+});
+
+test('a discarded recording does not come back', async () => {
+  const { services, recorder } = await createRecorder();
+  await recordAudio(recorder, 2000);
+  await recorder.discard();
+
+  assert.deepEqual((await relaunchRecorder(services)).events, []);
+});
+
+test('a recording that cannot be saved at launch is kept for the next one', async () => {
+  const { services, recorder } = await createRecorder();
+  await suspendSave(recorder, services.files, 'writeFile');
+  services.settings.storageWrites = 'fail';
+  await relaunchRecorder(services);
+  services.settings.storageWrites = 'succeed';
+
+  const relaunched = await relaunchRecorder(services);
+
+  assert.deepEqual(await readDurations(relaunched.services), [2000]);
 });

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
 import { createAudioBytes } from '@/dev/audio.fake';
-import { buildJobRecord, buildVoiceNote, DEFAULT_JOB_ID } from '@/dev/record-builders';
+import { buildJobRecord, buildVoiceNote, buildWorkItem, DEFAULT_JOB_ID } from '@/dev/record-builders';
 import { FAKE_TRANSCRIPT, FAKE_TRANSCRIPTION_DELAY_MS } from '@/dev/transcriber.fake';
 import { advanceTime, pressControl, readStoredJob, renderApp, typeText } from '@/tests/support/render-app';
 
@@ -66,6 +66,24 @@ describe('Recording', () => {
     await pressControl('Close Voice note');
 
     expect(await readNotes(services)).toHaveLength(1);
+  });
+
+  test('a note that was unsaved when the app ended is filed to its work item at launch', async () => {
+    const record = buildJobRecord({
+      job: { activeWorkItemId: 'rack' },
+      workItems: [buildWorkItem({ id: 'rack' })],
+    });
+    const services = await renderApp({ url: `/jobs/${DEFAULT_JOB_ID}`, records: [record] });
+    await recordAudio(2000);
+    jest.spyOn(services.files, 'writeFile').mockReturnValueOnce(new Promise(() => {}));
+    await pressControl('Stop and save');
+    screen.unmount();
+
+    await renderApp({ services });
+    await pressControl('Open job');
+
+    expect(screen).toHavePathname(`/jobs/${DEFAULT_JOB_ID}`);
+    expect(await readNotes(services)).toMatchObject([{ workItemId: 'rack', durationMs: 2000 }]);
   });
 
   test('leaving the screen saves the recording', async () => {

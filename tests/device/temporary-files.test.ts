@@ -13,7 +13,6 @@ async function launchWithFile(file: File, ageMs: number): Promise<void> {
 test.each([
   ['a picked photo', new File(Paths.cache, 'ImagePicker/old.jpg')],
   ['a shared copy', new File(Paths.cache, 'Sharing/WO 48213.pdf')],
-  ['an unfinished recording', new File(Paths.document, 'ExpoAudio/recording.m4a')],
 ])('%s from two hours ago is deleted', async (_title, file) => {
   await launchWithFile(file, 120 * MINUTE_MS);
 
@@ -28,9 +27,10 @@ test('the photo of a camera that was open when Android ended the app is kept', a
   expect(file.exists).toBe(true);
 });
 
-test('a job’s file is kept at any age', async () => {
-  const file = new File(Paths.document, 'jobs/job-1/photo.jpg');
-
+test.each([
+  ['a job’s file', new File(Paths.document, 'jobs/job-1/photo.jpg')],
+  ['an unsaved recording', new File(Paths.document, 'ExpoAudio/recording.m4a')],
+])('%s is kept at any age', async (_title, file) => {
   await launchWithFile(file, 1e6 * MINUTE_MS);
 
   expect(file.exists).toBe(true);

@@ -21,9 +21,10 @@ const recordWithActiveWorkItem = buildJobRecord({
   workItems: [buildWorkItem({ id: 'rack' })],
 });
 
-async function createRecordedAudio(services) {
-  const uri = await services.writeTemporaryFile('m4a', createAudioBytes(1000));
-  return { jobId: DEFAULT_JOB_ID, uri, durationMs: 1000, startedAt: DEFAULT_TIMESTAMP };
+async function createRecordedAudio({ files }) {
+  const path = 'Audio/recording.m4a';
+  await files.writeFile(files.getUri(path), createAudioBytes(1000));
+  return { noteId: 'note', jobId: DEFAULT_JOB_ID, path, durationMs: 1000, startedAt: DEFAULT_TIMESTAMP };
 }
 
 test('addTextNote files the note to the active work item', () => {
@@ -75,7 +76,7 @@ test('saveVoiceNote deletes the temporary file', async () => {
 
   await saveVoiceNote(services, audio);
 
-  assert.equal(await services.files.getFileSize(audio.uri), undefined);
+  assert.equal(await services.files.getFileSize(services.files.getUri(audio.path)), undefined);
 });
 
 test('saveVoiceNote keeps the temporary file when the record cannot be written', async (t) => {
@@ -85,7 +86,7 @@ test('saveVoiceNote keeps the temporary file when the record cannot be written',
 
   await assert.rejects(saveVoiceNote(services, audio));
 
-  assert.deepEqual(await services.files.readBytes(audio.uri), createAudioBytes(1000));
+  assert.deepEqual(await services.files.readBytes(services.files.getUri(audio.path)), createAudioBytes(1000));
 });
 
 test('saveVoiceNote tolerates a fault at each storage call', () =>
