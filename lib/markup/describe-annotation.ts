@@ -7,6 +7,7 @@ import { DEVICE_SYMBOLS } from './device-symbols';
 import { INK_COLOR_NAMES } from './ink-colors';
 import { formatRunLength } from './lengths';
 import type { MarkupContent } from './markup-content';
+import { formatPinName } from './pin-names';
 
 export const ANNOTATION_TYPE_NAMES: Record<AnnotationType, string> = {
   pen: 'Pen',
@@ -30,7 +31,7 @@ const REGION_NAMES = [
 
 /** `Pin 1`, `D-07 · Data drop` or `Arrow` */
 export function getAnnotationTitle(annotation: Annotation): string {
-  if (annotation.type === 'pin') return `Pin ${annotation.number}`;
+  if (annotation.type === 'pin') return formatPinName(annotation.number);
   if (annotation.type === 'device')
     return joinDetails([annotation.label, DEVICE_SYMBOLS[annotation.deviceType].name]);
   return ANNOTATION_TYPE_NAMES[annotation.type];

@@ -4,10 +4,11 @@ import { addWorkItem, renameWorkItem, setActiveWorkItem } from '@/lib/work-items
 import { findWorkItem, findWorkItemByName, validateWorkItemName } from '@/lib/work-items/work-item-names';
 
 import type { DeviceAnnotation, LocationAnnotation } from './annotation';
+import { formatPinName } from './pin-names';
 
 /** `Pin 3` or `D-07` */
 export function getLocationName(location: LocationAnnotation): string {
-  return location.type === 'pin' ? `Pin ${location.number}` : location.label;
+  return location.type === 'pin' ? formatPinName(location.number) : location.label;
 }
 
 /**

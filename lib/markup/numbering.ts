@@ -3,6 +3,7 @@ import type { DeviceType, MarkupSummary } from '@/lib/storage/schemas/markup';
 
 import type { Annotation, DeviceAnnotation } from './annotation';
 import { DEVICE_SYMBOLS } from './device-symbols';
+import { parsePinName } from './pin-names';
 
 /** The pins and devices on the job's other markups, oldest first. */
 export interface JobLocations extends Pick<MarkupSummary, 'pins' | 'devices'> {
@@ -11,7 +12,6 @@ export interface JobLocations extends Pick<MarkupSummary, 'pins' | 'devices'> {
 }
 
 const LAST_NUMBER_PATTERN = /\d+(?=\D*$)/;
-const PIN_NAME_PATTERN = /^pin \d{1,4}$/i;
 
 /** A draft and its saved markup both count, because either one can end up in the report. */
 export function getOtherLocations(
@@ -23,9 +23,7 @@ export function getOtherLocations(
   return {
     pins: summaries.flatMap(({ pins }) => pins),
     devices: summaries.flatMap(({ devices }) => devices),
-    reservedPinNumbers: workItems
-      .filter(({ name }) => PIN_NAME_PATTERN.test(name))
-      .map(({ name }) => Number(name.slice('Pin '.length))),
+    reservedPinNumbers: workItems.flatMap(({ name }) => parsePinName(name) ?? []),
   };
 }
 

@@ -1,6 +1,8 @@
 import { getMarkupTitle } from '@/lib/captures/capture-labels';
 import type { JobRecord } from '@/lib/storage/schemas/job-record';
 
+import { formatPinName } from './pin-names';
+
 export interface WorkItemLocation {
   type: 'pin' | 'device';
   markupId: string;
@@ -18,7 +20,11 @@ export function getWorkItemLocations(record: Pick<JobRecord, 'captures'>): Map<s
     if (capture.type !== 'markup') continue;
     const { pins, devices } = capture.summary;
     const entries = [
-      ...pins.map((pin) => ({ ...pin, type: 'pin' as const, label: `pin ${pin.number}` })),
+      ...pins.map((pin) => ({
+        ...pin,
+        type: 'pin' as const,
+        label: formatPinName(pin.number).toLowerCase(),
+      })),
       ...devices.map((device) => ({ ...device, type: 'device' as const })),
     ];
     for (const { type, annotationId, label, workItemId } of entries) {

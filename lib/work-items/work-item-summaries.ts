@@ -36,12 +36,14 @@ export function formatWorkItemDetails({ label, captures, locations }: WorkItemSu
   return joinDetails([...counts, formatLocationLabel(label, locations)]);
 }
 
-/** `pin 1`, or `D-01, D-02 and 3 more`. For a work item named after its device, the drawing's name. */
+/** `pin 1`, or `D-01, D-02 and 3 more`. For a work item named after its pin or device, the drawing's name. */
 export function formatLocationLabel(
   workItemName: string,
   locations: readonly WorkItemLocation[] = [],
 ): string | undefined {
-  const labels = locations.map(({ label }) => label).filter((label) => label !== workItemName);
+  const labels = locations
+    .map(({ label }) => label)
+    .filter((label) => label.toLowerCase() !== workItemName.toLowerCase());
   if (labels.length === 0) return locations[0]?.sourceName;
   return joinFirstItems(labels, MAX_NAMED_LOCATION_COUNT);
 }

@@ -108,6 +108,12 @@ test('a device is not a duplicate of itself', () => {
   assert.equal(isLabelDuplicated(device, [device], NO_LOCATIONS), false);
 });
 
+test('a work item whose name only starts like a pin’s reserves no number', () => {
+  const record = buildJobRecord({ workItems: [buildWorkItem({ name: 'Pin 7 pad' })] });
+
+  assert.equal(getNextPinNumber([], getOtherLocations(record, 'open')), 1);
+});
+
 test('a new pin does not take the number of a deleted pin whose work item remains', () => {
   const record = buildJobRecord({ workItems: [buildWorkItem({ name: 'Pin 2' })] });
 

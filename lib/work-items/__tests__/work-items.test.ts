@@ -96,6 +96,13 @@ test('a work item named after its device gives the drawing instead', () => {
   assert.equal(formatLocationLabel('D-07', [{ label: 'D-07', sourceName: 'Level 2 plan' }]), 'Level 2 plan');
 });
 
+test('a work item named after its pin gives the drawing instead', () => {
+  assert.equal(
+    formatLocationLabel('Pin 3', [{ label: 'pin 3', sourceName: 'Level 2 plan' }]),
+    'Level 2 plan',
+  );
+});
+
 test('locations past the second are counted', () => {
   const locations = ['D-01', 'D-02', 'D-03', 'D-04'].map((label) => ({ label }));
 
