@@ -8,19 +8,34 @@ import { useOpenMarkup } from '@/hooks/use-open-markup';
 import { useProfile } from '@/hooks/use-profile';
 import { useSheet } from '@/hooks/use-sheet';
 import { getMarkupTitle } from '@/lib/captures/capture-labels';
-import { describeOpenTasks, describePendingNotes } from '@/lib/deliverables/sign-off-labels';
+import {
+  describeOpenTasks,
+  describePendingNotes,
+  describePendingPhotos,
+} from '@/lib/deliverables/sign-off-labels';
 import { UserFacingError } from '@/lib/errors/user-facing-error';
 import { findImageFiles, listReportImages } from '@/lib/report/report-images';
 import { buildTimeline } from '@/lib/timeline/build-timeline';
 import { listPendingNotes } from '@/lib/transcription/transcript-edits';
 
+import { usePendingPhotos } from './use-pending-photos';
+
+interface SignOffNoticesProps {
+  onPendingPhotosPress: () => void;
+  onPendingNotesPress: () => void;
+}
+
 /** What to put right, or to know, before the customer signs. */
-export function SignOffNotices({ onPendingNotesPress }: { onPendingNotesPress: () => void }): ReactElement {
+export function SignOffNotices({
+  onPendingPhotosPress,
+  onPendingNotesPress,
+}: SignOffNoticesProps): ReactElement {
   const record = useJobRecord();
   const { techName } = useProfile();
   const openMarkup = useOpenMarkup();
   const nameSheet = useSheet();
   const missingImagesMessage = useMissingImagesMessage();
+  const { hasPendingPhotos, pendingPhotoCount } = usePendingPhotos();
   const openTasks = record.tasks.filter((task) => !task.done);
   const pendingNoteCount = listPendingNotes(record).length;
   return (
@@ -31,6 +46,15 @@ export function SignOffNotices({ onPendingNotesPress }: { onPendingNotesPress: (
           icon="image-off-outline"
           title="A photo or markup is missing"
           message={missingImagesMessage}
+        />
+      )}
+      {hasPendingPhotos && (
+        <Banner
+          tone="primary"
+          icon="image-multiple-outline"
+          title={describePendingPhotos(pendingPhotoCount)}
+          message="Wait, or sign without them."
+          onPress={onPendingPhotosPress}
         />
       )}
       {openTasks.length > 0 && <Banner {...describeOpenTasks(openTasks)} maxMessageLineCount={2} />}

@@ -13,7 +13,7 @@ import { useLandscape } from '@/hooks/use-landscape';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSheet } from '@/hooks/use-sheet';
 import { signOffSchema, type SignOff } from '@/lib/deliverables/sign-off';
-import { describePendingNotes } from '@/lib/deliverables/sign-off-labels';
+import { describePendingNotes, describePendingPhotos } from '@/lib/deliverables/sign-off-labels';
 import { getUserMessage } from '@/lib/errors/user-facing-error';
 import type { ImageQuality } from '@/lib/report/report-size';
 import { cancelTranscriptions, listPendingNotes } from '@/lib/transcription/transcript-edits';
@@ -24,6 +24,7 @@ import { JobSummaryCard } from './job-summary-card';
 import { SignOffForm } from './sign-off-form';
 import { SignOffNotices } from './sign-off-notices';
 import { useExport } from './use-export';
+import { usePendingPhotos } from './use-pending-photos';
 
 const FAILURE_MESSAGE = 'Something went wrong. Nothing in the job has changed.';
 
@@ -39,10 +40,12 @@ export function SignScreen(): ReactElement {
   const hasSignature = useWatch({ control, name: 'strokes', compute: (strokes) => strokes.length > 0 });
   const leaveGuard = useLeaveGuard(hasSignature);
   const [imageQuality, setImageQuality] = useState<ImageQuality>('full');
-  /** Its subject is the sign-off to export next, when Generate PDF opened it. */
+  // The subject of each is the sign-off to export next, when Generate PDF opened it.
+  const pendingPhotosSheet = useSheet<SignOff | undefined>();
   const pendingNotesSheet = useSheet<SignOff | undefined>();
   const failureSheet = useSheet<string>();
   const pendingNoteCount = listPendingNotes(record).length;
+  const { hasPendingPhotos, pendingPhotoCount, cancelPendingPhotos } = usePendingPhotos();
   useLandscape();
   useDisabledSwipeBack();
 
@@ -58,11 +61,22 @@ export function SignScreen(): ReactElement {
     },
   });
 
-  const submit = handleSubmit(async (signOff) => {
-    Keyboard.dismiss();
+  async function exportUnlessTranscribing(signOff: SignOff): Promise<void> {
     if (pendingNoteCount > 0) pendingNotesSheet.open(signOff);
     else await startExport(signOff, imageQuality);
+  }
+
+  const submit = handleSubmit(async (signOff) => {
+    Keyboard.dismiss();
+    if (hasPendingPhotos) pendingPhotosSheet.open(signOff);
+    else await exportUnlessTranscribing(signOff);
   });
+
+  async function skipPendingPhotos(): Promise<void> {
+    const signOff = pendingPhotosSheet.subject;
+    await cancelPendingPhotos();
+    if (signOff) await exportUnlessTranscribing(signOff);
+  }
 
   async function skipPendingNotes(): Promise<void> {
     const signOff = pendingNotesSheet.subject;
@@ -73,6 +87,16 @@ export function SignScreen(): ReactElement {
 
   const sheets = (
     <>
+      <ConfirmationSheet
+        isOpen={pendingPhotosSheet.isOpen && hasPendingPhotos}
+        title={describePendingPhotos(pendingPhotoCount)}
+        message="Wait to have them in the PDF. If you sign without them, the rest stay in your photo library and aren’t added to the job."
+        confirmLabel="Sign without them"
+        cancelLabel="Wait"
+        isDestructive={false}
+        onConfirm={skipPendingPhotos}
+        onClose={pendingPhotosSheet.close}
+      />
       <ConfirmationSheet
         isOpen={pendingNotesSheet.isOpen && pendingNoteCount > 0}
         title={describePendingNotes(Math.max(pendingNoteCount, 1))}
@@ -108,7 +132,10 @@ export function SignScreen(): ReactElement {
   return (
     <SignOffForm form={form} onSubmit={submit} sheets={sheets}>
       <JobSummaryCard />
-      <SignOffNotices onPendingNotesPress={() => pendingNotesSheet.open(undefined)} />
+      <SignOffNotices
+        onPendingPhotosPress={() => pendingPhotosSheet.open(undefined)}
+        onPendingNotesPress={() => pendingNotesSheet.open(undefined)}
+      />
       <ImageQualityPicker value={imageQuality} onChange={setImageQuality} />
     </SignOffForm>
   );

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import type { PermissionAlternative } from '@/components/permissions/permission-sheet';
 import { useCaptureReadiness } from '@/components/permissions/use-capture-readiness';
 import { useJobRecord } from '@/context/job-context';
+import { useStores } from '@/context/stores-context';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useJobServices } from '@/hooks/use-job-services';
-import { addPhotos, type PhotoBatch } from '@/lib/photos/add-photos';
+import type { PhotoBatch } from '@/lib/photos/add-photos';
 import type { PhotoSource } from '@/lib/photos/pending-photo-target';
 
 export interface PhotoAdder {
@@ -22,14 +22,14 @@ export interface PhotoAdder {
 /** Checks permission and space, opens the camera or the library, and saves to the job in the route. */
 export function useAddPhotos(source: PhotoSource, alternative?: PermissionAlternative): PhotoAdder {
   const jobId = useJobRecord().job.id;
-  const services = useJobServices();
+  const { photoImportStore } = useStores();
   const { checkReadiness, explainDenial, sheets } = useCaptureReadiness(source, alternative);
   const [progress, setProgress] = useState<PhotoBatch>();
 
   const action = useAsyncAction(
     async (workItemId: string | undefined, onSaved: (batch: PhotoBatch) => void) => {
       if (!(await checkReadiness())) return;
-      const result = await addPhotos(services, { jobId, workItemId, source }, setProgress);
+      const result = await photoImportStore.addPhotos({ jobId, workItemId, source }, setProgress);
       setProgress(undefined);
       if (result.status === 'denied') explainDenial();
       if (result.status === 'picked') onSaved(result.batch);

@@ -18,3 +18,8 @@ export function describeOpenTasks(openTasks: readonly Task[]): { title: string; 
 export function describePendingNotes(noteCount: number): string {
   return `${formatCount(noteCount, 'note is', 'notes are')} still being transcribed`;
 }
+
+/** A `photoCount` of 0 means that the count is not known. */
+export function describePendingPhotos(photoCount: number): string {
+  return `${photoCount === 0 ? 'Photos are' : formatCount(photoCount, 'photo is', 'photos are')} still being saved`;
+}

@@ -1,7 +1,7 @@
 import { ignoreFailure } from '@/lib/errors/ignore-failure';
 import { getUserMessage, UserFacingError } from '@/lib/errors/user-facing-error';
 import type { JobServices } from '@/lib/jobs/job-editor';
-import type { PhotoPicker, PhotoPickerResult, PickedPhoto } from '@/lib/services/pickers';
+import type { PhotoPicker, PhotoPickerResult } from '@/lib/services/pickers';
 import { compareTimestamps } from '@/lib/time/timestamp';
 
 import {
@@ -11,6 +11,7 @@ import {
   type PhotoSource,
   type PhotoTarget,
 } from './pending-photo-target';
+import { createSelection, removeSelection, writeSelection, type PhotoSelection } from './photo-selection';
 import { savePhoto } from './save-photo';
 
 /** An older target is left from a picker whose result Android dropped, and must not claim another picker's. */
@@ -35,14 +36,21 @@ export interface PhotoBatch {
   failures: PhotoFailure[];
 }
 
-type AddPhotosResult =
+export interface SaveOptions {
+  /** Called before each photo. */
+  onProgress?: (batch: PhotoBatch) => void;
+  /** Drops the library photos that have not begun to save. A camera photo has no other copy, so it is saved. */
+  signal?: AbortSignal;
+}
+
+export type AddPhotosResult =
   { status: 'picked'; batch: PhotoBatch } | { status: 'cancelled' } | { status: 'denied' };
 
-/** Opens the camera or the library, and saves what it returns. `onProgress` is called before each photo. */
+/** Opens the camera or the library, and saves what it returns. */
 export async function addPhotos(
   services: JobServices,
   target: PhotoTarget,
-  onProgress?: (batch: PhotoBatch) => void,
+  options: SaveOptions = {},
 ): Promise<AddPhotosResult> {
   const { clock, keyValueStorage, photoPicker } = services;
   // The target matters only if Android ends the app, so a failure to store it does not block the picker.
@@ -51,13 +59,12 @@ export async function addPhotos(
     ignoreFailure(removePendingTarget(keyValueStorage)),
   );
   if (result.status !== 'picked') return result;
-  return { status: 'picked', batch: await savePhotos(services, target, result.photos, onProgress) };
+  const selection = createSelection(services, target, result.photos);
+  return { status: 'picked', batch: await saveSelection(services, selection, options) };
 }
 
-/** Saves the photos of a picker that was open when Android ended the app. Undefined when there are none. */
-export async function recoverPendingPhotos(
-  services: JobServices,
-): Promise<{ target: PhotoTarget; batch: PhotoBatch } | undefined> {
+/** The photos of a picker that was open when Android ended the app. They are returned once. */
+export async function takePendingSelection(services: JobServices): Promise<PhotoSelection | undefined> {
   const { clock, keyValueStorage, photoPicker } = services;
   const target = await readPendingTarget(keyValueStorage);
   if (!target || compareTimestamps(clock.getTimestamp(), target.openedAt) > MAX_PENDING_TARGET_AGE_MS) {
@@ -67,7 +74,7 @@ export async function recoverPendingPhotos(
   // The target stays: its picker may still be open, or Android may deliver the result after launch.
   if (pickedPhotos.length === 0) return undefined;
   await ignoreFailure(removePendingTarget(keyValueStorage));
-  return { target, batch: await savePhotos(services, target, pickedPhotos) };
+  return createSelection(services, target, pickedPhotos);
 }
 
 async function openPicker(photoPicker: PhotoPicker, source: PhotoSource): Promise<PhotoPickerResult> {
@@ -83,27 +90,32 @@ async function openPicker(photoPicker: PhotoPicker, source: PhotoSource): Promis
 }
 
 /** One photo at a time, because each decodes at full resolution. A failure affects only its own photo. */
-async function savePhotos(
+export async function saveSelection(
   services: JobServices,
-  target: PhotoTarget,
-  pickedPhotos: readonly PickedPhoto[],
-  onProgress?: (batch: PhotoBatch) => void,
+  selection: PhotoSelection,
+  { onProgress, signal }: SaveOptions = {},
 ): Promise<PhotoBatch> {
-  let batch: PhotoBatch = { totalCount: pickedPhotos.length, savedIds: [], failures: [] };
-  // A phone that locks suspends the app, and may end it with photos still unsaved.
-  const allowSleep = services.display.keepAwake();
-  for (const pickedPhoto of pickedPhotos) {
+  const { display, files, keyValueStorage } = services;
+  const { target, photos } = selection;
+  let batch: PhotoBatch = { totalCount: photos.length, savedIds: [], failures: [] };
+  // A phone that locks suspends the app.
+  const allowSleep = display.keepAwake();
+  await ignoreFailure(writeSelection(keyValueStorage, selection));
+  for (const photo of photos) {
+    if (signal?.aborted && target.source === 'library') {
+      await ignoreFailure(files.deleteFile(photo.uri));
+      continue;
+    }
     onProgress?.(batch);
     try {
-      batch = { ...batch, savedIds: [...batch.savedIds, await savePhoto(services, target, pickedPhoto)] };
+      await savePhoto(services, target, photo, photo.captureId);
+      batch = { ...batch, savedIds: [...batch.savedIds, photo.captureId] };
     } catch (error) {
-      const failure = {
-        fileName: pickedPhoto.name,
-        userMessage: getUserMessage(error, WRITE_FAILURE_MESSAGE),
-      };
+      const failure = { fileName: photo.name, userMessage: getUserMessage(error, WRITE_FAILURE_MESSAGE) };
       batch = { ...batch, failures: [...batch.failures, failure] };
     }
   }
+  await ignoreFailure(removeSelection(keyValueStorage, selection));
   allowSleep();
   return batch;
 }

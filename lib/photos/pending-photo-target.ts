@@ -5,7 +5,7 @@ import { PENDING_PHOTO_TARGET_KEY } from '@/lib/storage/keys';
 import { parseStoredValue } from '@/lib/storage/parse-stored-value';
 import { idSchema, timestampSchema } from '@/lib/storage/schemas/primitives';
 
-const photoTargetSchema = z.object({
+export const photoTargetSchema = z.object({
   jobId: idSchema,
   /** Absent for General. */
   workItemId: idSchema.optional(),

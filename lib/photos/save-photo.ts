@@ -26,14 +26,21 @@ export async function savePhoto(
   services: JobServices,
   { jobId, workItemId, source }: PhotoTarget,
   pickedPhoto: PickedPhoto,
+  id = services.ids.createId(),
 ): Promise<string> {
-  const { clock, files, ids, imageProcessor, jobs } = services;
-  const id = ids.createId();
+  const { clock, files, imageProcessor, jobs } = services;
   const provenance = getProvenance(source, parseExifTimestamp(pickedPhoto), clock.getTimestamp());
   try {
     await jobs.editJobWithFiles(jobId, async (allocateFile) => {
+      if ((await files.getFileSize(pickedPhoto.uri)) === undefined) {
+        throw new UserFacingError(
+          `the picked file at uri ${pickedPhoto.uri} is gone`,
+          'Demarc closed while saving. Add it again.',
+        );
+      }
       const { extension } = await inspectFile(files, pickedPhoto.uri);
       const original = allocateFile(extension);
+      // Moved before it is decoded, so that a photo that crashes the decoder is not retried at each launch.
       await files.moveFile(pickedPhoto.uri, original.uri);
       const rendered = await renderReportImage(imageProcessor, original.uri);
       const reportImage = await moveImageIntoJob(files, rendered.uri, allocateFile);

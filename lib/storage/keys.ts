@@ -3,6 +3,8 @@ export const PROFILE_KEY = 'profile';
 export const UNREADABLE_PROFILE_KEY = 'unreadable-profile';
 /** Where to file the photo when Android ends the app while the camera is open. */
 export const PENDING_PHOTO_TARGET_KEY = 'pending-photo-target';
+/** Precedes the id of a selection of photos that is still being saved. */
+export const PHOTO_SELECTION_KEY_PREFIX = 'photo-selection:';
 /** The recording that has been neither saved nor discarded. */
 export const PENDING_RECORDING_KEY = 'pending-recording';
 /** A cache of each job's size by kind, for Settings. */

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -16,6 +17,7 @@ import {
   DEFAULT_TIMESTAMP,
 } from '@/dev/record-builders';
 import { SAMPLE_SIGNATURE_STROKES } from '@/dev/signature-strokes';
+import { waitForDelay } from '@/dev/wait';
 import { buildPickedPhoto } from '@/tests/support/photo-fixtures';
 import { advanceTime, pressControl, readStoredJob, renderApp, typeText } from '@/tests/support/render-app';
 import { readStoredProfile } from '@/tests/support/stored-profile';
@@ -23,6 +25,7 @@ import { readStoredProfile } from '@/tests/support/stored-profile';
 const JOB_URL = `/jobs/${DEFAULT_JOB_ID}`;
 /** Long enough for an export with the in-memory printer and for the delay before the share sheet. */
 const EXPORT_DURATION_MS = 1000;
+const RENDER_DURATION_MS = 10_000;
 const photoRecord = buildJobRecord({ job: { status: 'in_progress' }, captures: [buildPhoto()] });
 const pendingNoteRecord = buildJobRecord({ captures: [buildVoiceNote({ transcriptStatus: 'pending' })] });
 
@@ -35,6 +38,20 @@ function openWithPendingNote() {
   const services = createFakeServices();
   services.transcriber.transcribe = () => new Promise(() => {});
   return openSignScreen(pendingNoteRecord, { services });
+}
+
+/** Picks three library photos that save slowly, and goes on to Sign & export. */
+async function openWithSavingPhotos() {
+  const services = createFakeServices();
+  services.photoPicker.queuedPhotos.push(buildPickedPhoto(), buildPickedPhoto(), buildPickedPhoto());
+  const { renderImage } = services.imageProcessor;
+  services.imageProcessor.renderImage = (...renderArguments) =>
+    waitForDelay(RENDER_DURATION_MS).then(() => renderImage(...renderArguments));
+  await renderApp({ url: JOB_URL, records: [buildJobRecord()], services });
+  act(() => router.navigate(`${JOB_URL}/photos?source=library`));
+  await pressControl('Done');
+  await pressControl('Sign & export');
+  return services;
 }
 
 function sendStrokeEvents([firstPoint, ...otherPoints]) {
@@ -270,6 +287,46 @@ describe('before signing', () => {
     await pressControl('Sign & export');
 
     expect(await screen.findByText(/^Photo 1 .* can’t be read/)).toBeOnTheScreen();
+  });
+
+  test('photos that are still being saved are counted', async () => {
+    await openWithSavingPhotos();
+
+    expect(screen.getByText('3 photos are still being saved')).toBeOnTheScreen();
+  });
+
+  test('Wait holds the export while photos are being saved', async () => {
+    const services = await openWithSavingPhotos();
+    await signOff();
+    await pressControl('Generate PDF');
+
+    await pressAndWait('Wait');
+
+    expect(await countDeliverables(services)).toBe(0);
+  });
+
+  test('once the photos are saved, Generate PDF asks nothing', async () => {
+    const services = await openWithSavingPhotos();
+    await signOff();
+    await advanceTime(10 * RENDER_DURATION_MS);
+
+    await pressAndWait('Generate PDF');
+
+    expect(await countDeliverables(services)).toBe(1);
+  });
+
+  test('Sign without them exports, and no late photo outdates the PDF', async () => {
+    const services = await openWithSavingPhotos();
+    await signOff();
+    await pressControl('Generate PDF');
+
+    await pressControl('Sign without them');
+    await advanceTime(10 * RENDER_DURATION_MS);
+
+    expect(await readStoredJob(services, DEFAULT_JOB_ID)).toMatchObject({
+      job: { status: 'delivered' },
+      captures: [{ type: 'photo' }],
+    });
   });
 
   test('Wait holds the export while a note is being transcribed', async () => {

@@ -4,8 +4,9 @@ import { test } from 'node:test';
 import { FAKE_CACHE_DIRECTORY } from '@/dev/file-storage.fake';
 import { createJpegBytes } from '@/dev/images.fake';
 import { buildJobRecord, buildWorkItem, DEFAULT_JOB_ID, DEFAULT_TIMESTAMP } from '@/dev/record-builders';
-import { addPhotos, recoverPendingPhotos } from '@/lib/photos/add-photos';
+import { addPhotos, saveSelection, takePendingSelection } from '@/lib/photos/add-photos';
 import { summarizeFailures } from '@/lib/photos/describe-failures';
+import { readInterruptedSelections } from '@/lib/photos/photo-selection';
 import { savePhoto } from '@/lib/photos/save-photo';
 import { formatTime } from '@/lib/time/format-time';
 import { buildTimeline } from '@/lib/timeline/build-timeline';
@@ -34,6 +35,22 @@ async function endAppInCamera() {
   await new Promise((reportOpen) => {
     const takePhoto = () => new Promise(() => reportOpen());
     void addPhotos({ ...services, photoPicker: { ...services.photoPicker, takePhoto } }, cameraTarget);
+  });
+  return launchJobServices(services);
+}
+
+/** Picks three photos, and relaunches while the second is being decoded. */
+async function endAppInSecondPhoto() {
+  const services = await createJobServices(record);
+  services.photoPicker.queuedPhotos.push(
+    ...['1.jpg', '2.jpg', '3.jpg'].map((name) => buildPickedPhoto({ name })),
+  );
+  const imageProcessor = { ...services.imageProcessor };
+  await new Promise((reportDecoding) => {
+    function onProgress({ savedIds }) {
+      if (savedIds.length === 1) imageProcessor.renderImage = () => new Promise(() => reportDecoding());
+    }
+    void addPhotos({ ...services, imageProcessor }, libraryTarget, { onProgress });
   });
   return launchJobServices(services);
 }
@@ -144,7 +161,9 @@ test('progress is reported before each photo', async () => {
   services.photoPicker.queuedPhotos.push(buildPickedPhoto(), buildPickedPhoto(), buildPickedPhoto());
   const savedCounts = [];
 
-  await addPhotos(services, libraryTarget, (batch) => savedCounts.push(batch.savedIds.length));
+  await addPhotos(services, libraryTarget, {
+    onProgress: (batch) => savedCounts.push(batch.savedIds.length),
+  });
 
   assert.deepEqual(savedCounts, [0, 1, 2]);
 });
@@ -160,7 +179,7 @@ test('field fault: a photo is filed to its work item after Android ends the app 
   const services = await endAppInCamera();
   services.photoPicker.pendingPhotos.push(buildPickedPhoto());
 
-  await recoverPendingPhotos(services);
+  await saveSelection(services, await takePendingSelection(services));
 
   const { captures } = await services.jobs.loadJob(DEFAULT_JOB_ID);
   assert.deepEqual(
@@ -171,12 +190,12 @@ test('field fault: a photo is filed to its work item after Android ends the app 
 
 test('a pending photo that Android delivers after launch is still recovered', async () => {
   const services = await endAppInCamera();
-  await recoverPendingPhotos(services);
+  await takePendingSelection(services);
   services.photoPicker.pendingPhotos.push(buildPickedPhoto());
 
-  const { batch } = await recoverPendingPhotos(services);
+  const selection = await takePendingSelection(services);
 
-  assert.equal(batch.savedIds.length, 1);
+  assert.equal(selection.photos.length, 1);
 });
 
 test('a target from the day before claims no pending photo', async () => {
@@ -184,14 +203,51 @@ test('a target from the day before claims no pending photo', async () => {
   services.clock.fixedTimestamp = '2027-01-09T09:00:00.000-08:00';
   services.photoPicker.pendingPhotos.push(buildPickedPhoto());
 
-  assert.equal(await recoverPendingPhotos(services), undefined);
+  assert.equal(await takePendingSelection(services), undefined);
 });
 
 test('the pending photo of another picker is not filed to the last target', async () => {
   const { services } = await pickPhotos([buildPickedPhoto()]);
   services.photoPicker.pendingPhotos.push(buildPickedPhoto({ name: 'logo.jpg' }));
 
-  assert.equal(await recoverPendingPhotos(services), undefined);
+  assert.equal(await takePendingSelection(services), undefined);
+});
+
+test('the photos that had not begun to save when the app ended are saved at launch', async () => {
+  const services = await endAppInSecondPhoto();
+  const [selection] = await readInterruptedSelections(services);
+
+  await saveSelection(services, selection);
+
+  const { captures } = await services.jobs.loadJob(DEFAULT_JOB_ID);
+  assert.deepEqual(
+    captures.map((photo) => photo.workItemId),
+    [workItem.id, workItem.id],
+  );
+});
+
+test('the photo that was being decoded when the app ended is reported, not retried', async () => {
+  const services = await endAppInSecondPhoto();
+  const [selection] = await readInterruptedSelections(services);
+
+  const { failures } = await saveSelection(services, selection);
+
+  assert.deepEqual(failures, [
+    { fileName: '2.jpg', userMessage: 'Demarc closed while saving. Add it again.' },
+  ]);
+});
+
+test('a finished selection is not resumed, even when a photo failed', async () => {
+  const { services } = await pickPhotos([buildPickedPhoto({ contents: 'not an image' })]);
+
+  assert.deepEqual(await readInterruptedSelections(services), []);
+});
+
+test('the selection of a deleted job is not resumed', async () => {
+  const services = await endAppInSecondPhoto();
+  await services.jobs.deleteJob(DEFAULT_JOB_ID);
+
+  assert.deepEqual(await readInterruptedSelections(services), []);
 });
 
 test('savePhoto tolerates a fault at each storage call', () =>
