@@ -137,7 +137,22 @@ describe('the viewer', () => {
     expect(screen.getByRole('img', { name: 'Level 2, Page 2 of 3' })).toBeOnTheScreen();
   });
 
-  test('the fit button shows the zoom and undoes it', async () => {
+  test('Mark up this page opens the editor on the page in view', async () => {
+    await renderWithPlan(VIEWER_URL, 3);
+    await pressControl('Next page');
+
+    await pressControl('Mark up this page');
+
+    expect(await screen.findByText('Page 2 · No marks')).toBeOnTheScreen();
+  });
+
+  test('the phone can rotate while the viewer is open', async () => {
+    const { services } = await renderWithPlan(VIEWER_URL, 1);
+
+    expect(services.display.holdCounts.allowLandscape).toBe(1);
+  });
+
+  test('the fit button returns a zoomed page to 100%', async () => {
     await renderWithPlan(VIEWER_URL, 1);
     await layOutViewport();
     await pinchPage({ x: 195, y: 300 }, 3);
@@ -220,6 +235,16 @@ describe('Markup', () => {
     await pressControl('Page 2, marked up');
 
     expect(await screen.findByRole('button', { name: /^Level 2, page 2/ })).toBeOnTheScreen();
+  });
+
+  test('Attach drawing opens the editor on the new drawing', async () => {
+    const services = await renderApp({ url: '/jobs/job-1/markup', records: [buildJobRecord()] });
+    services.documentPicker.queuedFiles.push({ name: 'Riser.jpg', contents: createJpegBytes(LETTER_SIZE) });
+
+    await pressControl('Attach drawing');
+    await pressControl(/^Files/);
+
+    expect(await screen.findByRole('heading', { name: 'Riser' })).toBeOnTheScreen();
   });
 
   test('the camera opens the editor on the new photo', async () => {

@@ -156,6 +156,23 @@ test('the magnifier shows while a pin is held, and goes when it is placed', asyn
   expect(findMagnifier()).toBeNull();
 });
 
+test('the magnifier shows while a handle is dragged', async () => {
+  await openEditor({ annotations: [buildPolyline()] });
+  await touchPage({ x: 208, y: 108 });
+
+  await sendTouch('Down', { x: 308, y: 108 });
+  await sendTouch('Move', { x: 308, y: 208 });
+  await advanceTime(200);
+
+  expect(screen.queryByTestId('magnifier', { includeHiddenElements: true })).not.toBeNull();
+});
+
+test('the phone can rotate while the editor is open', async () => {
+  const services = await openEditor();
+
+  expect(services.display.holdCounts.allowLandscape).toBe(1);
+});
+
 test('tapping text with the text tool edits it', async () => {
   const services = await openEditor({ annotations: [buildText({ text: 'Old' })] });
   await pressControl('Text', 'tab');

@@ -48,6 +48,19 @@ test('inspectFile accepts a motion photo, which has data after its end marker', 
   assert.equal((await inspectBytes(bytes)).extension, 'jpg');
 });
 
+test('inspectFile finds the end marker of a JPEG that is longer than its header read', async () => {
+  const jpeg = createJpegBytes({ width: 64, height: 64 });
+  const bytes = Buffer.concat([jpeg.subarray(0, -2), Buffer.alloc(3_000_000, 7), jpeg.subarray(-2)]);
+
+  assert.equal((await inspectBytes(bytes)).extension, 'jpg');
+});
+
+test('inspectFile refuses a PDF that is truncated in a revision after its first end marker', async () => {
+  const bytes = Buffer.concat([await createPdfBytes([LETTER_SIZE]), Buffer.alloc(100_000, 7)]);
+
+  await assert.rejects(inspectBytes(bytes), { userMessage: /partly downloaded/ });
+});
+
 test('inspectFile refuses a truncated PDF', async () => {
   const bytes = await createPdfBytes([LETTER_SIZE]);
 
@@ -62,6 +75,12 @@ test('inspectFile refuses a PDF where only images are accepted', async () => {
 
 test('inspectFile refuses an empty file', async () => {
   await assert.rejects(inspectBytes([]), { userMessage: /empty/ });
+});
+
+test('inspectFile refuses an image format that the phones do not decode', async () => {
+  const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="64" height="64"></svg>';
+
+  await assert.rejects(inspectBytes(Buffer.from(svg)), { userMessage: /isn’t a PDF or an image/ });
 });
 
 test('inspectFile refuses a web page', async () => {

@@ -17,6 +17,9 @@ const LETTER_PAGE = { type: 'pdf', size: { width: 612, height: 792 } } as const;
 
 const buildPins = (...positions) => positions.map(([x, y]) => buildPin({ position: { x, y } }));
 
+/** Whether a drawing's 6 pt text prints at 4.5 pt or more in a close-up of `region`. */
+const isReadable = (region) => 6 * getPrintScale(region) >= 4.5;
+
 test('a markup without annotations has no close-up', () => {
   assert.deepEqual(getCloseUpRegions(A0_PAGE, []), []);
 });
@@ -31,13 +34,22 @@ test('annotations that cover more than a third of a readable page get none', () 
   assert.deepEqual(getCloseUpRegions(LETTER_PAGE, [shape]), []);
 });
 
-test('two distant clusters on an A0 sheet get a close-up each, where 6 pt text prints at 4.5 pt or more', () => {
+test('two distant clusters on an A0 sheet get a readable close-up each', () => {
   const regions = getCloseUpRegions(A0_PAGE, buildPins([200, 200], [600, 500], [3000, 2000], [3200, 2200]));
 
-  assert.deepEqual(
-    regions.map((region) => 6 * getPrintScale(region) >= 4.5),
-    [true, true],
-  );
+  assert.deepEqual(regions.map(isReadable), [true, true]);
+});
+
+test('two pins at opposite ends of one row get a readable close-up each', () => {
+  const regions = getCloseUpRegions(A0_PAGE, buildPins([200, 800], [3000, 800]));
+
+  assert.deepEqual(regions.map(isReadable), [true, true]);
+});
+
+test('close-ups are ordered from top to bottom', () => {
+  const [first, second] = getCloseUpRegions(A0_PAGE, buildPins([200, 2000], [3000, 200]));
+
+  assert.ok(first.y < second.y);
 });
 
 test('a row of pins that is a little too long for one close-up is not split', () => {
@@ -46,7 +58,7 @@ test('a row of pins that is a little too long for one close-up is not split', ()
   assert.equal(getCloseUpRegions(A0_PAGE, pins).length, 1);
 });
 
-test('a cable run across the sheet does not dilute the close-up of a pin', () => {
+test('a cable run across the sheet does not enlarge the close-up region of a pin', () => {
   const run = buildPolyline({
     type: 'cable_run',
     points: [
@@ -57,53 +69,57 @@ test('a cable run across the sheet does not dilute the close-up of a pin', () =>
 
   const regions = getCloseUpRegions(A0_PAGE, [run, ...buildPins([3200, 2200])]);
 
-  assert.deepEqual(
-    regions.map((region) => 6 * getPrintScale(region) >= 4.5),
-    [true],
-  );
+  assert.deepEqual(regions.map(isReadable), [true]);
 });
 
 test('pins that were placed on the fitted sheet still get readable surroundings', () => {
   const regions = getCloseUpRegions(A0_PAGE, [buildPin({ position: { x: 1500, y: 1200 }, scale: 9 })]);
 
-  assert.ok(6 * getPrintScale(regions[0]) >= 4.5);
+  assert.deepEqual(regions.map(isReadable), [true]);
 });
 
-test('close-ups stay on the page, are few, and hold every pin', () => {
+/** Asserts `isSatisfied(regions, pins)` for seeded sets of up to 60 pins on an A0 sheet. */
+function assertForAnyPins(isSatisfied) {
   const positions = fc.array(fc.tuple(fc.nat(3370), fc.nat(2384)), {
     minLength: 1,
     maxLength: 60,
     size: 'max',
   });
-  fc.assert(
-    fc.property(positions, (pinPositions) => {
-      const pins = buildPins(...pinPositions);
+  const property = fc.property(positions, (pinPositions) => {
+    const pins = buildPins(...pinPositions);
+    return isSatisfied(getCloseUpRegions(A0_PAGE, pins), pins);
+  });
+  fc.assert(property, { seed: 1 });
+}
 
-      const regions = getCloseUpRegions(A0_PAGE, pins);
+test('there are at most MAX_CLOSE_UP_COUNT close-ups', () => {
+  assertForAnyPins((regions) => regions.length <= MAX_CLOSE_UP_COUNT);
+});
 
-      assert.ok(regions.length <= MAX_CLOSE_UP_COUNT);
-      assert.ok(
-        regions.every(
-          ({ x, y, width, height }) => x >= 0 && y >= 0 && x + width <= 3370.001 && y + height <= 2384.001,
-        ),
-      );
-      assert.ok(
-        pins.every(({ position }) =>
-          regions.some((region) => containsPoint(inflateRect(region, 0.001), position)),
-        ),
-      );
-    }),
-    { seed: 1 },
+test('every close-up lies inside the page', () => {
+  assertForAnyPins((regions) =>
+    regions.every(
+      ({ x, y, width, height }) => x >= 0 && y >= 0 && x + width <= 3370.001 && y + height <= 2384.001,
+    ),
   );
 });
 
-test('a close-up shrinks a pin that was placed on the fitted sheet, and leaves a shape as drawn', () => {
-  const annotations = [buildPin({ scale: 9 }), buildShape({ scale: 9 })];
-
-  const shrunk = shrinkLocations(annotations, { x: 0, y: 0, width: 490, height: 300 });
-
-  assert.deepEqual(
-    shrunk.map(({ scale }) => scale),
-    [1, 9],
+test('every pin lies inside a close-up', () => {
+  assertForAnyPins((regions, pins) =>
+    pins.every(({ position }) =>
+      regions.some((region) => containsPoint(inflateRect(region, 0.001), position)),
+    ),
   );
+});
+
+test('shrinkLocations limits a pin to the size that it had on the screen', () => {
+  const [pin] = shrinkLocations([buildPin({ scale: 9 })], { x: 0, y: 0, width: 490, height: 300 });
+
+  assert.equal(pin.scale, 1);
+});
+
+test('shrinkLocations leaves a shape as it was drawn', () => {
+  const shapes = [buildShape({ scale: 9 })];
+
+  assert.deepEqual(shrinkLocations(shapes, { x: 0, y: 0, width: 490, height: 300 }), shapes);
 });

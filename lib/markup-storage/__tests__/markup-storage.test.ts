@@ -142,6 +142,20 @@ test('the markup of a photo is filed with that photo', async () => {
   assert.equal(findMarkup(await readRecord(services), MARKUP_ID).workItemId, 'rack');
 });
 
+test('a drawing is flattened with at most MAX_BITMAP_SIDE_PX on its long side', async () => {
+  const services = await createJobServices(buildPlanRecord());
+  const { files } = services;
+  await files.writeFile(
+    files.getUri('jobs/job-1/plan.jpg'),
+    createJpegBytes({ width: 10_000, height: 5000 }),
+  );
+
+  await saveAnnotations(services, await openMarkup(services), [pin]);
+
+  const { width, height } = findMarkup(await readRecord(services), MARKUP_ID).flattenedImage;
+  assert.deepEqual({ width, height }, { width: 4096, height: 2048 });
+});
+
 test('saving leaves no temporary file', async () => {
   const services = await createJobServices(buildPlanRecord());
 
@@ -182,7 +196,7 @@ test('a saved markup with a draft is listed once, as unsaved', async () => {
   );
 });
 
-test('steady changes do not postpone the draft', async (context) => {
+test('a later change does not restart the draft delay', async (context) => {
   const { services, markup, writer } = await openWriter();
   context.mock.timers.enable({ apis: ['setTimeout'] });
 

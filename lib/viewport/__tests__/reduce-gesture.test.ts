@@ -32,7 +32,10 @@ function createHarness({
   dispatcher.setListeners({
     onSwipe: (direction) => calls.push(direction),
     pointerHandlers: {
-      onDown: () => calls.push('down') > 0 && claimsPointer,
+      onDown: () => {
+        calls.push('down');
+        return claimsPointer;
+      },
       onMove: () => calls.push('move'),
       onUp: () => calls.push('up'),
       onTap: () => calls.push('tap'),
@@ -65,7 +68,7 @@ function createHarness({
   };
 }
 
-test('a claimed pointer goes to the tool and leaves the page still', () => {
+test('a claimed pointer goes to the tool and does not pan', () => {
   const { calls, context, drag } = createHarness();
 
   drag(100, 200);
@@ -74,7 +77,7 @@ test('a claimed pointer goes to the tool and leaves the page still', () => {
   assert.equal(context.viewport, ZOOMED_VIEWPORT);
 });
 
-test('with quick pan, a finger that moves off at once pans and places nothing', () => {
+test('with quick pan, a finger that moves within the timeout cancels the tool and pans', () => {
   const { calls, context, drag } = createHarness({ isQuickPanEnabled: true });
 
   drag(100, 200);
@@ -83,7 +86,7 @@ test('with quick pan, a finger that moves off at once pans and places nothing', 
   assert.equal(context.viewport.offsetX, -900);
 });
 
-test('with quick pan, a finger that rests before it moves stays with the tool', () => {
+test('with quick pan, a finger that moves after the timeout stays with the tool', () => {
   const { calls, drag } = createHarness({ isQuickPanEnabled: true });
 
   drag(100, 200, { delayMs: 400 });
@@ -91,7 +94,7 @@ test('with quick pan, a finger that rests before it moves stays with the tool', 
   assert.deepEqual(calls, ['down', 'move', 'up']);
 });
 
-test('with quick pan, a tap that slips stays with the tool', () => {
+test('with quick pan, a finger that moves less than the minimum distance stays with the tool', () => {
   const { calls, drag } = createHarness({ isQuickPanEnabled: true });
 
   drag(100, 115);
@@ -115,7 +118,7 @@ test('an unclaimed pointer pans the page', () => {
   assert.equal(context.viewport.offsetX, -900);
 });
 
-test('an unclaimed pointer that lifts in place is a tap', () => {
+test('an unclaimed pointer that lifts without moving is a tap', () => {
   const { calls, tap } = createHarness({ claimsPointer: false });
 
   tap(100, 100);
@@ -123,7 +126,7 @@ test('an unclaimed pointer that lifts in place is a tap', () => {
   assert.deepEqual(calls, ['down', 'tap']);
 });
 
-test('a thrown page travels on after the finger lifts', () => {
+test('a fling pans further than the finger moved', () => {
   const { context, drag } = createHarness({ claimsPointer: false });
 
   drag(100, 140, { delayMs: 16 });
@@ -171,7 +174,7 @@ test('lifting one finger of a pinch does not move the page', () => {
   assert.deepEqual(context.viewport, pinchedViewport);
 });
 
-test('a page pinched smaller than the view springs back to fit', () => {
+test('a page pinched smaller than the view is fitted again on release', () => {
   const { context, send } = createHarness({ viewport: bounds.fitted });
 
   send('down', 50, 300);
@@ -183,14 +186,22 @@ test('a page pinched smaller than the view springs back to fit', () => {
   assert.deepEqual(context.viewport, bounds.fitted);
 });
 
-test('a double tap zooms, and cancels the second tap', () => {
-  const { calls, context, tap } = createHarness();
+test('a double tap zooms', () => {
+  const { context, tap } = createHarness();
+
+  tap(100, 100);
+  tap(104, 102);
+
+  assert.equal(context.viewport.zoomScale, 2.5);
+});
+
+test('the second tap of a double tap is cancelled for the tool', () => {
+  const { calls, tap } = createHarness();
 
   tap(100, 100);
   tap(104, 102);
 
   assert.deepEqual(calls, ['down', 'up', 'down', 'cancel']);
-  assert.equal(context.viewport.zoomScale, 2.5);
 });
 
 test('quick taps all reach a tool that turns double-tap zoom off', () => {
@@ -245,7 +256,7 @@ test('a stylus takes over from the palm that landed before it', () => {
   assert.deepEqual(calls, ['down', 'cancel', 'down', 'up']);
 });
 
-test('a touch that the system takes cancels the stroke', () => {
+test('a touch that the system cancels also cancels the stroke', () => {
   const { calls, send } = createHarness();
 
   send('down', 100, 100);
@@ -254,7 +265,7 @@ test('a touch that the system takes cancels the stroke', () => {
   assert.deepEqual(calls, ['down', 'cancel']);
 });
 
-test('pushing a fitted page to the left asks for the next one', () => {
+test('a left swipe on a fitted page requests the next page', () => {
   const { calls, drag } = createHarness({ claimsPointer: false, viewport: bounds.fitted });
 
   drag(300, 100);

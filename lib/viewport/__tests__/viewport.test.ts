@@ -55,6 +55,12 @@ test('a clamped viewport keeps the page under the centre of the view', () => {
   );
 });
 
+test('the edge of a zoomed page can be panned 30% into the view', () => {
+  const viewport = clampViewport({ zoomScale: 1, offsetX: 5000, offsetY: 0 }, bounds);
+
+  assert.equal(viewport.offsetX, 0.3 * VIEW_SIZE.width);
+});
+
 test('the fitted page is centred above the bottom inset', () => {
   const { fitted } = createViewportBounds(A0_SIZE, VIEW_SIZE, 6, { bottom: 100 });
 
@@ -78,7 +84,11 @@ test('getFocusViewport centres the rect', () => {
   assertPointsNear(toScreenPoint(viewport, { x: 2010, y: 910 }), { x: 195, y: 300 });
 });
 
-test('getRevealViewport lifts a rect above the keyboard', () => {
+test('getFocusViewport zooms to a small rect by a quarter of maxZoomScale', () => {
+  assert.equal(getFocusViewport({ x: 2000, y: 900, width: 20, height: 20 }, bounds).zoomScale, 1.5);
+});
+
+test('getRevealViewport pans a rect above the keyboard', () => {
   const rect = { x: 1600, y: 2300, width: 200, height: 80 };
 
   const { y, height } = toScreenRect(getRevealViewport(bounds.fitted, rect, 250, bounds), rect);
@@ -107,7 +117,14 @@ test('rotating keeps the page point at the centre of the view', () => {
 test('rotating fits a fitted page again', () => {
   const landscapeBounds = createViewportBounds(A0_SIZE, { width: 800, height: 300 }, 6);
 
-  assert.equal(resizeViewport(bounds.fitted, bounds, landscapeBounds), landscapeBounds.fitted);
+  assert.equal(resizeViewport(landscapeBounds.fitted, landscapeBounds, bounds), bounds.fitted);
+});
+
+test('a change of only the view height keeps a zoomed viewport', () => {
+  const viewport = { zoomScale: 1, offsetX: -1000, offsetY: -500 };
+  const shorterBounds = createViewportBounds(A0_SIZE, { ...VIEW_SIZE, height: 500 }, 6);
+
+  assert.deepEqual(resizeViewport(viewport, bounds, shorterBounds), viewport);
 });
 
 test('a fitted page needs no detail region', () => {
