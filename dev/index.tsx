@@ -8,7 +8,7 @@ import { createPreviewBridge } from './browser/preview-bridge';
 import { selectPreviewMode } from './browser/preview-mode';
 import { startFileServiceWorker } from './browser/private-file-system';
 import { readStoredSettings } from './browser/stored-settings';
-import { suppressEmulatedClicks } from './browser/touch-behavior';
+import { suppressEmulatedClicks, suppressPageTouchMoves } from './browser/touch-behavior';
 import { emulatePinchWithWheel } from './browser/wheel-pinch';
 import { renderWorkbench } from './browser/workbench/workbench';
 
@@ -18,6 +18,7 @@ async function startPreview(): Promise<void> {
   if (mode === 'framed') return renderWorkbench();
 
   suppressEmulatedClicks();
+  suppressPageTouchMoves();
   emulatePinchWithWheel();
   emulateFontScaling();
   await startFileServiceWorker();

@@ -1,3 +1,5 @@
+const PAGE_GESTURE_SELECTOR = '[data-testid="page-viewport"] [role="img"]';
+
 /**
  * Chromium follows a touch with a click on whatever is under the finger by then, such as the backdrop of a
  * sheet that the touch opened. A phone presses only the view where the touch began.
@@ -20,4 +22,17 @@ export function suppressEmulatedClicks(): void {
 
   document.addEventListener('touchstart', handleTouchStart, { passive: false });
   document.addEventListener('click', handleClick, { capture: true });
+}
+
+/**
+ * The page gesture activates at the first touch. On a phone that cancels React Native's own touch handling, so
+ * React receives no move. The gesture handler reads pointer events, which still arrive.
+ */
+export function suppressPageTouchMoves(): void {
+  function handleTouchMove(event: TouchEvent): void {
+    if (event.target instanceof Element && event.target.matches(PAGE_GESTURE_SELECTOR))
+      event.stopPropagation();
+  }
+
+  window.addEventListener('touchmove', handleTouchMove, { capture: true });
 }
