@@ -6,12 +6,15 @@ import {
 } from '@/components/markup-storage/use-markup-persistence';
 import { useJobRecord } from '@/context/job-context';
 import { useMarkupEditor } from '@/context/markup-editor-context';
+import { useServices } from '@/context/services-context';
 import { useSnackbar } from '@/context/snackbar-context';
 import { useStores } from '@/context/stores-context';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useLeaveGuard, type LeaveGuard } from '@/hooks/use-leave-guard';
 import { ignoreFailure } from '@/lib/errors/ignore-failure';
+import { areMarkupImagesReadable } from '@/lib/markup-storage/flatten-markup';
 import type { LoadedMarkup } from '@/lib/markup-storage/load-markup';
+import { findMarkup } from '@/lib/markup-storage/markup-target';
 import { finishTool } from '@/lib/markup/editor-actions';
 import { canFinishRun, getContent, getPendingRun, type EditorState } from '@/lib/markup/editor-state';
 
@@ -26,12 +29,13 @@ interface EditorPersistence extends Pick<MarkupPersistence, 'captureView' | 'flu
 /** Keeps the draft and the tool styles stored as the editor changes, and guards leaving with unsaved work. */
 export function useEditorPersistence(markup: LoadedMarkup): EditorPersistence {
   const { store } = useMarkupEditor();
+  const { files } = useServices();
   const { profileStore } = useStores();
   const { showSnackbar } = useSnackbar();
   const goBack = useGoBack();
   const applyAction = useEditorAction();
   const hasLeftRef = useRef(false);
-  const isNew = !useJobRecord().captures.some(({ id }) => id === markup.id);
+  const savedMarkup = findMarkup(useJobRecord(), markup.id);
   const { captureView, isSaving, flushDraft, scheduleDraft, discardDraft, saveMarkup } =
     useMarkupPersistence(markup);
 
@@ -72,10 +76,11 @@ export function useEditorPersistence(markup: LoadedMarkup): EditorPersistence {
   async function saveAndLeave(): Promise<void> {
     applyAction(finishTool);
     const state = store.state.getState();
-    if (isNew && getContent(state).annotations.length === 0) {
+    if (!savedMarkup && getContent(state).annotations.length === 0) {
       leaveGuard.cancelLeave();
       showSnackbar('There’s nothing to save yet. Add a mark first.');
-    } else if (!isChanged(state)) {
+    } else if (savedMarkup && !isChanged(state) && (await areMarkupImagesReadable(files, savedMarkup))) {
+      // Saving again would mark the markup as edited and the signed PDF as out of date.
       leave();
     } else if (await saveMarkup(getContent(state))) {
       showSnackbar('Markup saved to the timeline');

@@ -3,10 +3,12 @@ import { getPageRect, getPixelDensity, renderPageImage, type PageImage } from '@
 import { ignoreFailure } from '@/lib/errors/ignore-failure';
 import { clamp } from '@/lib/geometry/points';
 import type { Rect, Size } from '@/lib/geometry/types';
+import { inspectFile } from '@/lib/images/inspect-file';
 import { moveImageIntoJob, storeImage, THUMBNAIL_OPTIONS } from '@/lib/images/store-image';
 import type { AllocateFile } from '@/lib/jobs/job-editor';
 import type { Annotation } from '@/lib/markup/annotation';
 import type { MarkupContent } from '@/lib/markup/markup-content';
+import type { FileStorage } from '@/lib/services/file-storage';
 import type { Services } from '@/lib/services/services';
 import type { MarkupCapture } from '@/lib/storage/schemas/capture';
 import type { StoredImage } from '@/lib/storage/schemas/primitives';
@@ -82,6 +84,17 @@ export async function flattenMarkup(
     allocateFile,
   );
   return { flattenedImage, closeUpImages, thumbnailUri: thumbnail.uri };
+}
+
+/** False when the flattened image or a close-up is missing or truncated. */
+export async function areMarkupImagesReadable(
+  files: FileStorage,
+  { flattenedImage, closeUpImages }: MarkupImages,
+): Promise<boolean> {
+  const results = await Promise.allSettled(
+    [flattenedImage, ...closeUpImages].map(({ uri }) => inspectFile(files, files.getUri(uri))),
+  );
+  return results.every(({ status }) => status === 'fulfilled');
 }
 
 /** A drawing keeps detail for zooming in the report. A photo would only add megabytes. */

@@ -330,3 +330,24 @@ test('a failed save keeps the editor open with its marks, and the previous versi
   expect(screen.getByText('2 marks')).toBeOnTheScreen();
   expect((await readSavedContent(services)).annotations).toEqual([pin]);
 });
+
+test('Save without changes leaves the markup as it was', async () => {
+  const services = await openEditor({ annotations: [buildPin()] });
+  const record = await readStoredJob(services, DEFAULT_JOB_ID);
+
+  await saveMarkup();
+
+  expect(await readStoredJob(services, DEFAULT_JOB_ID)).toEqual(record);
+  expect(screen).not.toHavePathname(EDITOR_URL);
+});
+
+test('Save without changes replaces a flattened image that is missing', async () => {
+  const services = await openEditor({ annotations: [buildPin()] });
+  const readImageUri = async () =>
+    services.files.getUri((await readStoredJob(services, DEFAULT_JOB_ID)).captures[0].flattenedImage.uri);
+  await services.files.deleteFile(await readImageUri());
+
+  await saveMarkup();
+
+  expect(await services.files.getFileSize(await readImageUri())).toBeGreaterThan(0);
+});
