@@ -119,7 +119,7 @@ export function PageViewer({
           source={source}
           pageIndex={pageIndex}
           label={hasSeveralPages ? `${title}, ${pageLabel}` : title}
-          insets={{ bottom: isPhoneLandscape ? 0 : RADIUS.bottomBar }}
+          bottomInset={isPhoneLandscape ? 0 : RADIUS.bottomBar}
           onSwipe={(direction) => turnPage(direction === 'next' ? 1 : -1)}
         />
       </View>

@@ -42,7 +42,7 @@ export function EditorCanvas({
         ref={viewportRef}
         page={page}
         label="Drawing"
-        insets={{ bottom: TOOLBAR_OVERLAP }}
+        bottomInset={TOOLBAR_OVERLAP}
         initialFocusRect={initialFocusRect}
         pointerHandlers={pointerHandlers}
         isDoubleTapZoomEnabled={isDoubleTapZoomEnabled}

@@ -74,7 +74,6 @@ export function ZoomablePhoto({ photo, size, onSwipe }: ZoomablePhotoProps): Rea
       {isZoomed && (
         <FitButton
           zoomRatio={frame.viewport.zoomScale / bounds.fitted.zoomScale}
-          topInset={0}
           onFit={() => animateViewport(bounds.fitted)}
           onZoom={(factor) => animateViewport(zoomAboutCenter(frame.viewport, factor, bounds))}
         />

@@ -17,12 +17,11 @@ const ZOOM_ACTIONS = [
 interface FitButtonProps {
   /** 1 when the page is fitted. */
   zoomRatio: number;
-  topInset: number;
   onFit: () => void;
   onZoom: (factor: number) => void;
 }
 
-export function FitButton({ zoomRatio, topInset, onFit, onZoom }: FitButtonProps): ReactElement {
+export function FitButton({ zoomRatio, onFit, onZoom }: FitButtonProps): ReactElement {
   const percentage = `${formatInteger(Math.round(zoomRatio * 100))}%`;
   return (
     <DarkThemeScope>
@@ -33,7 +32,7 @@ export function FitButton({ zoomRatio, topInset, onFit, onZoom }: FitButtonProps
           onZoom(nativeEvent.actionName === 'zoomIn' ? ZOOM_STEP : 1 / ZOOM_STEP)
         }
         onPress={() => onFit()}
-        style={[styles.button, { top: topInset + SPACING.md }]}
+        style={styles.button}
       >
         <Icon name="fit-to-screen-outline" size={18} />
         <Typography
@@ -52,6 +51,7 @@ export function FitButton({ zoomRatio, topInset, onFit, onZoom }: FitButtonProps
 const styles = StyleSheet.create({
   button: {
     position: 'absolute',
+    top: SPACING.md,
     right: SPACING.md,
     flexDirection: 'row',
     alignItems: 'center',

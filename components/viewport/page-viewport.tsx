@@ -23,7 +23,6 @@ import {
   getRevealViewport,
   resizeViewport,
   zoomAboutCenter,
-  type ViewportInsets,
 } from '@/lib/viewport/viewport-bounds';
 
 import { FitButton } from './fit-button';
@@ -37,17 +36,18 @@ export interface PageViewportHandle {
   /** Zooms to `pageRect`, and centres it. */
   focusRect(pageRect: Rect): void;
   /**
-   * Pans as little as it takes to show `pageRect`, above the view's last `bottomInset` points. Returns the
+   * Pans as little as it takes to show `pageRect`, above the view's last `coveredHeight` points. Returns the
    * function that pans back.
    */
-  revealRect(pageRect: Rect, bottomInset?: number): () => void;
+  revealRect(pageRect: Rect, coveredHeight?: number): () => void;
 }
 
 interface PageViewportProps extends ViewportGestureOptions {
   /** Keep its identity: a new object renders the page again. */
   page: SourcePage;
   label: string;
-  insets?: ViewportInsets;
+  /** The height of the view's bottom that other controls cover. */
+  bottomInset?: number;
   initialFocusRect?: Rect;
   /** A view-sized layer that moves with the page and takes no touches. `frame` changes when a gesture ends. */
   renderContent?: (frame: ViewportFrame) => ReactNode;
@@ -83,7 +83,7 @@ function MeasuredViewport({
   page,
   label,
   size,
-  insets: { top = 0, bottom = 0 } = {},
+  bottomInset,
   initialFocusRect,
   renderContent,
   renderOverlay,
@@ -92,8 +92,8 @@ function MeasuredViewport({
 }: PageViewportProps & { size: Size }): ReactElement {
   // New bounds mean a resize, which interrupts a gesture.
   const bounds = useMemo(
-    () => createViewportBounds(page.size, size, MAX_ZOOM_SCALES[page.type], { top, bottom }),
-    [page, size, top, bottom],
+    () => createViewportBounds(page.size, size, MAX_ZOOM_SCALES[page.type], bottomInset),
+    [page, size, bottomInset],
   );
   const { frame, isMoving, motion } = useViewport(bounds, size, initialFocusRect);
   const { liveViewport, animateViewport } = motion;
@@ -109,9 +109,9 @@ function MeasuredViewport({
 
   useImperativeHandle(ref, () => ({
     focusRect: (pageRect) => animateViewport(getFocusViewport(pageRect, bounds)),
-    revealRect: (pageRect, bottomInset = 0) => {
+    revealRect: (pageRect, coveredHeight = 0) => {
       const previousViewport = liveViewport.get();
-      animateViewport(getRevealViewport(previousViewport, pageRect, size.height - bottomInset, bounds));
+      animateViewport(getRevealViewport(previousViewport, pageRect, size.height - coveredHeight, bounds));
       return () => animateViewport(resizeViewport(previousViewport, bounds, latestBoundsRef.current));
     },
   }));
@@ -127,7 +127,7 @@ function MeasuredViewport({
     { translateX: -viewport.offsetX },
     { translateY: -viewport.offsetY },
   ];
-  const { x: left, y: pageTop, width, height } = toScreenRect(viewport, getPageRect(page));
+  const { x: left, y: top, width, height } = toScreenRect(viewport, getPageRect(page));
 
   return (
     <>
@@ -135,7 +135,7 @@ function MeasuredViewport({
         <View accessible role="img" aria-label={label} collapsable={false} style={StyleSheet.absoluteFill}>
           <Animated.View style={[styles.layer, liveStyle]}>
             <View style={[styles.layer, { transform: inverseTransform }]}>
-              <View style={[styles.blankPage, { left, top: pageTop, width, height }]} />
+              <View style={[styles.blankPage, { left, top, width, height }]} />
               <PageImageLayer images={images} viewport={viewport} />
               {renderContent?.(frame)}
             </View>
@@ -144,7 +144,6 @@ function MeasuredViewport({
       </GestureDetector>
       <FitButton
         zoomRatio={viewport.zoomScale / bounds.fitted.zoomScale}
-        topInset={top}
         onFit={() => animateViewport(bounds.fitted)}
         onZoom={(factor) => animateViewport(zoomAboutCenter(viewport, factor, bounds))}
       />

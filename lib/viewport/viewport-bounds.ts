@@ -19,12 +19,6 @@ const READING_ZOOM_RATIO = 0.25;
 const FOCUS_RATIO = 0.4;
 const REVEAL_MARGIN = 24;
 
-/** Screen distances from each edge of the view that other controls cover. */
-export interface ViewportInsets {
-  top?: number;
-  bottom?: number;
-}
-
 export interface ViewportBounds {
   pageSize: Size;
   /** The uncovered part of the view, in screen units. */
@@ -42,9 +36,9 @@ export function createViewportBounds(
   pageSize: Size,
   viewSize: Size,
   maxZoomScale: number,
-  { top = 0, bottom = 0 }: ViewportInsets = {},
+  bottomInset = 0,
 ): ViewportBounds {
-  const area = { x: 0, y: top, width: viewSize.width, height: viewSize.height - top - bottom };
+  const area = { x: 0, y: 0, width: viewSize.width, height: viewSize.height - bottomInset };
   const zoomScale = Math.min(
     Math.max(1, area.width - 2 * FIT_PADDING) / pageSize.width,
     Math.max(1, area.height - 2 * FIT_PADDING) / pageSize.height,

@@ -62,7 +62,7 @@ test('the edge of a zoomed page can be panned 30% into the view', () => {
 });
 
 test('the fitted page is centred above the bottom inset', () => {
-  const { fitted } = createViewportBounds(A0_SIZE, VIEW_SIZE, 6, { bottom: 100 });
+  const { fitted } = createViewportBounds(A0_SIZE, VIEW_SIZE, 6, 100);
 
   assertPointsNear(getRectCenter(toScreenRect(fitted, { x: 0, y: 0, ...A0_SIZE })), { x: 195, y: 250 });
 });
