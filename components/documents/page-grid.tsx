@@ -8,10 +8,10 @@ import { Icon } from '@/components/ui/icon';
 import { useBottomPadding } from '@/components/ui/screen';
 import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
-import { useFileCleanup } from '@/components/viewport/use-page-images';
 import { PAGE_COLOR, RADIUS, SPACING } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
 import { useColors } from '@/hooks/use-colors';
+import { useFileCleanup } from '@/hooks/use-file-cleanup';
 import type { OpenedSource } from '@/lib/documents/open-source-file';
 import {
   createPageImageQueue,

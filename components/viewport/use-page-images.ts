@@ -1,10 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { PixelRatio } from 'react-native';
 
 import { useServices } from '@/context/services-context';
+import { useFileCleanup } from '@/hooks/use-file-cleanup';
 import { createPageImageQueue, requestPageImage } from '@/lib/documents/request-page-image';
 import { getPageRect, type PageImage, type SourcePage } from '@/lib/documents/source-page';
-import { ignoreFailure } from '@/lib/errors/ignore-failure';
 import { getBasePixelDensity, getDetailRegion } from '@/lib/viewport/detail-region';
 import type { ViewportFrame } from '@/lib/viewport/viewport';
 
@@ -57,25 +57,4 @@ export function usePageImages(page: SourcePage, frame: ViewportFrame): PageImage
     images: needsDetail ? allImages : allImages.slice(0, 1),
     retry: () => setHasFailed(false),
   };
-}
-
-/** Deletes the file of an image when it leaves `images`, and of the rest on unmount. */
-export function useFileCleanup(images: readonly PageImage[]): void {
-  const { files } = useServices();
-  const ownedImagesRef = useRef(images);
-
-  useEffect(() => {
-    const keptImages = new Set(images);
-    for (const image of ownedImagesRef.current) {
-      if (!keptImages.has(image)) void ignoreFailure(files.deleteFile(image.uri));
-    }
-    ownedImagesRef.current = images;
-  }, [files, images]);
-
-  useEffect(
-    () => () => {
-      for (const image of ownedImagesRef.current) void ignoreFailure(files.deleteFile(image.uri));
-    },
-    [files],
-  );
 }
