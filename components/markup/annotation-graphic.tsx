@@ -49,6 +49,7 @@ const PIN_FONT_SIZE = 14;
 const MAX_PIN_TEXT_WIDTH = 20;
 /** From the middle of Inter's capitals and digits to their baseline, in ems. */
 const BASELINE_OFFSET = 0.36;
+const FIRST_TEXT_BASELINE = TEXT_PADDING.vertical + TEXT_LINE_HEIGHT / 2 + BASELINE_OFFSET * TEXT_FONT_SIZE;
 
 interface AnnotationGraphicsProps {
   annotations: readonly Annotation[];
@@ -89,7 +90,7 @@ const AnnotationGraphic = memo(function AnnotationGraphic({
   }
 });
 
-/** Text is laid out at its nominal size and then scaled, because tiny font sizes get coarse glyph spacing. */
+/** From a symbol's own units, with their origin at `x` and `y`, to page units. */
 export function getLocalTransform({ x, y }: Point, scale: number): ColumnMajorTransformMatrix {
   return [scale, 0, 0, scale, x, y];
 }
@@ -140,31 +141,36 @@ const RunLabelGraphic = memo(function RunLabelGraphic({
   );
 });
 
+/** Drawn in page units, which saves a group and a transform for each label. */
 function TextGraphic({ annotation }: { annotation: TextAnnotation }): ReactElement {
   const { lines, width, height } = layOutText(annotation.text);
+  const { x, y } = annotation.position;
+  const scale = getSymbolScale(annotation);
   return (
-    <G transform={getLocalTransform(annotation.position, getSymbolScale(annotation))}>
+    <>
       <Rect
-        width={width}
-        height={height}
-        rx={6}
+        x={x}
+        y={y}
+        width={width * scale}
+        height={height * scale}
+        rx={6 * scale}
         fill={PAGE_COLOR}
         stroke={annotation.color}
-        strokeWidth={1.5}
+        strokeWidth={1.5 * scale}
       />
       {lines.map((line, index) => (
         <Text
           key={index}
-          x={TEXT_PADDING.horizontal}
-          y={TEXT_PADDING.vertical + (index + 0.5) * TEXT_LINE_HEIGHT + BASELINE_OFFSET * TEXT_FONT_SIZE}
+          x={x + TEXT_PADDING.horizontal * scale}
+          y={y + (FIRST_TEXT_BASELINE + index * TEXT_LINE_HEIGHT) * scale}
           fontFamily={FONT_FAMILY.bold}
-          fontSize={TEXT_FONT_SIZE}
+          fontSize={TEXT_FONT_SIZE * scale}
           fill={getTextColorOnPage(annotation.color)}
         >
           {line}
         </Text>
       ))}
-    </G>
+    </>
   );
 }
 
