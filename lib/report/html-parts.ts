@@ -34,22 +34,37 @@ function renderUtcOffset(timestamp: string, report: Report): HtmlContent {
 }
 
 /**
- * Rows are blocks, because WebKit splits a table row across pages. It also ignores `break-after`, so the
- * heading shares an unbreakable block with the first row.
+ * Chromium repeats `heading` on each page that the section reaches; see `.section` in the styles. `title`
+ * precedes it once. WebKit ignores `break-after`, so both share an unbreakable block with the first of `parts`.
  */
+export function renderSection(
+  heading: HtmlContent,
+  [firstPart = false, ...otherParts]: readonly HtmlContent[],
+  title: HtmlContent = false,
+): Html {
+  return html`<div class="section">
+    <div class="section-start unbreakable">
+      ${title && html`<div class="section-title">${title}</div>`}
+      <div class="section-heading">${heading}</div>
+      ${firstPart}
+    </div>
+    ${otherParts}
+  </div>`;
+}
+
+/** Rows are blocks, because WebKit splits a table row across pages. */
 export function renderTable(
   heading: HtmlContent,
   columns: readonly Column[],
   rows: readonly HtmlContent[][],
 ): HtmlContent {
-  const [firstRow, ...otherRows] = rows.map((cells) => renderRow('row', columns, cells));
-  if (!firstRow) return false;
+  if (rows.length === 0) return false;
   const titles = columns.map((column) => column.title);
-  return html`<div class="unbreakable">
-      <h2>${heading}</h2>
-      ${renderRow('row label', columns, titles)}${firstRow}
-    </div>
-    ${otherRows}`;
+  return renderSection(
+    html`<h2>${heading}</h2>
+      ${renderRow('row label', columns, titles)}`,
+    rows.map((cells) => renderRow('row', columns, cells)),
+  );
 }
 
 function renderRow(className: string, columns: readonly Column[], cells: readonly HtmlContent[]): Html {

@@ -8,13 +8,12 @@ import { html, renderUserText, type Html, type HtmlContent } from './html';
 import { renderTable, type Column } from './html-parts';
 import type { DeviceTypeRow, LocationRow, MarkupLegend } from './markup-legend';
 
-const LOCATION_COLUMNS: Column[] = [
-  { title: 'Work item', width: 130 },
-  { title: 'Note' },
-  { title: 'Photo numbers', width: 80 },
-];
-const PIN_COLUMNS: Column[] = [{ title: 'Pin', width: 64 }, ...LOCATION_COLUMNS];
-const DEVICE_COLUMNS: Column[] = [{ title: 'Device', width: 64 }, ...LOCATION_COLUMNS];
+const LOCATION_COLUMNS = [
+  { field: 'workItemName', title: 'Work item', width: 130 },
+  { field: 'note', title: 'Note' },
+  { field: 'photoNumbers', title: 'Photo numbers', width: 80 },
+] as const;
+const LABEL_COLUMN_WIDTH_PT = 64;
 const SYMBOL_COLUMN: Column = { title: '', width: 12 };
 const DEVICE_TYPE_COLUMNS: Column[] = [
   SYMBOL_COLUMN,
@@ -32,18 +31,24 @@ const EMPTY_CELL = html`<span class="muted">–</span>`;
 
 export function renderLegend(legend: MarkupLegend): HtmlContent {
   return [
-    renderTable('Pins', PIN_COLUMNS, legend.pins.map(listLocationCells)),
+    renderLocationTable('Pins', 'Pin', legend.pins),
     renderTable('Devices', DEVICE_TYPE_COLUMNS, legend.deviceTypes.map(listDeviceTypeCells)),
     renderTable('Cable runs', CABLE_RUN_COLUMNS, listCableRunRows(legend)),
-    renderTable('Device photos and notes', DEVICE_COLUMNS, legend.devices.map(listLocationCells)),
+    renderLocationTable('Device photos and notes', 'Device', legend.devices),
   ];
 }
 
-function listLocationCells({ label, color, workItemName, note, photoNumbers }: LocationRow): HtmlContent[] {
-  return [
-    html`<b style="color:${getTextColorOnPage(color)}">${renderUserText(label)}</b>`,
-    ...[workItemName, note, photoNumbers].map(renderOptionalText),
-  ];
+/** Leaves out a column that is empty in every row. */
+function renderLocationTable(heading: string, labelTitle: string, rows: readonly LocationRow[]): HtmlContent {
+  const columns = LOCATION_COLUMNS.filter(({ field }) => rows.some((row) => row[field] !== ''));
+  return renderTable(
+    heading,
+    [{ title: labelTitle, width: LABEL_COLUMN_WIDTH_PT }, ...columns],
+    rows.map((row) => [
+      html`<b style="color:${getTextColorOnPage(row.color)}">${renderUserText(row.label)}</b>`,
+      ...columns.map(({ field }) => renderOptionalText(row[field])),
+    ]),
+  );
 }
 
 function listDeviceTypeCells({ deviceType, color, name, count, labels }: DeviceTypeRow): HtmlContent[] {

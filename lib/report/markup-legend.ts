@@ -1,5 +1,6 @@
 import { DEVICE_SYMBOLS } from '@/lib/markup/device-symbols';
 import { formatLength } from '@/lib/markup/lengths';
+import { formatPinName } from '@/lib/markup/pin-names';
 import type { JobRecord } from '@/lib/storage/schemas/job-record';
 import {
   deviceTypeSchema,
@@ -15,6 +16,7 @@ import { compareLabels, formatNumberRanges, listLabelRanges } from './format-ran
 export interface LocationRow {
   label: string;
   color: InkColor;
+  /** Also empty for a work item that is named after this location. */
   workItemName: string;
   note: string;
   /** `1–9, 12` */
@@ -41,7 +43,7 @@ interface CableRunRow {
 export interface MarkupLegend {
   pins: LocationRow[];
   deviceTypes: DeviceTypeRow[];
-  /** Only the devices that have a work item or a note. */
+  /** Only the devices that have more than a label to show. */
   devices: LocationRow[];
   cableRuns: CableRunRow[];
   totalLength: string | undefined;
@@ -63,11 +65,14 @@ export function buildMarkupLegend(summary: MarkupSummary, workItemIndex: WorkIte
   return {
     pins: [...pins]
       .sort((first, second) => first.number - second.number)
-      .map((pin) => buildLocationRow({ ...pin, label: String(pin.number) }, workItemIndex)),
+      .map((pin) => ({
+        ...buildLocationRow({ ...pin, label: formatPinName(pin.number) }, workItemIndex),
+        label: String(pin.number),
+      })),
     deviceTypes: deviceTypeSchema.options.flatMap((deviceType) => buildDeviceTypeRows(deviceType, devices)),
     devices: devices
       .map((device) => buildLocationRow(device, workItemIndex))
-      .filter((row) => row.workItemName !== '' || row.note !== '')
+      .filter((row) => row.workItemName !== '' || row.note !== '' || row.photoNumbers !== '')
       .sort((first, second) => compareLabels(first.label, second.label)),
     cableRuns: cableRuns.map((run) => ({
       color: run.color,
@@ -83,7 +88,8 @@ function buildLocationRow(
   workItemIndex: WorkItemIndex,
 ): LocationRow {
   const { name = '', photoNumbers = [] } = workItemIndex.get(workItemId) ?? {};
-  return { label, color, note, workItemName: name, photoNumbers: formatNumberRanges(photoNumbers) };
+  const workItemName = name.toLowerCase() === label.toLowerCase() ? '' : name;
+  return { label, color, note, workItemName, photoNumbers: formatNumberRanges(photoNumbers) };
 }
 
 /** One row for each colour, because a technician uses colour to tell, say, new drops from existing ones. */

@@ -14,7 +14,7 @@ import { listJobTotals, type JobTotal } from './job-totals';
 import { getContentSize } from './page-layout';
 import { listReportImages, type ReportImage } from './report-images';
 import { estimateTextBytes } from './report-size';
-import { buildReportDays, type ReportDay, type TimelineBlock } from './timeline-blocks';
+import { buildReportDays, type ReportDay, type TimelineBlock, type WorkItemHeading } from './timeline-blocks';
 
 const REPORT_ID_LENGTH = 8;
 
@@ -115,9 +115,14 @@ function buildDayBookmark(day: ReportDay, signedAt: string): Bookmark {
 
 function listBlockBookmarks(block: TimelineBlock): Bookmark[] {
   if (block.type === 'task' || block.type === 'document') return [];
-  const bookmarks = (block.type === 'photos' ? block.segments : [block]).flatMap(({ heading }) =>
-    heading ? [{ id: heading.bookmarkId, title: heading.name }] : [],
-  );
-  if (block.type !== 'markup') return bookmarks;
-  return [...bookmarks, { id: block.markup.id, title: `Markup: ${getMarkupTitle(block.markup)}` }];
+  if (block.type === 'photos') return block.segments.map(({ heading }) => getHeadingBookmark(heading));
+  const markups = block.parts.filter((part) => part.type === 'markup');
+  return [
+    getHeadingBookmark(block.heading),
+    ...markups.map(({ markup }) => ({ id: markup.id, title: `Markup: ${getMarkupTitle(markup)}` })),
+  ];
+}
+
+function getHeadingBookmark({ bookmarkId, name }: WorkItemHeading): Bookmark {
+  return { id: bookmarkId, title: name };
 }

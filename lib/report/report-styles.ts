@@ -165,8 +165,32 @@ export function renderStyles(contentSize: Size): Html {
     .row.label {
       padding: 2pt 4pt 3pt;
     }
-    .row + .unbreakable > .entry:first-child {
+    .section .section + .unbreakable > .entry:first-child {
       margin-top: 12pt;
+    }
+
+    /* Only iOS has this property. Its WebKit repeats no table header, and would part one from its first row. */
+    @supports not (-webkit-touch-callout: none) {
+      .section {
+        display: table;
+        width: 100%;
+        table-layout: fixed;
+      }
+      .section-start {
+        display: contents;
+      }
+      .section-title {
+        display: table-caption;
+        break-after: avoid;
+      }
+      .section-heading {
+        display: table-header-group;
+        break-inside: avoid;
+        break-after: avoid;
+      }
+      .row-work-item {
+        display: none;
+      }
     }
 
     /* A float or a positioned box would be drawn, and therefore selected and read aloud, out of order. */
@@ -185,6 +209,9 @@ export function renderStyles(contentSize: Size): Html {
     .note {
       padding-left: 9pt;
       border-left: 1.5pt solid ${primary};
+    }
+    .note > .muted {
+      break-after: avoid;
     }
     .note > bdi {
       display: block;
@@ -209,8 +236,11 @@ export function renderStyles(contentSize: Size): Html {
     .photos img {
       margin-bottom: 4pt;
     }
+    /* Not a margin: one that passes the end of the page adds a page with only the repeated heading. */
+    .drawing-block {
+      padding: 2pt 0 6pt;
+    }
     .drawing {
-      margin: 2pt 0 6pt;
       padding: 0.75pt;
       border: 0.75pt solid ${RULE_COLOR};
     }

@@ -29,19 +29,26 @@ export interface PhotoCell extends PhotoLayout {
   number: number;
 }
 
-/** The photos of one work item in a row. Only the first block of a work item has its heading. */
+/** A work item whose photos fit in one row. */
 export interface PhotoSegment {
-  heading?: WorkItemHeading;
+  heading: WorkItemHeading;
   cells: PhotoCell[];
 }
 
-/** What prints as one piece of the timeline. */
+export type GroupPart =
+  | { type: 'photo_row'; cells: PhotoCell[] }
+  | { type: 'note'; note: VoiceCapture | TextCapture }
+  | { type: 'markup'; markup: MarkupCapture; legend: MarkupLegend };
+
+/** Consecutive captures of one work item, which can run over several pages. */
+export interface GroupBlock {
+  type: 'group';
+  heading: WorkItemHeading;
+  parts: GroupPart[];
+}
+
 export type TimelineBlock =
-  | TaskEntry
-  | DocumentEntry
-  | { type: 'photos'; segments: PhotoSegment[] }
-  | { type: 'note'; heading?: WorkItemHeading; note: VoiceCapture | TextCapture }
-  | { type: 'markup'; heading?: WorkItemHeading; markup: MarkupCapture; legend: MarkupLegend };
+  TaskEntry | DocumentEntry | GroupBlock | { type: 'photos'; segments: PhotoSegment[] };
 
 export interface ReportDay {
   bookmarkId: string;
@@ -67,57 +74,64 @@ export function buildReportDays(record: JobRecord, timeline: Timeline, contentSi
     bookmarkId: `day-${dayIndex}`,
     timestamp,
     blocks: joinShortRows(
-      entries.map((entry) => (entry.type === 'captures' ? buildGroupBlocks(entry, context) : [entry])),
+      entries.map((entry) => (entry.type === 'captures' ? buildGroupBlock(entry, context) : entry)),
     ),
   }));
 }
 
-function buildGroupBlocks(group: CaptureGroup, context: BlockContext): TimelineBlock[] {
+function buildGroupBlock(group: CaptureGroup, context: BlockContext): GroupBlock {
   const { timeline, contentSize, workItemIndex } = context;
-  const blocks: TimelineBlock[] = [];
+  const parts: GroupPart[] = [];
   for (const capture of group.captures) {
-    const heading = blocks.length === 0 ? buildHeading(group, capture.id, context) : undefined;
     if (capture.type === 'markup') {
-      const legend = buildMarkupLegend(capture.summary, workItemIndex);
-      blocks.push({ type: 'markup', heading, markup: capture, legend });
+      parts.push({
+        type: 'markup',
+        markup: capture,
+        legend: buildMarkupLegend(capture.summary, workItemIndex),
+      });
     } else if (capture.type === 'photo') {
       const layout = layOutPhoto(capture.reportImage, timeline.photos.length, contentSize);
       const cell = { ...layout, photo: capture, number: timeline.photoNumbers.get(capture.id) ?? 0 };
-      const rowCells = getPhotoSegments(blocks.at(-1))[0]?.cells;
-      if (rowCells && canShareRow([...rowCells, cell])) rowCells.push(cell);
-      else blocks.push({ type: 'photos', segments: [{ heading, cells: [cell] }] });
+      const lastPart = parts.at(-1);
+      if (lastPart?.type === 'photo_row' && canShareRow([...lastPart.cells, cell])) lastPart.cells.push(cell);
+      else parts.push({ type: 'photo_row', cells: [cell] });
     } else {
-      blocks.push({ type: 'note', heading, note: capture });
+      parts.push({ type: 'note', note: capture });
     }
   }
-  return blocks;
+  return { type: 'group', heading: buildHeading(group, context), parts };
 }
 
 /** Puts work items side by side when each is one short row, as 48 drops with a photo each are. */
-function joinShortRows(blocksByEntry: readonly TimelineBlock[][]): TimelineBlock[] {
-  const blocks: TimelineBlock[] = [];
-  let openRow: PhotoSegment[] = [];
-  for (const entryBlocks of blocksByEntry) {
-    const segments = entryBlocks.length === 1 ? getPhotoSegments(entryBlocks[0]) : [];
-    const canJoin = openRow.length > 0 && segments.length > 0;
-    if (canJoin && canShareRow([...openRow, ...segments].flatMap((segment) => segment.cells))) {
-      openRow.push(...segments);
+function joinShortRows(blocks: readonly TimelineBlock[]): TimelineBlock[] {
+  const joinedBlocks: TimelineBlock[] = [];
+  for (const block of blocks) {
+    const segment = toPhotoSegment(block);
+    const lastBlock = joinedBlocks.at(-1);
+    if (!segment) {
+      joinedBlocks.push(block);
+    } else if (
+      lastBlock?.type === 'photos' &&
+      canShareRow([...lastBlock.segments, segment].flatMap(({ cells }) => cells))
+    ) {
+      lastBlock.segments.push(segment);
     } else {
-      blocks.push(...entryBlocks);
-      openRow = segments;
+      joinedBlocks.push({ type: 'photos', segments: [segment] });
     }
   }
-  return blocks;
+  return joinedBlocks;
 }
 
-function getPhotoSegments(block: TimelineBlock | undefined): PhotoSegment[] {
-  return block?.type === 'photos' ? block.segments : [];
+function toPhotoSegment(block: TimelineBlock): PhotoSegment | undefined {
+  if (block.type !== 'group' || block.parts.length > 1) return undefined;
+  const [part] = block.parts;
+  return part?.type === 'photo_row' ? { heading: block.heading, cells: part.cells } : undefined;
 }
 
-function buildHeading(group: CaptureGroup, firstCaptureId: string, context: BlockContext): WorkItemHeading {
+function buildHeading(group: CaptureGroup, context: BlockContext): WorkItemHeading {
   const locations = context.locationsByWorkItemId.get(group.workItemId) ?? [];
   return {
-    bookmarkId: `work-item-${firstCaptureId}`,
+    bookmarkId: `work-item-${group.captures[0]?.id}`,
     name: group.label,
     location: formatLocations(locations, group.label) || undefined,
   };

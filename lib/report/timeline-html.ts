@@ -10,11 +10,18 @@ import { formatDuration } from '@/lib/time/format-time';
 
 import { renderBookmarkAnchor } from './bookmarks';
 import { html, renderUserText, type Html, type HtmlContent } from './html';
-import { renderDateTime, renderTime } from './html-parts';
+import { renderDateTime, renderSection, renderTime } from './html-parts';
 import { renderLegend } from './legend-html';
 import { countColumns, getCellWidth } from './photo-layout';
 import { getDayTitle, type Report } from './report-model';
-import type { PhotoCell, PhotoSegment, TimelineBlock, WorkItemHeading } from './timeline-blocks';
+import type {
+  GroupBlock,
+  GroupPart,
+  PhotoCell,
+  PhotoSegment,
+  TimelineBlock,
+  WorkItemHeading,
+} from './timeline-blocks';
 
 /** The `src` of each stored image, by its path. */
 export type ImageSources = ReadonlyMap<string, string>;
@@ -60,18 +67,43 @@ function renderBlock(block: TimelineBlock, dayHeading: HtmlContent, context: Tim
         renderEntry(block.timestamp, renderDocument(block.document), context),
       ]);
     case 'photos':
-      return keepTogether([dayHeading, renderPhotoRow(block.segments, context)]);
+      return keepTogether([dayHeading, renderSegments(block.segments, context)]);
+    case 'group':
+      return renderGroup(block, dayHeading, context);
+  }
+}
+
+function renderGroup(
+  { heading, parts }: GroupBlock,
+  dayHeading: HtmlContent,
+  context: TimelineContext,
+): Html {
+  const pieces = parts.flatMap((part, index) =>
+    renderGroupPart(part, index > 0 ? heading.name : undefined, context),
+  );
+  return renderSection(renderHeading(heading), pieces, dayHeading);
+}
+
+/** The first piece is the one that a heading stays with. `workItemName` is given for a part away from it. */
+function renderGroupPart(
+  part: GroupPart,
+  workItemName: string | undefined,
+  context: TimelineContext,
+): HtmlContent[] {
+  switch (part.type) {
+    case 'photo_row':
+      return [keepTogether(renderPhotoRow(part.cells, workItemName, context))];
     case 'note': {
-      const content = [dayHeading, renderHeading(block.heading), renderNote(block.note, context)];
-      const { length } = getNoteText(block.note) ?? '';
-      return length > MAX_UNBREAKABLE_NOTE_LENGTH ? content : keepTogether(content);
+      const note = renderNote(part.note, context);
+      const { length } = getNoteText(part.note) ?? '';
+      return length > MAX_UNBREAKABLE_NOTE_LENGTH ? [false, note] : [keepTogether(note)];
     }
     case 'markup':
       return [
-        keepTogether([dayHeading, renderHeading(block.heading), renderMarkup(block.markup, context)]),
-        renderCaption(block.markup.caption),
-        renderLegend(block.legend),
-        renderCloseUps(block.markup, context),
+        keepTogether(renderMarkup(part.markup, context)),
+        renderCaption(part.markup.caption),
+        renderLegend(part.legend),
+        renderCloseUps(part.markup, context),
       ];
   }
 }
@@ -80,8 +112,7 @@ function keepTogether(content: HtmlContent): Html {
   return html`<div class="unbreakable">${content}</div>`;
 }
 
-function renderHeading(heading: WorkItemHeading | undefined): HtmlContent {
-  if (!heading) return false;
+function renderHeading(heading: WorkItemHeading): Html {
   const location =
     heading.location !== undefined &&
     html` <span class="location">· ${renderUserText(heading.location)}</span>`;
@@ -114,7 +145,7 @@ function renderNote(note: VoiceCapture | TextCapture, context: TimelineContext):
   return renderEntry(note.capturedAt, content, context);
 }
 
-function renderPhotoRow(segments: readonly PhotoSegment[], context: TimelineContext): Html {
+function renderSegments(segments: readonly PhotoSegment[], context: TimelineContext): Html {
   const { contentSize } = context.report;
   const headings = segments.map(
     ({ heading, cells }) =>
@@ -122,17 +153,34 @@ function renderPhotoRow(segments: readonly PhotoSegment[], context: TimelineCont
         ${renderHeading(heading)}
       </div>`,
   );
-  const cells = segments.flatMap((segment) => segment.cells).map((cell) => renderPhoto(cell, context));
+  const cells = segments.flatMap((segment) => segment.cells);
   return html`<div class="photo-headings">${headings}</div>
-    <div class="photos">${cells}</div>`;
+    ${renderPhotoRow(cells, undefined, context)}`;
 }
 
-function renderPhoto({ photo, number, size, columnCount }: PhotoCell, context: TimelineContext): Html {
+/** `workItemName` stands in for the repeated heading on a printer that repeats none. */
+function renderPhotoRow(
+  cells: readonly PhotoCell[],
+  workItemName: string | undefined,
+  context: TimelineContext,
+): Html {
+  const photos = cells.map((cell, index) =>
+    renderPhoto(cell, index === 0 ? workItemName : undefined, context),
+  );
+  return html`<div class="photos">${photos}</div>`;
+}
+
+function renderPhoto(
+  { photo, number, size, columnCount }: PhotoCell,
+  workItemName: string | undefined,
+  context: TimelineContext,
+): Html {
   const originLabel = getPhotoOriginLabel(photo);
   return html`<div style="width:${getCellWidth(columnCount, context.report.contentSize)}pt">
     ${renderImage(photo.reportImage, size, context)}
     <div>
       <b>${renderTime(photo.capturedAt, context.report)}</b> · Photo ${number}
+      ${workItemName !== undefined && html`<span class="row-work-item muted">· ${renderUserText(workItemName)}</span>`}
       ${originLabel !== undefined && html`<span class="muted">· ${originLabel}</span>`}
     </div>
     ${renderCaption(photo.caption)}
@@ -161,7 +209,9 @@ function renderCloseUps(markup: MarkupCapture, context: TimelineContext): HtmlCo
 function renderDrawing(image: StoredImage, context: TimelineContext): Html {
   const { width, height } = context.report.contentSize;
   const size = fitSize(image, { width: width - MARKUP_FRAME_PT, height: height - MARKUP_TEXT_HEIGHT_PT });
-  return html`<div class="drawing">${renderImage(image, size, context)}</div>`;
+  return html`<div class="drawing-block">
+    <div class="drawing">${renderImage(image, size, context)}</div>
+  </div>`;
 }
 
 /** The size is explicit because a placeholder has another aspect ratio. `object-fit` would crop it. */

@@ -72,7 +72,7 @@ test('devices, their photos and a measured cable run reach the legend of the sig
   const { text } = await readPdf((await preview.downloadSharedPdf()).bytes);
   assert.match(text, /Data drop 3 D-01 to D-03/);
   assert.match(text, /Fixed camera 1 CAM-01/);
-  assert.match(text, /D-01 D-01 – 2 D-03 D-03 – 1/);
+  assert.match(text, /D-01 2 D-03 1/);
   const [, feet, inches = 0] = /Measured on the plan (\d+) ft(?: (\d+) in)?/.exec(text) ?? assert.fail(text);
   assert.ok(
     Math.abs((Number(feet) + Number(inches) / 12) / 70 - 1) < 0.01,

@@ -14,6 +14,7 @@ import {
   buildPhoto,
   buildTask,
   buildTextNote,
+  buildWorkItem,
 } from '@/dev/record-builders';
 import { launchChromium } from '@/dev/server/launch-chromium';
 import { getContentSize, PAGE_MARGINS } from '@/lib/report/page-layout';
@@ -68,6 +69,23 @@ function dropPlaceholders(services) {
   const { printToFile } = services.printer;
   services.printer.printToFile = (request) =>
     printToFile({ ...request, html: request.html.replace(/data:image\/png[^"]+/g, '') });
+}
+
+/** Prints with the styles that iOS applies. */
+function disableRepeatedHeadings(services) {
+  const { printToFile } = services.printer;
+  services.printer.printToFile = (request) =>
+    printToFile({ ...request, html: request.html.replace('@supports not', '@supports') });
+}
+
+/** 14 photos of the work item `Rack`, which fill three pages. */
+function createLongGroup() {
+  const { captures, files } = createPhotos(14, LANDSCAPE_SIZE);
+  const record = buildJobRecord({
+    workItems: [buildWorkItem({ id: 'rack', name: 'Rack' })],
+    captures: captures.map((photo) => ({ ...photo, workItemId: 'rack' })),
+  });
+  return { record, files };
 }
 
 function isInsideMargins({ x, y, width, height }, page) {
@@ -158,6 +176,50 @@ test('field fault: 1 to 12 portrait photos leave no blank page and no split phot
       `a page is blank with ${photoCount} photos`,
     );
     assert.match(pages.at(-1).text, /^Customer sign-off/);
+  }
+});
+
+test('a work item’s heading is printed once on each page of its photos', async () => {
+  const { record, files } = createLongGroup();
+
+  const { pages } = await printRecord(record, files);
+
+  assert.deepEqual(
+    pages.map(({ text }) => text.split('Rack').length - 1),
+    [1, 1, 1, 0],
+  );
+});
+
+test('without repeated headings, each row of photos names its work item', async () => {
+  const { record, files } = createLongGroup();
+  const services = await createPrintingServices(browser, record, files);
+  disableRepeatedHeadings(services);
+
+  const { text } = await readPdf((await exportSignedPdf(services)).bytes);
+
+  assert.equal(text.split('Rack').length - 1, 7);
+});
+
+test('a table that continues on the next page repeats its heading and its column titles', async () => {
+  const tasks = Array.from({ length: 40 }, () => buildTask({ text: 'Label the panel' }));
+
+  const { pages } = await printRecord(buildJobRecord({ tasks }));
+
+  assert.match(pages[1].text.replace(/\s/g, ''), /^TasksTASKDONELabel/);
+});
+
+test('a heading is never the last line of a page', async () => {
+  const { captures, files } = createPhotos(3, LANDSCAPE_SIZE);
+  for (let taskCount = 8; taskCount <= 20; taskCount += 1) {
+    const tasks = Array.from({ length: taskCount }, () => buildTask());
+
+    const { pages } = await printRecord(buildJobRecord({ tasks, captures }), files);
+
+    const pagesWithHeading = pages.filter(({ text }) => /Timeline|General/.test(text));
+    assert.ok(
+      pagesWithHeading.every(({ images }) => images.length > 0),
+      `with ${taskCount} tasks`,
+    );
   }
 });
 

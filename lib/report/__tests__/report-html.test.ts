@@ -57,9 +57,9 @@ function renderLegend(summary, otherFields = {}) {
 /** The count of photos in each row. */
 function listRowLengths(recordFields) {
   const [{ blocks }] = buildTestReport(recordFields).days;
-  return blocks
-    .filter(({ type }) => type === 'photos')
-    .map(({ segments }) => segments.flatMap(({ cells }) => cells).length);
+  return blocks.flatMap(({ segments, parts }) =>
+    segments ? [segments.flatMap(({ cells }) => cells).length] : parts.map(({ cells }) => cells.length),
+  );
 }
 
 function buildPhotos(photoCount, size, fields = {}) {
@@ -202,7 +202,44 @@ test('a pin whose work item was deleted prints as unlinked', () => {
     { captures: [buildPhoto()] },
   );
 
-  assert.match(text, /Photo numbers 4 – – – /);
+  assert.match(text, /Pins Pin 4 9:00 AM/);
+});
+
+test('the legend has no Work item column when each work item is named after its device or pin', () => {
+  const workItems = [
+    buildWorkItem({ id: 'drop', name: 'D-07' }),
+    buildWorkItem({ id: 'pin', name: 'Pin 4' }),
+  ];
+
+  const text = renderLegend(
+    {
+      pins: [{ ...MARK, number: 4, workItemId: 'pin' }],
+      devices: [{ ...MARK, deviceType: 'data_drop', label: 'D-07', workItemId: 'drop' }],
+    },
+    { workItems, captures: workItems.map(({ id }) => buildPhoto({ workItemId: id })) },
+  );
+
+  assert.match(text, /Pin Photo numbers 4 2 .* Device Photo numbers D-07 1 /);
+});
+
+test('the legend names only the work items that differ from their device’s label', () => {
+  const workItems = [
+    buildWorkItem({ id: 'D-01', name: 'D-01' }),
+    buildWorkItem({ id: 'D-02', name: 'Lobby' }),
+  ];
+  const devices = workItems.map(({ id }) => ({
+    ...MARK,
+    deviceType: 'data_drop',
+    label: id,
+    workItemId: id,
+  }));
+
+  const text = renderLegend(
+    { devices },
+    { workItems, captures: workItems.map(({ id }) => buildPhoto({ workItemId: id })) },
+  );
+
+  assert.match(text, /Device Work item Photo numbers D-01 – 1 D-02 Lobby 2 /);
 });
 
 test('a work item’s heading names its pin', () => {
