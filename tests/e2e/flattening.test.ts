@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { INK_COLORS } from '@/constants/theme';
 import { signAndGenerate } from '@/dev/driver/draw-signature';
+import { tapPagePoint } from '@/dev/driver/page-points';
 import { isColorNear, readImagePixels } from '@/dev/driver/read-image';
 import { readPdf } from '@/dev/driver/read-pdf';
 import { readViewport } from '@/dev/driver/read-viewport';
@@ -25,6 +26,7 @@ import {
 
 const VIEW_CENTER = { x: 195, y: 400 };
 const LANDMARK_COLOR = '#00FF00';
+const ROTATIONS = [0, 90, 180, 270];
 
 function openOnPdf(context, bytes, path = '/jobs/job-1/markup/markup-1?documentId=plan&pageIndex=0') {
   const plan = buildDocument({ id: 'plan', kind: 'plan' });
@@ -41,13 +43,16 @@ function waitForZoom(preview, zoom) {
   return preview.getControl(`Fit to screen, zoom ${zoom}`).waitFor();
 }
 
+function waitForPageImages(preview) {
+  return preview.page
+    .getByTestId('page-viewport')
+    .locator('img')
+    .evaluateAll((images) => Promise.all(images.map((image) => image.decode())));
+}
+
 async function dragOnPage(preview, pageSize, start, end) {
   const viewport = await readViewport(preview.page, pageSize);
   await preview.touch.drag(toScreenPoint(viewport, start), toScreenPoint(viewport, end), 4);
-}
-
-async function placePin(preview, pageSize, point) {
-  await preview.touch.stroke([toScreenPoint(await readViewport(preview.page, pageSize), point)]);
 }
 
 async function saveMarkup(preview, markupId = 'markup-1') {
@@ -122,7 +127,7 @@ test('field fault: saving while zoomed keeps the pins in all four corners', asyn
   const { pageSize } = getLandmark(0);
   const preview = await openOnPdf(context, await createLandmarkPdf([0]));
   await preview.tapControl('Pin');
-  for (const y of [90, 520]) for (const x of [40, 680]) await placePin(preview, pageSize, { x, y });
+  for (const y of [90, 520]) for (const x of [40, 680]) await tapPagePoint(preview, { x, y }, pageSize);
   await preview.touch.pinch(VIEW_CENTER, 40, 200);
   await waitForZoom(preview, '500%');
 
@@ -133,22 +138,61 @@ test('field fault: saving while zoomed keeps the pins in all four corners', asyn
   assert.deepEqual(annotations.map(isDrawn), [true, true, true, true]);
 });
 
-test('field fault: a pin stays on its landmark on rotated and cropped pages, in the PDF too', async (context) => {
-  const rotations = [0, 90, 180, 270];
-  const preview = await openOnPdf(context, await createLandmarkPdf(rotations), '/');
-  for (const [pageIndex, rotation] of rotations.entries()) {
+/** Saves one markup for each of ROTATIONS, with a pin on the landmark of its page. Resolves to the pins. */
+async function pinLandmarks(preview) {
+  const pins = [];
+  for (const [pageIndex, rotation] of ROTATIONS.entries()) {
     const { pageSize, point } = getLandmark(rotation);
     await preview.relaunch(`/jobs/job-1/markup/markup-${pageIndex}?documentId=plan&pageIndex=${pageIndex}`);
     await preview.tapControl('Pin');
-    await placePin(preview, pageSize, point);
-    const [{ position }] = (await saveMarkup(preview, `markup-${pageIndex}`)).annotations;
-    assertNear(
-      Math.hypot(position.x - point.x, position.y - point.y),
-      0,
-      pageSize.width / 1000,
-      `pin at ${rotation}°`,
+    await tapPagePoint(preview, point, pageSize);
+    pins.push(...(await saveMarkup(preview, `markup-${pageIndex}`)).annotations);
+  }
+  return pins;
+}
+
+/** Asserts that the tip of `pin` is at the centre of the landmark, within 0.1% of the page's long side. */
+function assertPinOnLandmark(findBounds, pin, rotation) {
+  const { pageSize } = getLandmark(rotation);
+  const tolerance = Math.max(pageSize.width, pageSize.height) / 1000;
+  const disc = findBounds(LANDMARK_COLOR);
+  const head = findBounds(pin.color);
+  // The pin hides the top of the disc, and its white outline hides its own tip and half a point of its top.
+  const discRadius = (disc.right - disc.left) / 2;
+  const tipY = head.top + getAnnotationFrame(pin).height - pin.scale / 2;
+  assertNear((head.left + head.right) / 2, disc.left + discRadius, tolerance, `x at ${rotation}°`);
+  assertNear(tipY, disc.bottom - discRadius, tolerance, `y at ${rotation}°`);
+}
+
+test('field fault: a pin on a rotated and cropped page is on its landmark after reopening', async (context) => {
+  const preview = await openOnPdf(context, await createLandmarkPdf(ROTATIONS), '/');
+  const pins = await pinLandmarks(preview);
+
+  for (const [index, rotation] of ROTATIONS.entries()) {
+    const { pageSize, point } = getLandmark(rotation);
+    await preview.relaunch(`/jobs/job-1/markup/markup-${index}`);
+    const center = toScreenPoint(await readViewport(preview.page, pageSize), point);
+    await preview.touch.pinch(center, 40, 120);
+    await waitForZoom(preview, '300%');
+    await waitForPageImages(preview);
+
+    const viewport = await readViewport(preview.page, pageSize);
+    const screenshot = await readImagePixels(await preview.page.screenshot());
+    // The window measured in page units, so that the bounds are too.
+    const windowSize = { width: preview.page.viewportSize().width / viewport.zoomScale };
+    const { x, y } = toScreenPoint(viewport, point);
+    const searchRect = getCenteredRect({ x: x / viewport.zoomScale, y: y / viewport.zoomScale }, 150);
+    assertPinOnLandmark(
+      (color) => findColorBounds(screenshot, windowSize, color, searchRect),
+      pins[index],
+      rotation,
     );
   }
+});
+
+test('field fault: a pin on a rotated and cropped page is on its landmark in the PDF', async (context) => {
+  const preview = await openOnPdf(context, await createLandmarkPdf(ROTATIONS), '/');
+  const pins = await pinLandmarks(preview);
 
   const images = await exportImages(preview);
 
@@ -156,19 +200,15 @@ test('field fault: a pin stays on its landmark on rotated and cropped pages, in 
   const sheets = images.filter((image) =>
     sizes.some(({ width, height }) => width === image.width && height === image.height),
   );
-  assert.equal(sheets.length, rotations.length);
-  for (const [index, rotation] of rotations.entries()) {
+  assert.equal(sheets.length, ROTATIONS.length);
+  for (const [index, rotation] of ROTATIONS.entries()) {
     const { pageSize, point } = getLandmark(rotation);
     const searchRect = getCenteredRect(point, 150);
-    const disc = findColorBounds(sheets[index], pageSize, LANDMARK_COLOR, searchRect);
-    const pin = findColorBounds(sheets[index], pageSize, INK_COLORS.red, searchRect);
-    const tolerance = Math.max(pageSize.width, pageSize.height) / 1000;
-    // The pin hides the top of the disc, so the disc's centre is one radius above its bottom.
-    const discRadius = (disc.right - disc.left) / 2;
-    assertNear((pin.left + pin.right) / 2, disc.left + discRadius, tolerance, `x at ${rotation}°`);
-    assertNear(disc.bottom - discRadius, point.y, tolerance, `landmark y at ${rotation}°`);
-    // The pin's white outline covers the last of its tip.
-    assertNear(pin.bottom, point.y - 2, 2, `pin y at ${rotation}°`);
+    assertPinOnLandmark(
+      (color) => findColorBounds(sheets[index], pageSize, color, searchRect),
+      pins[index],
+      rotation,
+    );
   }
 });
 
@@ -199,7 +239,7 @@ test('field fault: 6 pt text beside distant marks on an A0 sheet is readable in 
   ];
   const preview = await openOnPdf(context, await createLargeSheetPdf(textPoints));
   await preview.tapControl('Pin');
-  for (const { x, y } of textPoints) await placePin(preview, A0_SIZE, { x, y: y - 30 });
+  for (const { x, y } of textPoints) await tapPagePoint(preview, { x, y: y - 30 }, A0_SIZE);
   const { markup, annotations } = await saveMarkup(preview);
 
   const images = await exportImages(preview);
@@ -229,10 +269,7 @@ test('field fault: the viewer shows the values of a filled-in form', async (cont
   const pageSize = { width: 612, height: 792 };
   const preview = await openOnPdf(context, await createFilledFormPdf(), '/jobs/job-1/viewer?documentId=plan');
   const viewport = await readViewport(preview.page, pageSize);
-  await preview.page
-    .getByTestId('page-viewport')
-    .locator('img')
-    .evaluate((image) => image.decode());
+  await waitForPageImages(preview);
 
   const screenshot = await readImagePixels(await preview.page.screenshot({ scale: 'css' }));
 

@@ -1,0 +1,33 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { DEVICES } from '@/dev/devices';
+import { tapPagePoint } from '@/dev/driver/page-points';
+import { buildDocument, buildJobRecord } from '@/dev/record-builders';
+import { FLOOR_PLAN_PAGE_SIZE } from '@/dev/samples/documents/floor-plan';
+import { openTestPreview } from '@/tests/support/open-test-preview';
+
+/** How far the keyboard of a 390×844 iPhone raises a sheet, in points. The preview shows no keyboard. */
+const KEYBOARD_OFFSET = 314;
+
+test('text that is typed at the bottom of the page is panned above its sheet and the keyboard', async (context) => {
+  const plan = buildDocument({ kind: 'plan' });
+  const preview = await openTestPreview(context, {
+    path: `/jobs/job-1/markup/markup-1?documentId=${plan.id}&pageIndex=0`,
+    records: [buildJobRecord({ documents: [plan] })],
+  });
+  await preview.tapControl('Text');
+  await tapPagePoint(preview, { x: 300, y: 700 }, FLOOR_PLAN_PAGE_SIZE);
+
+  await preview.getControl('Text on the drawing').fill('Sleeve');
+
+  const text = await preview.page.getByTestId('page-viewport').getByText('Sleeve').elementHandle();
+  const sheet = await preview.page.getByRole('dialog').boundingBox();
+  const maxBottom = DEVICES.phone.size.height - sheet.height - KEYBOARD_OFFSET;
+  await assert.doesNotReject(
+    preview.page.waitForFunction(
+      ([element, maxY]) => element.getBoundingClientRect().bottom < maxY,
+      [text, maxBottom],
+    ),
+  );
+});
