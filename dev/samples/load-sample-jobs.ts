@@ -7,6 +7,7 @@ import { createProfileStore } from '@/stores/profile-store';
 
 import { createFloorPlanPdf } from './documents/floor-plan';
 import { createWorkOrderPdf } from './documents/work-order';
+import { SAMPLE_JOB_DETAILS, SAMPLE_PROFILE, SAMPLE_TASK_TEXTS } from './sample-details';
 import { SAMPLE_JOB_IDS } from './sample-job-ids';
 import { createSampleJob } from './sample-job-writer';
 import { createSampleMarkup } from './sample-markup';
@@ -22,34 +23,14 @@ interface SampleContext {
 }
 
 async function writeCablingJob({ services, setTime }: SampleContext): Promise<void> {
-  const details = {
-    title: 'Level 2 Cat6A build-out',
-    customerName: 'Harbor Dental Group',
-    siteAddress: '410 Pier Ave, Suite 200',
-    workOrderNo: '48213',
-  };
-  const scopeLines = [
-    'Check in with site contact',
-    'Mount and ground the rack',
-    'Pull cable on J-hooks',
-    'Terminate the patch panels',
-    'Label both ends of each drop',
-    'Mount the access point',
-    'Mount and aim both cameras',
-    'Certify all 48 drops',
-    'Firestop the sleeve above the corridor door',
-    'Photograph each faceplate',
-    'Remove packaging',
-    'Walk through with customer',
-  ];
   setTime(1, '07:40');
   const job = await createSampleJob(services, SAMPLE_JOB_IDS.cabling, {
-    ...details,
+    ...SAMPLE_JOB_DETAILS,
     notes: 'Park behind the building. Ask for Dana.',
   });
-  await job.attachPdf('work_order', 'WO-48213.pdf', await createWorkOrderPdf({ ...details, scopeLines }));
+  await job.attachPdf('work_order', 'WO-48213.pdf', await createWorkOrderPdf());
   const planId = await job.attachPdf('plan', 'Telecom plans.pdf', await createFloorPlanPdf());
-  await job.addTasks(scopeLines);
+  await job.addTasks(SAMPLE_TASK_TEXTS);
   setTime(1, '08:02');
   await job.completeTasks(0);
   await job.typeNote('Ceiling access is limited after 3 PM while patients are in.');
@@ -118,7 +99,7 @@ async function writeCameraJob({ services, setTime }: SampleContext): Promise<voi
   await job.completeTasks(1);
 }
 
-async function writeServiceCall({ services, setTime, profile }: SampleContext): Promise<void> {
+async function writeServiceCallJob({ services, setTime, profile }: SampleContext): Promise<void> {
   const details = {
     title: 'POS lane 3 offline',
     customerName: 'Cedar Market #114',
@@ -156,11 +137,7 @@ async function writeDraftJob({ services, setTime }: SampleContext): Promise<void
 export async function loadSampleJobs(browserServices: BrowserServices): Promise<void> {
   const profileStore = createProfileStore(browserServices);
   await profileStore.loadProfile();
-  await profileStore.editProfile((profile) => ({
-    techName: 'Sam Ortiz',
-    company: 'Ortiz Low Voltage',
-    ...profile,
-  }));
+  await profileStore.editProfile((profile) => ({ ...SAMPLE_PROFILE, ...profile }));
 
   const lastDay = dayjs().subtract(LAST_ENTRY_HOUR, 'hour');
   let time = lastDay;
@@ -179,6 +156,7 @@ export async function loadSampleJobs(browserServices: BrowserServices): Promise<
       time = dayjs(`${lastDay.subtract(daysAgo, 'day').format('YYYY-MM-DD')}T${localTime}`);
     },
   };
-  for (const writeJob of [writeDraftJob, writeServiceCall, writeCameraJob, writeCablingJob])
+  for (const writeJob of [writeDraftJob, writeServiceCallJob, writeCameraJob, writeCablingJob]) {
     await writeJob(context);
+  }
 }

@@ -7,28 +7,28 @@ import type { JobDocument } from '@/lib/storage/schemas/document';
 import type { JobRecord } from '@/lib/storage/schemas/job-record';
 import type { MarkupDraft } from '@/lib/storage/schemas/markup';
 
+import { createBrowserSitePhoto } from './browser-site-photo';
 import { createFloorPlanPdf, FLOOR_PLAN_PAGE_SIZE } from './documents/floor-plan';
 import { createWorkOrderPdf } from './documents/work-order';
-import { encodeSitePicture } from './encode-pictures';
 
-type CreateContents = () => Promise<string | Uint8Array>;
-type FileEntry = [path: string | undefined, createContents: CreateContents];
+type FileGenerator = () => Promise<string | Uint8Array>;
+type FileEntry = [path: string | undefined, generator: FileGenerator];
 
 /** Photos repeat after this many, so that a job of 1,000 photos is stored in seconds. */
-const PICTURE_VARIANT_COUNT = 24;
+const PHOTO_VARIANT_COUNT = 24;
 const THUMBNAIL_SIZE = { width: MAX_THUMBNAIL_SIDE_PX, height: MAX_THUMBNAIL_SIDE_PX * 0.75 };
 const SIGNATURE_SVG =
   '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 300 100">' +
   '<path d="M20 70C60 0 80 110 120 50S200 90 280 40" fill="none" stroke="#11181C" stroke-width="3"/></svg>';
 
-/** A generator of believable contents for each file that the records refer to, by path. */
+/** A generator of realistic contents for each file that the records refer to, by path. */
 export function createFileGenerators(
   services: BrowserServices,
   records: readonly JobRecord[],
-): Map<string, CreateContents> {
+): Map<string, FileGenerator> {
   const cache = new Map<string, Promise<Uint8Array>>();
 
-  function shareContents(key: string, createBytes: () => Promise<Uint8Array>): () => Promise<Uint8Array> {
+  function memoizeBytes(key: string, createBytes: () => Promise<Uint8Array>): () => Promise<Uint8Array> {
     return () => {
       const bytes = cache.get(key) ?? createBytes();
       cache.set(key, bytes);
@@ -48,12 +48,12 @@ export function createFileGenerators(
     return services.files.readBytes(image.uri);
   }
 
-  const createPlan = (pageCount = 1): CreateContents =>
-    shareContents(`plan ${pageCount}`, () => createFloorPlanPdf(pageCount));
-  const createPlanImage = (widthPx: number): CreateContents =>
-    shareContents(`plan image ${widthPx}`, async () => renderFirstPage(await createFloorPlanPdf(1), widthPx));
-  const createWorkOrder = shareContents('work order', createWorkOrderPdf);
-  const createWorkOrderThumbnail = shareContents('work order thumbnail', async () =>
+  const getPlanGenerator = (pageCount: number): FileGenerator =>
+    memoizeBytes(`plan ${pageCount}`, () => createFloorPlanPdf(pageCount));
+  const getPlanImageGenerator = (widthPx: number): FileGenerator =>
+    memoizeBytes(`plan image ${widthPx}`, async () => renderFirstPage(await createFloorPlanPdf(1), widthPx));
+  const createWorkOrder = memoizeBytes('work order', createWorkOrderPdf);
+  const createWorkOrderThumbnail = memoizeBytes('work order thumbnail', async () =>
     renderFirstPage(await createWorkOrder(), THUMBNAIL_SIZE.height),
   );
 
@@ -72,8 +72,8 @@ export function createFileGenerators(
       ];
     }
     return [
-      [localUri, isPdf ? createPlan(pageCount) : createPlanImage(FLOOR_PLAN_PAGE_SIZE.width)],
-      [thumbnailUri, createPlanImage(THUMBNAIL_SIZE.width)],
+      [localUri, isPdf ? getPlanGenerator(pageCount) : getPlanImageGenerator(FLOOR_PLAN_PAGE_SIZE.width)],
+      [thumbnailUri, getPlanImageGenerator(THUMBNAIL_SIZE.width)],
     ];
   }
 
@@ -84,7 +84,9 @@ export function createFileGenerators(
     return [
       [
         source.uri,
-        source.type === 'pdf' ? createPlan(source.pageCount) : createPlanImage(FLOOR_PLAN_PAGE_SIZE.width),
+        source.type === 'pdf'
+          ? getPlanGenerator(source.pageCount)
+          : getPlanImageGenerator(FLOOR_PLAN_PAGE_SIZE.width),
       ],
       [annotationsUri, async () => serializeMarkupContent(createMarkupContent(FLOOR_PLAN_PAGE_SIZE))],
     ];
@@ -101,18 +103,18 @@ export function createFileGenerators(
           ...listMarkupFiles(capture),
           ...[capture.flattenedImage, ...capture.closeUpImages].map(({ uri, width }): FileEntry => [
             uri,
-            createPlanImage(width),
+            getPlanImageGenerator(width),
           ]),
-          [capture.thumbnailUri, createPlanImage(THUMBNAIL_SIZE.width)],
+          [capture.thumbnailUri, getPlanImageGenerator(THUMBNAIL_SIZE.width)],
         ];
       case 'photo': {
-        const variant = index % PICTURE_VARIANT_COUNT;
+        const variant = index % PHOTO_VARIANT_COUNT;
         const { uri, width, height } = capture.reportImage;
-        const createPhoto = shareContents(`photo ${variant} ${width} ${height}`, () =>
-          encodeSitePicture({ variant, size: { width, height } }),
+        const createPhoto = memoizeBytes(`photo ${variant} ${width} ${height}`, () =>
+          createBrowserSitePhoto({ variant, size: { width, height } }),
         );
-        const createThumbnail = shareContents(`thumbnail ${variant}`, () =>
-          encodeSitePicture({ variant, size: THUMBNAIL_SIZE }),
+        const createThumbnail = memoizeBytes(`thumbnail ${variant}`, () =>
+          createBrowserSitePhoto({ variant, size: THUMBNAIL_SIZE }),
         );
         return [
           [capture.localUri, createPhoto],
@@ -130,5 +132,5 @@ export function createFileGenerators(
     ...record.signatures.map(({ imageUri }): FileEntry => [imageUri, async () => SIGNATURE_SVG]),
     ...record.deliverables.map(({ pdfUri }): FileEntry => [pdfUri, createWorkOrder]),
   ]);
-  return new Map(entries.flatMap(([path, createContents]) => (path ? [[path, createContents]] : [])));
+  return new Map(entries.flatMap(([path, generator]) => (path ? [[path, generator]] : [])));
 }

@@ -5,6 +5,6 @@ export const SAMPLE_JOB_IDS = {
   cameras: 'sample-cameras',
   /** Delivered. */
   serviceCall: 'sample-service-call',
-  /** A draft with nothing in it. */
+  /** An empty draft. */
   display: 'sample-display',
 } as const;

@@ -19,9 +19,9 @@ import { finishTranscription, listPendingNotes } from '@/lib/transcription/trans
 import { addWorkItem, setActiveWorkItem } from '@/lib/work-items/work-item-edits';
 import { createJobsStore } from '@/stores/jobs-store';
 
-import { createPageCapture } from './capture-page';
-import { encodeSitePicture } from './encode-pictures';
-import type { PictureSubject } from './pictures/site-pictures';
+import { createBrowserSitePhoto } from './browser-site-photo';
+import { createPageCapture } from './page-capture';
+import type { PhotoSubject } from './photos/draw-site-photo';
 
 /** The steps of a technician's day. Each runs the app's own operation, at the time of `services.clock`. */
 interface SampleJobWriter {
@@ -31,21 +31,22 @@ interface SampleJobWriter {
   attachPdf(kind: DocumentKind, name: string, bytes: Uint8Array): Promise<string>;
   /** Resolves to the id of the new work item, which is active. */
   startWorkItem(name: string): Promise<string>;
-  activateWorkItem(workItemId: string | undefined): Promise<void>;
-  takePhoto(subject: PictureSubject, variant: number, caption?: string): Promise<void>;
+  activateWorkItem(workItemId: string): Promise<void>;
+  takePhoto(subject: PhotoSubject, variant: number, caption?: string): Promise<void>;
   recordNote(transcript: string, durationMs: number): Promise<void>;
   typeNote(text: string): Promise<void>;
   saveMarkup(documentId: string, pageIndex: number, content: MarkupContent): Promise<void>;
   signAndExport(signerName: string, profile: Profile): Promise<void>;
 }
 
-/** Creates the job, in place of any job with the same `jobId`. */
+/** Creates the job, replacing any job with the same `jobId`. */
 export async function createSampleJob(
   browserServices: BrowserServices,
   jobId: string,
   details: Partial<JobFormValues>,
 ): Promise<SampleJobWriter> {
   const { clock, files, ids, writeTemporaryFile } = browserServices;
+  // `createJob` takes the job's id from `ids`.
   const jobCreator = createJobsStore({ ...browserServices, ids: { createId: () => jobId } });
   await jobCreator.deleteJob(jobId);
   await jobCreator.createJob(jobFormSchema.parse({ ...getJobFormValues(undefined), ...details }));
@@ -84,7 +85,7 @@ export async function createSampleJob(
     },
     activateWorkItem: (workItemId) => editJob((record) => setActiveWorkItem(record, workItemId)),
     async takePhoto(subject, variant, caption = '') {
-      const uri = await writeTemporaryFile('jpg', await encodeSitePicture({ subject, variant }));
+      const uri = await writeTemporaryFile('jpg', await createBrowserSitePhoto({ subject, variant }));
       const workItemId = (await jobs.loadJob(jobId)).job.activeWorkItemId;
       const photoId = await savePhoto(
         services,

@@ -16,11 +16,11 @@ interface WorkItemIds {
   openOfficeId: string;
 }
 
-function createBase(id: string, color: InkColor): AnnotationStyle & { id: string; scale: number } {
+function buildBaseFields(id: string, color: InkColor): AnnotationStyle & { id: string; scale: number } {
   return { id, color, lineWidth: 'medium', scale: ANNOTATION_SCALE };
 }
 
-function createDevice(
+function buildDevice(
   deviceType: DeviceType,
   label: string,
   color: InkColor,
@@ -30,7 +30,7 @@ function createDevice(
 ): Annotation {
   const position = getPagePoint(xFeet, yFeet);
   return {
-    ...createBase(label, color),
+    ...buildBaseFields(label, color),
     type: 'device',
     deviceType,
     label,
@@ -40,12 +40,12 @@ function createDevice(
   };
 }
 
-/** The marks on level 2 of the sample floor plan. Positions are in feet. */
+/** The annotations on level 2 of the sample floor plan. Positions are in feet. */
 export function createSampleMarkup({ rackId, receptionId, openOfficeId }: WorkItemIds): MarkupContent {
   const { red, blue, green, purple } = INK_COLORS;
   const annotations: Annotation[] = [
     {
-      ...createBase('rack-pin', red),
+      ...buildBaseFields('rack-pin', red),
       type: 'pin',
       number: 1,
       position: getPagePoint(7, 8),
@@ -53,7 +53,7 @@ export function createSampleMarkup({ rackId, receptionId, openOfficeId }: WorkIt
       workItemId: rackId,
     },
     {
-      ...createBase('reception-pin', red),
+      ...buildBaseFields('reception-pin', red),
       type: 'pin',
       number: 2,
       position: getPagePoint(9, 52),
@@ -61,33 +61,33 @@ export function createSampleMarkup({ rackId, receptionId, openOfficeId }: WorkIt
       workItemId: receptionId,
     },
     {
-      ...createBase('reception-cloud', red),
+      ...buildBaseFields('reception-cloud', red),
       type: 'cloud',
       rect: getPageRect({ x: 2.5, y: 43.5, width: 13, height: 10 }),
     },
     {
-      ...createBase('reception-arrow', red),
+      ...buildBaseFields('reception-arrow', red),
       type: 'arrow',
       points: [getPagePoint(22, 53), getPagePoint(14, 51)],
     },
     {
-      ...createBase('reception-text', red),
+      ...buildBaseFields('reception-text', red),
       lineWidth: 'thin',
       type: 'text',
       position: getPagePoint(22, 51.5),
       text: 'Moved 3 ft: duct in the way',
     },
-    createDevice('data_drop', 'D-01', blue, 18, 9.5),
-    createDevice('data_drop', 'D-02', blue, 26, 9.5),
-    createDevice('data_drop', 'D-03', blue, 43, 9.5),
-    ...[0, 1, 2, 3, 4].map((desk) =>
-      createDevice('data_drop', `D-0${4 + desk}`, blue, 26.25 + desk * 10, 41.3, openOfficeId),
+    buildDevice('data_drop', 'D-01', blue, 18, 9.5),
+    buildDevice('data_drop', 'D-02', blue, 26, 9.5),
+    buildDevice('data_drop', 'D-03', blue, 43, 9.5),
+    ...[0, 1, 2, 3, 4].map((deskIndex) =>
+      buildDevice('data_drop', `D-0${4 + deskIndex}`, blue, 26.25 + deskIndex * 10, 41.3, openOfficeId),
     ),
-    createDevice('access_point', 'AP-01', purple, 51, 23.3),
-    createDevice('fixed_camera', 'CAM-01', green, 4.5, 23.3),
-    createDevice('dome_camera', 'CAM-02', green, 90, 23.3),
+    buildDevice('access_point', 'AP-01', purple, 51, 23.3),
+    buildDevice('fixed_camera', 'CAM-01', green, 4.5, 23.3),
+    buildDevice('dome_camera', 'CAM-02', green, 90, 23.3),
     {
-      ...createBase('access-point-run', blue),
+      ...buildBaseFields('access-point-run', blue),
       type: 'cable_run',
       points: [getPagePoint(7, 8), getPagePoint(12, 8), getPagePoint(12, 23.3), getPagePoint(51, 23.3)],
     },

@@ -1,12 +1,12 @@
 import { createCanvas } from '@napi-rs/canvas';
 
-import { PICTURE_SIZE } from './pictures/shapes';
-import { drawSitePicture, type SitePicture } from './pictures/site-pictures';
+import { PHOTO_SIZE } from './photos/shapes';
+import { drawSitePhoto, type SitePhotoOptions } from './photos/draw-site-photo';
 
-/** A JPEG without EXIF data, for Node. The browser's counterpart is `encodeSitePicture`. */
-export function createSitePhoto(picture: SitePicture = {}): Uint8Array {
-  const { width, height } = picture.size ?? PICTURE_SIZE;
+/** A JPEG without EXIF data, for Node. The browser's counterpart is `createBrowserSitePhoto`. */
+export function createSitePhoto(options: SitePhotoOptions = {}): Uint8Array {
+  const { width, height } = options.size ?? PHOTO_SIZE;
   const canvas = createCanvas(width, height);
-  drawSitePicture(canvas.getContext('2d'), picture);
+  drawSitePhoto(canvas.getContext('2d'), options);
   return new Uint8Array(canvas.encodeSync('jpeg', 85));
 }

@@ -16,57 +16,65 @@ import {
 import type { JobRecord } from '@/lib/storage/schemas/job-record';
 import { createTimestamp } from '@/lib/time/timestamp';
 
-const JOB = { status: 'in_progress', customerName: 'Harbor Dental Group', workOrderNo: '48213' } as const;
+import { SAMPLE_JOB_DETAILS } from './sample-details';
 
-function createSiteTime(time: string, dayCountAgo = 0): string {
-  return `${dayjs().utcOffset('-08:00').subtract(dayCountAgo, 'day').format('YYYY-MM-DD')}T${time}:00.000-08:00`;
+const JOB = { ...SAMPLE_JOB_DETAILS, status: 'in_progress' } as const;
+
+function createSiteTimestamp(time: string, daysAgo = 0): string {
+  return `${dayjs().utcOffset('-08:00').subtract(daysAgo, 'day').format('YYYY-MM-DD')}T${time}:00.000-08:00`;
 }
 
 /** Two days with every kind of entry. */
 export function buildTimelineRecord(): JobRecord {
-  const [rack, reception, office] = ['rack', 'reception', 'office'];
-  const pin = { color: INK_COLORS.red };
+  const [rackId, receptionId, officeId] = ['rack', 'reception', 'office'];
   return buildJobRecord({
-    job: { ...JOB, activeWorkItemId: rack },
+    job: { ...JOB, activeWorkItemId: rackId },
     workItems: [
-      buildWorkItem({ id: rack, name: 'IDF-2 rack' }),
-      buildWorkItem({ id: reception, name: 'Reception' }),
-      buildWorkItem({ id: office, name: 'Open office 210, north wall by the freight elevator lobby' }),
+      buildWorkItem({ id: rackId, name: 'IDF-2 rack' }),
+      buildWorkItem({ id: receptionId, name: 'Reception' }),
+      buildWorkItem({ id: officeId, name: 'Open office 210, north wall by the freight elevator lobby' }),
     ],
-    documents: [buildDocument({ addedAt: createSiteTime('07:58', 1), pageCount: 3 })],
-    tasks: [buildTask({ text: 'Label both ends of each drop', done: true, doneAt: createSiteTime('09:41') })],
+    documents: [buildDocument({ addedAt: createSiteTimestamp('07:58', 1), pageCount: 3 })],
+    tasks: [
+      buildTask({ text: 'Label both ends of each drop', done: true, doneAt: createSiteTimestamp('09:41') }),
+    ],
     captures: [
       buildPhoto({
-        workItemId: office,
-        capturedAt: createSiteTime('08:10', 1),
+        workItemId: officeId,
+        capturedAt: createSiteTimestamp('08:10', 1),
         origin: 'library',
         caption: 'Before',
       }),
-      buildTextNote({ capturedAt: createSiteTime('08:30', 1), text: 'Dock door is open until 4.' }),
+      buildTextNote({ capturedAt: createSiteTimestamp('08:30', 1), text: 'Dock door is open until 4.' }),
       buildMarkup({
-        workItemId: reception,
-        capturedAt: createSiteTime('10:05', 1),
-        editedAt: createSiteTime('08:15'),
+        workItemId: receptionId,
+        capturedAt: createSiteTimestamp('10:05', 1),
+        editedAt: createSiteTimestamp('08:15'),
         summary: buildMarkupSummary({
           annotationCount: 12,
           pins: [
-            { ...pin, annotationId: 'pin-1', number: 1, workItemId: rack },
-            { ...pin, annotationId: 'pin-2', number: 2, workItemId: reception },
+            { color: INK_COLORS.red, annotationId: 'pin-1', number: 1, workItemId: rackId },
+            { color: INK_COLORS.red, annotationId: 'pin-2', number: 2, workItemId: receptionId },
           ],
         }),
       }),
       ...[undefined, 'Panel A', 'Panel B, Test result'].map((caption, index) =>
-        buildPhoto({ id: `rack-${index}`, workItemId: rack, capturedAt: createSiteTime('09:12'), caption }),
+        buildPhoto({
+          id: `rack-${index}`,
+          workItemId: rackId,
+          capturedAt: createSiteTimestamp('09:12'),
+          caption,
+        }),
       ),
       buildVoiceNote({
-        workItemId: rack,
-        capturedAt: createSiteTime('09:20'),
+        workItemId: rackId,
+        capturedAt: createSiteTimestamp('09:20'),
         transcriptStatus: 'done',
         transcript: 'Panel B terminated, ports 1 to 24. Ground bar was missing, added one.',
       }),
       buildPhoto({
-        workItemId: reception,
-        capturedAt: createSiteTime('12:48'),
+        workItemId: receptionId,
+        capturedAt: createSiteTimestamp('12:48'),
         origin: 'library_undated',
         caption: 'Outlet moved to the east wall',
       }),
@@ -80,11 +88,13 @@ export function buildLargeTimelineRecord(captureCount: number, workItemCount: nu
     buildWorkItem({ name: `Drop ${sortIndex + 1}`, sortIndex }),
   );
   const captures = Array.from({ length: captureCount }, (_, index) => {
-    const shared = {
+    const commonFields = {
       workItemId: workItems[Math.floor((index * workItemCount) / captureCount)]?.id,
       capturedAt: createTimestamp(dayjs(DEFAULT_TIMESTAMP).add(index, 'minute').toDate()),
     };
-    return index % 5 === 4 ? buildTextNote({ ...shared, text: `Entry ${index + 1}` }) : buildPhoto(shared);
+    return index % 5 === 4
+      ? buildTextNote({ ...commonFields, text: `Entry ${index + 1}` })
+      : buildPhoto(commonFields);
   });
   return buildJobRecord({ job: JOB, workItems, captures });
 }

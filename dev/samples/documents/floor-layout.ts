@@ -8,27 +8,26 @@ export const BUILDING_FEET: Rect = { x: 0, y: 0, width: 96, height: 60 };
 
 const BUILDING_ORIGIN: Point = { x: 116, y: 132 };
 const DOOR_WIDTH = 3 * POINTS_PER_FOOT;
-const FURNITURE_STYLE = { lineWidth: 0.5, lineGrey: 0.6 };
+const FURNITURE_STYLE = { lineWidth: 0.5, lineGray: 0.6 };
 
 /** In feet from the building's top-left corner. */
 interface Room extends Rect {
   name: string;
-  /** The wall that holds the door. */
-  door: 'top' | 'bottom';
+  doorWall: 'top' | 'bottom';
   furniture: 'desks' | 'table' | 'shelves';
 }
 
 const ROOMS: Room[] = [
-  { name: 'IDF', x: 0, y: 0, width: 14, height: 20, door: 'bottom', furniture: 'shelves' },
-  { name: 'OFFICE', x: 14, y: 0, width: 16, height: 20, door: 'bottom', furniture: 'desks' },
-  { name: 'OFFICE', x: 30, y: 0, width: 16, height: 20, door: 'bottom', furniture: 'desks' },
-  { name: 'CONFERENCE', x: 46, y: 0, width: 28, height: 20, door: 'bottom', furniture: 'table' },
-  { name: 'BREAK ROOM', x: 74, y: 0, width: 22, height: 20, door: 'bottom', furniture: 'table' },
-  { name: 'STORAGE', x: 0, y: 28, width: 18, height: 14, door: 'top', furniture: 'shelves' },
-  { name: 'RECEPTION', x: 0, y: 42, width: 18, height: 18, door: 'bottom', furniture: 'desks' },
-  { name: 'OPEN OFFICE', x: 18, y: 28, width: 56, height: 32, door: 'top', furniture: 'desks' },
-  { name: 'RECORDS', x: 74, y: 28, width: 22, height: 14, door: 'top', furniture: 'shelves' },
-  { name: 'TRAINING', x: 74, y: 42, width: 22, height: 18, door: 'top', furniture: 'table' },
+  { name: 'IDF', x: 0, y: 0, width: 14, height: 20, doorWall: 'bottom', furniture: 'shelves' },
+  { name: 'OFFICE', x: 14, y: 0, width: 16, height: 20, doorWall: 'bottom', furniture: 'desks' },
+  { name: 'OFFICE', x: 30, y: 0, width: 16, height: 20, doorWall: 'bottom', furniture: 'desks' },
+  { name: 'CONFERENCE', x: 46, y: 0, width: 28, height: 20, doorWall: 'bottom', furniture: 'table' },
+  { name: 'BREAK ROOM', x: 74, y: 0, width: 22, height: 20, doorWall: 'bottom', furniture: 'table' },
+  { name: 'STORAGE', x: 0, y: 28, width: 18, height: 14, doorWall: 'top', furniture: 'shelves' },
+  { name: 'RECEPTION', x: 0, y: 42, width: 18, height: 18, doorWall: 'bottom', furniture: 'desks' },
+  { name: 'OPEN OFFICE', x: 18, y: 28, width: 56, height: 32, doorWall: 'top', furniture: 'desks' },
+  { name: 'RECORDS', x: 74, y: 28, width: 22, height: 14, doorWall: 'top', furniture: 'shelves' },
+  { name: 'TRAINING', x: 74, y: 42, width: 22, height: 18, doorWall: 'top', furniture: 'table' },
 ];
 const FIRST_ROOM_NUMBER = 3;
 
@@ -68,28 +67,28 @@ function drawFurniture(page: PageDrawer, { x, y, width, height, furniture }: Roo
 }
 
 function drawDoor(page: PageDrawer, room: Room): void {
-  const isTop = room.door === 'top';
+  const isTop = room.doorWall === 'top';
   const { x, y } = getPagePoint(room.x + room.width - 4.5, isTop ? room.y : room.y + room.height);
   const leafY = isTop ? y + DOOR_WIDTH : y - DOOR_WIDTH;
-  page.drawPath(`M${x} ${y}h${DOOR_WIDTH}`, { lineWidth: 7, lineGrey: 1 });
+  page.drawPath(`M${x} ${y}h${DOOR_WIDTH}`, { lineWidth: 7, lineGray: 1 });
   page.drawPath(
     `M${x} ${y}A${DOOR_WIDTH} ${DOOR_WIDTH} 0 0 ${isTop ? 0 : 1} ${x + DOOR_WIDTH} ${leafY}V${y}`,
-    { lineGrey: 0.4 },
+    { lineGray: 0.4 },
   );
 }
 
 function drawRoomLabel(page: PageDrawer, room: Room, roomNumber: number, level: number): void {
   const { x, y } = getPagePoint(room.x + room.width / 2 - 1, room.y + room.height - 4.2);
   const name = room.name === 'IDF' ? `IDF-${level}` : `${room.name} ${roomNumber}`;
-  page.drawText(name, x, y, { size: 8, isBold: true, isCentered: true, grey: 0.35 });
-  page.drawText(`${room.width * room.height} SF`, x, y + 9, { size: 6, isCentered: true, grey: 0.5 });
+  page.drawText(name, x, y, { size: 8, isBold: true, isCentered: true, gray: 0.35 });
+  page.drawText(`${room.width * room.height} SF`, x, y + 9, { size: 6, isCentered: true, gray: 0.5 });
 }
 
 function drawWindows(page: PageDrawer): void {
   for (let xFeet = 19; xFeet < 92; xFeet += 14) {
     for (const yFeet of [0, BUILDING_FEET.height]) {
       const { x, y } = getPagePoint(xFeet, yFeet);
-      page.drawPath(`M${x} ${y - 3}h54v6h-54Zm0 3h54`, { fillGrey: 1 });
+      page.drawPath(`M${x} ${y - 3}h54v6h-54Zm0 3h54`, { fillGray: 1 });
     }
   }
 }
@@ -104,5 +103,5 @@ export function drawFloor(page: PageDrawer, level: number): void {
   for (const room of ROOMS) drawDoor(page, room);
   drawWindows(page);
   const { x, y } = getPagePoint(62, 24.4);
-  page.drawText(`CORRIDOR ${level}00`, x, y, { size: 8, isBold: true, grey: 0.35 });
+  page.drawText(`CORRIDOR ${level}00`, x, y, { size: 8, isBold: true, gray: 0.35 });
 }

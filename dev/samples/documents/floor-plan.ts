@@ -26,7 +26,7 @@ function drawDimensions(page: PageDrawer): void {
   const spacing = GRID_SPACING_FEET * POINTS_PER_FOOT;
   [...'ABCDE'].forEach((gridName, index) => {
     const gridX = x + index * spacing;
-    page.drawPath(`M${gridX} 76V${y - 8}`, { lineGrey: 0.5, dashLengths: [8, 2, 1, 2] });
+    page.drawPath(`M${gridX} 76V${y - 8}`, { lineGray: 0.5, dashLengths: [8, 2, 1, 2] });
     page.drawCircle(gridX, 64, 12);
     page.drawText(gridName, gridX, 68, { size: 11, isCentered: true });
     page.drawPath(`M${gridX - 3} 105l6 -6`, { lineWidth: 1 });
@@ -43,7 +43,7 @@ function drawTitleBlock(page: PageDrawer, level: number): void {
   page.drawPath(`M${TITLE_BLOCK_X} 24V768`, { lineWidth: 1 });
   for (const y of [104, 540, 630, 700]) page.drawPath(`M${TITLE_BLOCK_X} ${y}H1200`);
   page.drawText('KESTREL', x, 62, { size: 20, isBold: true });
-  page.drawText('DESIGN STUDIO', x, 78, { size: 9, grey: 0.4 });
+  page.drawText('DESIGN STUDIO', x, 78, { size: 9, gray: 0.4 });
   page.drawText('GENERAL NOTES', x, 126, { size: 8, isBold: true });
   GENERAL_NOTES.forEach((note, index) => page.drawText(note, x, 144 + index * 13, { size: 6.5 }));
   page.drawText('HARBOR DENTAL GROUP', x, 570, { size: 10, isBold: true });
@@ -59,7 +59,7 @@ function drawViewTitle(page: PageDrawer, level: number): void {
   page.drawPath('M116 728h240', { lineWidth: 1.2 });
   page.drawText(`SCALE: 1/8" = 1'-0"`, 116, 741, { size: 8 });
   page.drawCircle(960, 726, 17);
-  page.drawPath('M960 709l8 28l-8 -7l-8 7Z', { fillGrey: 0.15 });
+  page.drawPath('M960 709l8 28l-8 -7l-8 7Z', { fillGray: 0.15 });
   page.drawText('N', 960, 704, { size: 9, isBold: true, isCentered: true });
 }
 

@@ -2,11 +2,11 @@ import { grayscale, StandardFonts, type PDFDocument } from '@cantoo/pdf-lib';
 
 import type { Rect, Size } from '@/lib/geometry/types';
 
-/** Grey levels go from 0 (black) to 1 (white). */
+/** Gray levels go from 0 (black) to 1 (white). */
 interface PathStyle {
   lineWidth?: number;
-  lineGrey?: number;
-  fillGrey?: number;
+  lineGray?: number;
+  fillGray?: number;
   dashLengths?: number[];
 }
 
@@ -14,7 +14,7 @@ interface TextStyle {
   size: number;
   isBold?: boolean;
   isCentered?: boolean;
-  grey?: number;
+  gray?: number;
 }
 
 /** Draws in points from the top-left corner of the page. */
@@ -35,14 +35,14 @@ export async function createPageFactory(pdf: PDFDocument, pageSize: Size): Promi
     const page = pdf.addPage([pageSize.width, pageSize.height]);
 
     function drawPath(svgPath: string, style: PathStyle = {}): void {
-      const { lineWidth = 0.5, lineGrey = 0.15, fillGrey, dashLengths } = style;
+      const { lineWidth = 0.5, lineGray = 0.15, fillGray, dashLengths } = style;
       page.drawSvgPath(svgPath, {
         x: 0,
         y: pageSize.height,
         borderWidth: lineWidth,
-        borderColor: grayscale(lineGrey),
+        borderColor: grayscale(lineGray),
         borderDashArray: dashLengths,
-        color: fillGrey === undefined ? undefined : grayscale(fillGrey),
+        color: fillGray === undefined ? undefined : grayscale(fillGray),
       });
     }
 
@@ -54,10 +54,10 @@ export async function createPageFactory(pdf: PDFDocument, pageSize: Size): Promi
         const arc = `A${radius} ${radius} 0 0 1`;
         drawPath(`M${x - radius} ${y}${arc} ${x + radius} ${y}${arc} ${x - radius} ${y}Z`, style);
       },
-      drawText(text, x, y, { size, isBold, isCentered, grey = 0.1 }) {
+      drawText(text, x, y, { size, isBold, isCentered, gray = 0.1 }) {
         const font = isBold ? boldFont : regularFont;
         const left = isCentered ? x - font.widthOfTextAtSize(text, size) / 2 : x;
-        page.drawText(text, { x: left, y: pageSize.height - y, size, font, color: grayscale(grey) });
+        page.drawText(text, { x: left, y: pageSize.height - y, size, font, color: grayscale(gray) });
       },
     };
   };

@@ -1,43 +1,26 @@
 import { drawSignature, signAndGenerate } from '@/dev/driver/draw-signature';
+import type { Preview } from '@/dev/driver/open-preview';
 import {
   buildDeliverable,
   buildJobRecord,
   buildMarkup,
   buildPhoto,
   buildSignature,
-  buildTask,
   buildTextNote,
   buildVoiceNote,
   DEFAULT_TIMESTAMP,
 } from '@/dev/record-builders';
-import type { Scene } from '@/dev/screenshots/scene';
+import { SAMPLE_JOB_DETAILS, SAMPLE_PROFILE, SAMPLE_TASK_TEXTS } from '@/dev/samples/sample-details';
+import { buildTasks, listDropTaskTexts } from '@/dev/samples/task-records';
+import { JOB_PATH, type Scene } from '@/dev/screenshots/scene';
+import { createTapSequence } from '@/dev/screenshots/scene-steps';
 import type { JobRecord } from '@/lib/storage/schemas/job-record';
 
-const SIGN_PATH = '/jobs/job-1/sign';
-const TASK_TEXTS = [
-  'Check in with site contact',
-  'Mount and ground the rack',
-  'Label both ends of each drop',
-  'Terminate patch panel A',
-  'Certify all 48 drops',
-  'Firestop the corridor sleeve',
-  'Patch to the customer’s switch',
-];
-const DONE_TASK_COUNT = 5;
-
-const profile = { techName: 'Sam Ortiz', company: 'Brightline Low Voltage' };
+const SIGN_PATH = `${JOB_PATH}/sign`;
 
 const record = buildJobRecord({
-  job: {
-    status: 'in_progress',
-    customerName: 'Harbor Dental Group',
-    siteAddress: '410 Pier Ave, Suite 200',
-    workOrderNo: '48213',
-  },
-  tasks: TASK_TEXTS.map((text, sortIndex) => {
-    const done = sortIndex < DONE_TASK_COUNT;
-    return buildTask({ text, sortIndex, done, doneAt: done ? DEFAULT_TIMESTAMP : undefined });
-  }),
+  job: { ...SAMPLE_JOB_DETAILS, status: 'in_progress' },
+  tasks: buildTasks(SAMPLE_TASK_TEXTS, 10),
   captures: [buildPhoto(), buildPhoto(), buildPhoto(), buildTextNote(), buildMarkup()],
 });
 
@@ -46,18 +29,12 @@ const largeRecord = buildJobRecord({
     title:
       'Structured cabling, access control and camera refresh for the north and south clinic wings, levels 1 to 4, second phase',
   },
-  tasks: Array.from({ length: 500 }, (_, sortIndex) =>
-    buildTask({
-      text: `Terminate drop ${sortIndex + 1}`,
-      sortIndex,
-      done: sortIndex < 480,
-      doneAt: sortIndex < 480 ? DEFAULT_TIMESTAMP : undefined,
-    }),
-  ),
+  tasks: buildTasks(listDropTaskTexts(500), 480),
   captures: Array.from({ length: 120 }, () => buildPhoto()),
 });
 
 const unfinishedRecord = buildJobRecord({
+  tasks: record.tasks,
   captures: [buildVoiceNote({ transcriptStatus: 'pending' })],
   markupDrafts: [{ ...buildMarkup(), updatedAt: DEFAULT_TIMESTAMP }],
 });
@@ -75,12 +52,16 @@ const twiceSignedRecord: JobRecord = {
   deliverables: signatures.map(({ id }, index) => buildDeliverable({ id: `pdf-${index}`, signatureId: id })),
 };
 
-const signScene = { path: SIGN_PATH, records: [record], profile };
+const signScene = { path: SIGN_PATH, records: [record], profile: SAMPLE_PROFILE };
 const unfinishedScene: Omit<Scene, 'name'> = {
   path: SIGN_PATH,
   records: [unfinishedRecord],
   settings: { transcriber: 'slow' },
 };
+
+function waitForCover({ page }: Preview): Promise<void> {
+  return page.getByAltText('First page of the PDF').waitFor();
+}
 
 export const scenes: Scene[] = [
   {
@@ -92,22 +73,25 @@ export const scenes: Scene[] = [
       await drawSignature(preview);
     },
   },
-  { name: 'empty-job', path: SIGN_PATH, records: [buildJobRecord()], profile },
+  { ...signScene, name: 'empty-job', records: [buildJobRecord()] },
   {
     ...signScene,
     name: 'blocked',
     supportsLandscape: true,
     async prepare(preview) {
+      await preview.page.getByLabel('Signature pad').evaluate((pad) => pad.scrollIntoView());
       await preview.tapControl('Generate PDF');
       await preview.waitForText('Ask the customer to sign here.');
     },
   },
   { ...signScene, name: 'large-job', records: [largeRecord] },
-  { ...unfinishedScene, name: 'unfinished-work' },
+  { ...unfinishedScene, name: 'unfinished-work', supportsLandscape: true },
+  { ...unfinishedScene, name: 'scrolled-to-pad', prepare: createTapSequence('Go to signature') },
+  { ...unfinishedScene, name: 'technician-name', prepare: createTapSequence('Add your name to the report') },
   {
     ...unfinishedScene,
     name: 'pending-transcription',
-    prepare: (preview) => preview.tapControl(/still being transcribed/),
+    prepare: createTapSequence(/still being transcribed/),
   },
   {
     ...signScene,
@@ -126,7 +110,7 @@ export const scenes: Scene[] = [
   {
     ...signScene,
     name: 'leaving',
-    path: '/jobs/job-1',
+    path: JOB_PATH,
     async prepare(preview) {
       await preview.tapControl('Sign & export');
       await drawSignature(preview);
@@ -161,31 +145,38 @@ export const scenes: Scene[] = [
     async prepare(preview) {
       await signAndGenerate(preview);
       await preview.downloadSharedPdf();
-      await preview.page.getByAltText('First page of the PDF').waitFor();
+      await waitForCover(preview);
     },
   },
   {
     name: 'out-of-date',
-    path: '/jobs/job-1/delivered?deliverableId=pdf-1',
+    path: `${JOB_PATH}/delivered?deliverableId=pdf-1`,
     records: [twiceSignedRecord],
-    prepare: (preview) => preview.page.getByAltText('First page of the PDF').waitFor(),
+    prepare: waitForCover,
   },
   {
+    name: 'replaced',
+    path: `${JOB_PATH}/delivered?deliverableId=pdf-0`,
+    records: [twiceSignedRecord],
+    prepare: waitForCover,
+  },
+  { name: 'pdf-not-found', path: `${JOB_PATH}/delivered?deliverableId=deleted`, records: [record] },
+  {
     name: 'damaged-pdf',
-    path: '/jobs/job-1/delivered?deliverableId=damaged',
+    path: `${JOB_PATH}/delivered?deliverableId=damaged`,
     records: [
       { ...record, deliverables: [buildDeliverable({ id: 'damaged', pdfUri: 'jobs/job-1/damaged.pdf' })] },
     ],
     files: { 'jobs/job-1/damaged.pdf': new Uint8Array() },
     prepare: (preview) => preview.waitForText('This PDF can’t be opened'),
   },
-  { name: 'signed-pdfs', path: '/jobs/job-1/deliverables', records: [twiceSignedRecord] },
-  { name: 'no-signed-pdfs', path: '/jobs/job-1/deliverables', records: [record] },
-  { name: 'review', path: '/jobs/job-1/review', records: [record], supportsLandscape: true },
+  { name: 'signed-pdfs', path: `${JOB_PATH}/deliverables`, records: [twiceSignedRecord] },
+  { name: 'no-signed-pdfs', path: `${JOB_PATH}/deliverables`, records: [record] },
+  { name: 'review', path: `${JOB_PATH}/review`, records: [record], supportsLandscape: true },
   {
     name: 'review-tasks',
-    path: '/jobs/job-1/review',
+    path: `${JOB_PATH}/review`,
     records: [record],
-    prepare: (preview) => preview.tapControl('Tasks'),
+    prepare: createTapSequence('Tasks'),
   },
 ];

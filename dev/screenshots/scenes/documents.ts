@@ -1,3 +1,4 @@
+import type { ChosenFile } from '@/dev/driver/file-transfer';
 import type { Preview } from '@/dev/driver/open-preview';
 import { createPdfBytes } from '@/dev/pdf.fake';
 import {
@@ -7,9 +8,10 @@ import {
   buildPhoto,
   DEFAULT_TIMESTAMP,
 } from '@/dev/record-builders';
+import { createWorkOrderPdf } from '@/dev/samples/documents/work-order';
 import { buildDrawingSet, buildPageMarkup } from '@/dev/samples/drawing-records';
-import type { Scene } from '@/dev/screenshots/scene';
-import { createTapSequence } from '@/dev/screenshots/tap-controls';
+import { JOB_PATH, type Scene } from '@/dev/screenshots/scene';
+import { createStubbedLaunch, createTapSequence, waitForPageImage } from '@/dev/screenshots/scene-steps';
 
 const drawingSet = buildDrawingSet(12);
 const workOrder = buildDocument({ id: 'order', thumbnailUri: 'jobs/job-1/order-thumbnail.jpg' });
@@ -28,17 +30,14 @@ const markup = buildPageMarkup(drawingSet, 1);
 const { id, source, sourceDocumentId, annotationsUri, summary } = buildPageMarkup(drawingSet, 2);
 const draft = { id, source, sourceDocumentId, annotationsUri, summary, updatedAt: DEFAULT_TIMESTAMP };
 
-const contents = {
+const collections = {
   documents: [workOrder, drawingSet, lockedDocument, missingDocument],
   captures: [markup, ...Array.from({ length: 6 }, () => buildPhoto())],
 };
-const job = { records: [buildJobRecord(contents)], missingPaths: [missingDocument.localUri] };
+const fullJob = { records: [buildJobRecord(collections)], missingPaths: [missingDocument.localUri] };
 const emptyJob = { records: [buildJobRecord()] };
-const TAB_PATH = '/jobs/job-1?tab=documents';
-
-function waitForPage({ page }: Preview): Promise<void> {
-  return page.getByTestId('page-viewport').locator('img').first().waitFor({ state: 'attached' });
-}
+const TAB_PATH = `${JOB_PATH}?tab=documents`;
+const VIEWER_PATH = `${JOB_PATH}/viewer?documentId=${drawingSet.id}`;
 
 function waitForThumbnails({ page }: Preview): Promise<void> {
   return page
@@ -47,41 +46,54 @@ function waitForThumbnails({ page }: Preview): Promise<void> {
     .waitFor({ state: 'attached' });
 }
 
+async function attachWorkOrder(preview: Preview, file: ChosenFile): Promise<void> {
+  await preview.tapControl('Attach work order');
+  await preview.chooseFiles(() => preview.tapControl(/^Files/), [file]);
+}
+
 export const scenes: Scene[] = [
   { name: 'empty', ...emptyJob, path: TAB_PATH },
-  { name: 'list', ...job, path: TAB_PATH },
+  { name: 'list', ...fullJob, path: TAB_PATH },
   { name: 'attach', ...emptyJob, path: TAB_PATH, prepare: createTapSequence('Attach work order') },
   {
     name: 'refused',
     ...emptyJob,
     path: TAB_PATH,
     async prepare(preview) {
-      await preview.tapControl('Attach work order');
-      await preview.chooseFiles(
-        () => preview.tapControl(/^Files/),
-        [{ name: 'WO-48213.pdf', contents: '%PDF-1.7' }],
-      );
+      await attachWorkOrder(preview, { name: 'WO-48213.pdf', contents: '%PDF-1.7' });
       await preview.waitForText('partly downloaded');
     },
   },
-  { name: 'menu', ...job, path: TAB_PATH, prepare: createTapSequence('Options for WO-48213.pdf') },
+  {
+    name: 'attaching',
+    ...emptyJob,
+    path: TAB_PATH,
+    async prepare(preview) {
+      await preview.page.evaluate(() => {
+        window.previewBridge.services.pdfRenderer.getPageInfo = () => new Promise(() => {});
+      });
+      await attachWorkOrder(preview, { name: 'WO-48213.pdf', contents: await createWorkOrderPdf() });
+      await preview.waitForText('Attaching…');
+    },
+  },
+  { name: 'menu', ...fullJob, path: TAB_PATH, prepare: createTapSequence('Options for WO-48213.pdf') },
   {
     name: 'remove',
-    ...job,
+    ...fullJob,
     path: TAB_PATH,
     prepare: createTapSequence(`Options for ${drawingSet.fileName}`, 'Remove'),
   },
   {
     name: 'viewer',
-    ...job,
-    path: '/jobs/job-1/viewer?documentId=plan',
-    prepare: waitForPage,
+    ...fullJob,
+    path: VIEWER_PATH,
+    prepare: waitForPageImage,
     supportsLandscape: true,
   },
   {
     name: 'viewer-pages',
-    ...job,
-    path: '/jobs/job-1/viewer?documentId=plan',
+    ...fullJob,
+    path: VIEWER_PATH,
     supportsLandscape: true,
     async prepare(preview) {
       await preview.tapControl('All pages');
@@ -91,8 +103,8 @@ export const scenes: Scene[] = [
   {
     name: 'viewer-report',
     records: [buildJobRecord({ deliverables: [buildDeliverable({ id: 'report' })] })],
-    path: '/jobs/job-1/viewer?deliverableId=report',
-    prepare: waitForPage,
+    path: `${JOB_PATH}/viewer?deliverableId=report`,
+    prepare: waitForPageImage,
   },
   {
     name: 'password',
@@ -104,8 +116,7 @@ export const scenes: Scene[] = [
         name: 'Alarm codes.pdf',
         contents: await createPdfBytes([{ width: 612, height: 792 }], 'secret'),
       };
-      await preview.tapControl('Attach work order');
-      await preview.chooseFiles(() => preview.tapControl(/^Files/), [file]);
+      await attachWorkOrder(preview, file);
       await preview.tapControl(/^Alarm codes/);
       await preview.getControl('Password').fill('guess');
       await preview.getControl('Password').press('Enter');
@@ -114,20 +125,53 @@ export const scenes: Scene[] = [
   },
   {
     name: 'missing-file',
-    ...job,
-    path: '/jobs/job-1/viewer?documentId=missing',
+    ...fullJob,
+    path: `${JOB_PATH}/viewer?documentId=missing`,
     prepare: (preview) => preview.waitForText('This file is missing'),
   },
-  { name: 'sources-empty', ...emptyJob, path: '/jobs/job-1/markup' },
+  { name: 'not-found', ...emptyJob, path: VIEWER_PATH },
+  {
+    name: 'opening',
+    ...fullJob,
+    path: VIEWER_PATH,
+    prepare: createStubbedLaunch(() => {
+      window.previewBridge.services.pdfRenderer.getPageInfo = () => new Promise(() => {});
+    }, 'Opening…'),
+  },
+  {
+    name: 'page-loading',
+    ...fullJob,
+    path: VIEWER_PATH,
+    prepare: createStubbedLaunch(() => {
+      window.previewBridge.services.pdfRenderer.renderRegion = () => new Promise(() => {});
+    }, 'Loading page…'),
+  },
+  {
+    name: 'page-failure',
+    ...fullJob,
+    path: VIEWER_PATH,
+    supportsLandscape: true,
+    prepare: createStubbedLaunch(() => {
+      window.previewBridge.services.pdfRenderer.renderRegion = () => Promise.reject(new Error('stubbed'));
+    }, 'This page can’t be shown'),
+  },
+  {
+    name: 'damaged-draft',
+    records: [buildJobRecord({ documents: [drawingSet], markupDrafts: [draft] })],
+    files: { [draft.annotationsUri]: '{' },
+    path: `${JOB_PATH}/markup/${draft.id}`,
+    prepare: (preview) => preview.waitForText('These marks can’t be opened'),
+  },
+  { name: 'sources-empty', ...emptyJob, path: `${JOB_PATH}/markup` },
   {
     name: 'sources',
-    records: [buildJobRecord({ ...contents, documents: [workOrder, drawingSet], markupDrafts: [draft] })],
-    path: '/jobs/job-1/markup',
+    records: [buildJobRecord({ ...collections, documents: [workOrder, drawingSet], markupDrafts: [draft] })],
+    path: `${JOB_PATH}/markup`,
   },
   {
     name: 'marked-page',
-    ...job,
-    path: '/jobs/job-1/markup/pages?documentId=plan',
+    ...fullJob,
+    path: `${JOB_PATH}/markup/pages?documentId=plan`,
     async prepare(preview) {
       await waitForThumbnails(preview);
       await preview.tapControl('Page 2, marked up');

@@ -1,32 +1,28 @@
-import {
-  buildDeliverable,
-  buildJobRecord,
-  buildSignature,
-  buildTask,
-  DEFAULT_JOB_ID,
-} from '@/dev/record-builders';
-import type { Scene } from '@/dev/screenshots/scene';
+import { buildDeliverable, buildJobRecord, buildSignature } from '@/dev/record-builders';
+import { SAMPLE_JOB_DETAILS } from '@/dev/samples/sample-details';
+import { buildTasks, listDropTaskTexts } from '@/dev/samples/task-records';
+import { JOB_PATH, type Scene } from '@/dev/screenshots/scene';
+import { createStubbedLaunch, createTapSequence } from '@/dev/screenshots/scene-steps';
 import { getJobKey } from '@/lib/storage/keys';
 import type { Job } from '@/lib/storage/schemas/job';
 import type { JobRecord } from '@/lib/storage/schemas/job-record';
 import { createTimestamp } from '@/lib/time/timestamp';
 
-const JOB_PATH = `/jobs/${DEFAULT_JOB_ID}`;
 const LONG_TITLE =
-  'Replace the failed distribution switch in IDF-3, recertify every fibre pair to the MDF, and relabel all four racks today';
+  'Replace the failed distribution switch in IDF-3, recertify every fiber pair to the MDF, and relabel all four racks today';
 
-function buildListedJob(
+function buildListedRecord(
   job: Partial<Job>,
   minutesAgo: number,
   doneCount: number,
   taskCount: number,
 ): JobRecord {
   const updatedAt = createTimestamp(new Date(Date.now() - minutesAgo * 60_000));
-  const tasks = Array.from({ length: taskCount }, (_, index) => buildTask({ done: index < doneCount }));
+  const tasks = buildTasks(listDropTaskTexts(taskCount), doneCount);
   return buildJobRecord({ job: { ...job, updatedAt }, tasks });
 }
 
-function buildSignedJob(job: Partial<Job>): JobRecord {
+function buildSignedRecord(job: Partial<Job>): JobRecord {
   const signature = buildSignature();
   return buildJobRecord({
     job,
@@ -35,15 +31,10 @@ function buildSignedJob(job: Partial<Job>): JobRecord {
   });
 }
 
-const details = {
-  customerName: 'Harbor Dental Group',
-  siteAddress: '410 Pier Ave, Suite 200',
-  workOrderNo: '48213',
-};
-const job = buildJobRecord({ job: details });
-const listedJobs = [
-  buildListedJob({ ...details, status: 'in_progress' }, 4, 7, 12),
-  buildListedJob(
+const record = buildJobRecord({ job: SAMPLE_JOB_DETAILS });
+const listedRecords = [
+  buildListedRecord({ ...SAMPLE_JOB_DETAILS, status: 'in_progress' }, 4, 7, 12),
+  buildListedRecord(
     {
       id: 'dock',
       title: 'Dock camera replacement',
@@ -55,7 +46,7 @@ const listedJobs = [
     2,
     9,
   ),
-  buildListedJob(
+  buildListedRecord(
     {
       id: 'lane',
       title: 'POS lane 3 offline',
@@ -67,7 +58,7 @@ const listedJobs = [
     4,
     4,
   ),
-  buildListedJob(
+  buildListedRecord(
     { id: 'display', title: 'Boardroom display', customerName: 'Lakeview Credit Union' },
     6000,
     0,
@@ -81,19 +72,19 @@ const unreadableValues = {
 
 export const scenes: Scene[] = [
   { name: 'empty' },
-  { name: 'list', records: listedJobs },
+  { name: 'list', records: listedRecords },
   {
     name: 'list-extremes',
     records: [
-      buildListedJob({ id: 'long', title: LONG_TITLE, customerName: LONG_TITLE }, 0, 0, 500),
-      buildListedJob({ id: 'short', title: 'AP' }, 200, 0, 1),
-      buildSignedJob({ ...details, status: 'in_progress' }),
+      buildListedRecord({ id: 'long', title: LONG_TITLE, customerName: LONG_TITLE }, 0, 0, 500),
+      buildListedRecord({ id: 'short', title: 'AP' }, 200, 0, 1),
+      buildSignedRecord({ ...SAMPLE_JOB_DETAILS, status: 'in_progress' }),
     ],
     storedValues: unreadableValues,
   },
   {
     name: 'no-matches',
-    records: listedJobs,
+    records: listedRecords,
     prepare: ({ page }) => page.getByRole('searchbox').fill('elevator'),
   },
   {
@@ -107,7 +98,7 @@ export const scenes: Scene[] = [
   {
     name: 'edit-job-failed',
     path: `${JOB_PATH}/edit`,
-    records: [job],
+    records: [record],
     settings: { storageWrites: 'fail' },
     async prepare({ getControl, tapControl, waitForText }) {
       await getControl('Notes').fill('Gate code 4471. Ask for Dana at reception.');
@@ -124,24 +115,41 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'job-new', path: JOB_PATH, records: [buildJobRecord()] },
-  { name: 'job-add-menu', path: JOB_PATH, records: [job], prepare: ({ tapControl }) => tapControl('Add') },
+  { name: 'job-add-menu', path: JOB_PATH, records: [record], prepare: createTapSequence('Add') },
+  {
+    name: 'job-delivered',
+    path: JOB_PATH,
+    records: [buildSignedRecord({ ...SAMPLE_JOB_DETAILS, status: 'delivered' })],
+  },
   {
     name: 'job-options',
     path: JOB_PATH,
-    records: [buildSignedJob({ ...details, status: 'delivered' })],
-    prepare: ({ tapControl }) => tapControl('Job options'),
+    records: [buildSignedRecord({ ...SAMPLE_JOB_DETAILS, status: 'delivered' })],
+    prepare: createTapSequence('Job options'),
   },
   {
     name: 'job-out-of-date',
     path: `${JOB_PATH}?tab=work-items`,
-    records: [buildSignedJob({ ...details, title: LONG_TITLE, status: 'in_progress' })],
+    records: [buildSignedRecord({ ...SAMPLE_JOB_DETAILS, title: LONG_TITLE, status: 'in_progress' })],
   },
   {
     name: 'delete-job',
     path: `${JOB_PATH}/edit`,
-    records: [job],
-    prepare: ({ tapControl }) => tapControl('Delete job'),
+    records: [record],
+    prepare: createTapSequence('Delete job'),
   },
   { name: 'job-not-found', path: '/jobs/deleted' },
   { name: 'job-damaged', path: '/jobs/damaged', storedValues: unreadableValues },
+  { name: 'job-newer-version', path: '/jobs/newer', storedValues: unreadableValues },
+  {
+    name: 'job-read-failure',
+    path: JOB_PATH,
+    records: [record],
+    prepare: createStubbedLaunch(() => {
+      const { keyValueStorage } = window.previewBridge.services;
+      const { getItem } = keyValueStorage;
+      keyValueStorage.getItem = (key) =>
+        key.startsWith('record:') ? Promise.reject(new Error('stubbed')) : getItem(key);
+    }, 'This job didn’t open'),
+  },
 ];

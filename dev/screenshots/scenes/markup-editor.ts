@@ -10,8 +10,8 @@ import {
 import { getPagePoint } from '@/dev/samples/documents/floor-layout';
 import { FLOOR_PLAN_PAGE_SIZE } from '@/dev/samples/documents/floor-plan';
 import { createSampleMarkup } from '@/dev/samples/sample-markup';
-import type { Scene } from '@/dev/screenshots/scene';
-import { tapControls } from '@/dev/screenshots/tap-controls';
+import { JOB_PATH, type Scene } from '@/dev/screenshots/scene';
+import { createTapSequence, tapControls, waitForPageImage } from '@/dev/screenshots/scene-steps';
 import { serializeMarkupContent } from '@/lib/markup/markup-content';
 import { summarizeMarkup } from '@/lib/markup/summarize-markup';
 
@@ -44,25 +44,29 @@ const photos = [...Array.from({ length: 9 }, () => rack.id), openOffice.id].map(
 function createScene(name: string, annotationId: string | undefined, prepare?: Scene['prepare']): Scene {
   return {
     name,
-    path: `/jobs/${DEFAULT_JOB_ID}/markup/${markup.id}${annotationId ? `?annotationId=${annotationId}` : ''}`,
+    path: `${JOB_PATH}/markup/${markup.id}${annotationId ? `?annotationId=${annotationId}` : ''}`,
     records: [buildJobRecord({ workItems: [rack, reception, openOffice], captures: [...photos, markup] })],
     files: { [markup.annotationsUri]: serializeMarkupContent(content) },
     supportsLandscape: true,
     async prepare(preview) {
-      await preview.page.getByTestId('page-viewport').locator('img').first().waitFor();
+      await waitForPageImage(preview);
       await prepare?.(preview);
     },
   };
 }
 
-async function tapFeet(preview: Preview, ...points: [xFeet: number, yFeet: number][]): Promise<void> {
+async function tapBuildingPoints(
+  preview: Preview,
+  ...points: [xFeet: number, yFeet: number][]
+): Promise<void> {
   for (const point of points) await tapPagePoint(preview, getPagePoint(...point), FLOOR_PLAN_PAGE_SIZE);
 }
 
 export const scenes: Scene[] = [
   createScene('fitted', undefined),
-  createScene('pen', 'D-04', (preview) => preview.tapControl('Pen')),
-  createScene('line-width', 'D-04', (preview) => tapControls(preview, 'Pen', 'Line width')),
+  createScene('pen', 'D-04', createTapSequence('Pen')),
+  createScene('line-width', 'D-04', createTapSequence('Pen', 'Line width')),
+  createScene('shapes', 'D-04', createTapSequence('Shape', 'Change shape')),
   createScene('selected-cloud', 'reception-cloud'),
   createScene('selected-camera', 'CAM-01'),
   createScene('magnifier', 'D-05', async (preview) => {
@@ -70,23 +74,34 @@ export const scenes: Scene[] = [
     await preview.touch.press(await getWindowPoint(preview, getPagePoint(41, 46), FLOOR_PLAN_PAGE_SIZE));
     await preview.page.getByTestId('magnifier').waitFor();
   }),
-  createScene('device-picker', 'D-05', (preview) => tapControls(preview, 'Device', 'All devices')),
-  createScene('pin-sheet', 'rack-pin', (preview) => preview.tapControl('Details')),
+  createScene('device-picker', 'D-05', createTapSequence('Device', 'All devices')),
+  createScene('pin-sheet', 'rack-pin', createTapSequence('Details')),
+  createScene('pin-work-item', 'rack-pin', createTapSequence('Details', /^Work item/)),
   createScene('duplicate-label', 'D-02', async (preview) => {
     await preview.tapControl('Details');
     await preview.getControl('Label').fill('D-01');
   }),
-  createScene('text', 'reception-text', (preview) => preview.tapControl('Edit')),
+  createScene('text', 'reception-text', createTapSequence('Edit')),
   createScene('cable-run', 'D-05', async (preview) => {
     await preview.tapControl('Cable');
-    await tapFeet(preview, [26.25, 41.3], [26.25, 35], [46, 35]);
+    await tapBuildingPoints(preview, [26.25, 41.3], [26.25, 35], [46, 35]);
   }),
+  createScene('cable-tool', 'D-05', createTapSequence('Cable')),
+  createScene('calibration', undefined, createTapSequence('Cable', 'Change scale')),
   createScene('unreadable-length', undefined, async (preview) => {
     await tapControls(preview, 'Cable', 'Change scale');
-    await tapFeet(preview, [0, 30], [48, 30]);
+    await tapBuildingPoints(preview, [0, 30], [48, 30]);
     await preview.getControl('Real length').fill('about 48');
     await preview.tapControl('Set scale');
   }),
-  createScene('all-marks', undefined, (preview) => preview.tapControl('All marks')),
-  createScene('unsaved-changes', 'D-05', (preview) => tapControls(preview, 'Duplicate', 'Close')),
+  createScene('all-marks', undefined, createTapSequence('All marks')),
+  createScene('unsaved-changes', 'D-05', createTapSequence('Duplicate', 'Close')),
+  createScene('saving', 'D-05', async (preview) => {
+    await preview.page.evaluate(() => {
+      window.previewBridge.services.pdfRenderer.renderRegion = () => new Promise(() => {});
+    });
+    await tapControls(preview, 'Duplicate', 'Save');
+    await preview.waitForText('Saving…');
+  }),
+  { ...createScene('no-annotations', undefined), files: {} },
 ];

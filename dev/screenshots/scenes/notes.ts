@@ -1,24 +1,20 @@
 import type { Preview } from '@/dev/driver/open-preview';
-import {
-  buildJobRecord,
-  buildTextNote,
-  buildVoiceNote,
-  buildWorkItem,
-  DEFAULT_JOB_ID,
-} from '@/dev/record-builders';
-import type { Scene } from '@/dev/screenshots/scene';
+import { buildJobRecord, buildTextNote, buildVoiceNote, buildWorkItem } from '@/dev/record-builders';
+import { SAMPLE_JOB_DETAILS } from '@/dev/samples/sample-details';
+import { JOB_PATH, type Scene } from '@/dev/screenshots/scene';
+import { createTapSequence } from '@/dev/screenshots/scene-steps';
 import { FAKE_TRANSCRIPT } from '@/dev/transcriber.fake';
 import type { Capture } from '@/lib/storage/schemas/capture';
 
 const workItem = buildWorkItem({ name: 'IDF-2 rack' });
 
-function createScene(name: string, notes: Capture[], details: Omit<Scene, 'name'> = {}): Scene {
+function createScene(name: string, notes: Capture[], options: Omit<Scene, 'name'> = {}): Scene {
   const record = buildJobRecord({
-    job: { status: 'in_progress', customerName: 'Harbor Dental Group', activeWorkItemId: workItem.id },
+    job: { ...SAMPLE_JOB_DETAILS, status: 'in_progress', activeWorkItemId: workItem.id },
     workItems: [workItem],
     captures: notes.map((note) => ({ ...note, workItemId: workItem.id })),
   });
-  return { name, path: `/jobs/${DEFAULT_JOB_ID}`, records: [record], ...details };
+  return { name, path: JOB_PATH, records: [record], ...options };
 }
 
 /** Opens the recorder, then taps each control in turn. */
@@ -58,5 +54,5 @@ export const scenes: Scene[] = [
   createScene('transcript-unsaved', [buildVoiceNote({ transcriptStatus: 'pending' })], {
     settings: { storageWrites: 'fail' },
   }),
-  createScene('edit', [transcribedNote], { prepare: ({ tapControl }) => tapControl(FAKE_TRANSCRIPT) }),
+  createScene('edit', [transcribedNote], { prepare: createTapSequence(FAKE_TRANSCRIPT) }),
 ];

@@ -2,9 +2,10 @@ import type { ChosenFile } from '@/dev/driver/file-transfer';
 import type { Preview } from '@/dev/driver/open-preview';
 import { createSitePhoto } from '@/dev/samples/site-photo';
 import { buildTimelineRecord } from '@/dev/samples/timeline-records';
-import type { Scene } from '@/dev/screenshots/scene';
+import { JOB_PATH, type Scene } from '@/dev/screenshots/scene';
+import { createTapSequence, tapControls } from '@/dev/screenshots/scene-steps';
 
-const job = { path: '/jobs/job-1', records: [buildTimelineRecord()] };
+const job = { path: JOB_PATH, records: [buildTimelineRecord()] };
 const photos = [0, 1, 2].map((variant) => ({
   name: `IMG_${variant}.jpg`,
   contents: createSitePhoto({ variant }),
@@ -20,13 +21,19 @@ async function takePhotos(preview: Preview): Promise<void> {
   await preview.waitForText('3 photos');
 }
 
+async function takePhotosAndChangeWorkItem(preview: Preview): Promise<void> {
+  await takePhotos(preview);
+  await tapControls(preview, /^Filing to/, 'Reception');
+  await preview.waitForText('Move to Reception');
+}
+
 async function pickFromLibrary(preview: Preview, files: ChosenFile[]): Promise<void> {
   await openCamera(preview, []);
   await preview.chooseFiles(() => preview.tapControl('Library'), files);
 }
 
 export const scenes: Scene[] = [
-  { name: 'cancelled', ...job, prepare: (preview) => openCamera(preview, []) },
+  { name: 'canceled', ...job, prepare: (preview) => openCamera(preview, []) },
   {
     name: 'saved',
     ...job,
@@ -35,14 +42,13 @@ export const scenes: Scene[] = [
       await preview.tapControl('After');
     },
   },
+  { name: 'other-work-item', ...job, prepare: takePhotosAndChangeWorkItem },
   {
-    name: 'other-work-item',
+    name: 'refile-menu',
     ...job,
     async prepare(preview) {
-      await takePhotos(preview);
-      await preview.tapControl(/^Filing to/);
-      await preview.tapControl('Reception');
-      await preview.waitForText('Move to Reception');
+      await takePhotosAndChangeWorkItem(preview);
+      await preview.tapControl(/Move to Reception/);
     },
   },
   {
@@ -61,14 +67,15 @@ export const scenes: Scene[] = [
       await preview.waitForText('1 of 4 photos wasn’t saved');
     },
   },
-  { name: 'camera-denied', ...job, path: '/jobs/job-1/photos?source=camera', settings: { camera: 'denied' } },
+  { name: 'camera-denied', ...job, path: `${JOB_PATH}/photos?source=camera`, settings: { camera: 'denied' } },
   {
     name: 'library-denied',
     ...job,
-    path: '/jobs/job-1/photos?source=library',
+    path: `${JOB_PATH}/photos?source=library`,
     settings: { photoLibrary: 'denied' },
   },
-  { name: 'low-space', ...job, path: '/jobs/job-1/photos?source=camera', settings: { freeSpace: 'low' } },
-  { name: 'viewer', ...job, path: '/jobs/job-1/photo/rack-2' },
-  { name: 'viewer-not-found', ...job, path: '/jobs/job-1/photo/deleted' },
+  { name: 'low-space', ...job, path: `${JOB_PATH}/photos?source=camera`, settings: { freeSpace: 'low' } },
+  { name: 'viewer', ...job, path: `${JOB_PATH}/photo/rack-2` },
+  { name: 'viewer-caption', ...job, path: `${JOB_PATH}/photo/rack-2`, prepare: createTapSequence('Caption') },
+  { name: 'viewer-not-found', ...job, path: `${JOB_PATH}/photo/deleted` },
 ];

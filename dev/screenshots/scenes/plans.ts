@@ -1,12 +1,13 @@
 import type { FakeSettings } from '@/dev/fake-settings';
 import { buildJobRecord } from '@/dev/record-builders';
 import type { Scene } from '@/dev/screenshots/scene';
+import { createTapSequence } from '@/dev/screenshots/scene-steps';
 
-function buildOpenJobs(count: number): Scene['records'] {
-  return Array.from({ length: count }, (_, index) => buildJobRecord({ job: { id: `job-${index}` } }));
+function buildOpenRecords(jobCount: number): Scene['records'] {
+  return Array.from({ length: jobCount }, (_, index) => buildJobRecord({ job: { id: `job-${index}` } }));
 }
 
-const PLANS_AT_LIMIT = { path: '/plans', records: buildOpenJobs(3) };
+const PLANS_AT_LIMIT = { path: '/plans', records: buildOpenRecords(3) };
 
 /** Loads the prices, puts the store in `billing` mode, and taps `controlName`. */
 function createActionScene(
@@ -30,13 +31,13 @@ function createActionScene(
 export const scenes: Scene[] = [
   { ...PLANS_AT_LIMIT, name: 'limit-reached' },
   { name: 'no-jobs', path: '/plans' },
-  { name: 'plan-ended', path: '/plans', records: buildOpenJobs(12) },
+  { name: 'plan-ended', path: '/plans', records: buildOpenRecords(12) },
   { ...PLANS_AT_LIMIT, name: 'loading', settings: { billing: 'never' } },
   { ...PLANS_AT_LIMIT, name: 'offline', settings: { network: 'offline' } },
   createActionScene('buying', 'never', 'Buy Pro yearly'),
   createActionScene('purchased', 'succeed', 'Buy Pro yearly', 'Purchase complete'),
   createActionScene('pending', 'pending', 'Buy Pro yearly', 'Purchase pending'),
-  createActionScene('cancelled', 'cancel', 'Buy Pro yearly', 'Purchase cancelled'),
+  createActionScene('canceled', 'cancel', 'Buy Pro yearly', 'Purchase cancel'),
   createActionScene('failed', 'fail', 'Buy Pro yearly', 'The purchase didn’t go through'),
   createActionScene('on-hold', 'suspended', 'Buy Pro yearly', 'Your subscription is on hold'),
   createActionScene('nothing-to-restore', 'succeed', 'Restore purchases', 'Nothing to restore'),
@@ -53,7 +54,7 @@ export const scenes: Scene[] = [
     name: 'switching',
     path: '/plans',
     profile: { planId: 'pro_month' },
-    prepare: (preview) => preview.tapControl(/^Pro yearly/),
+    prepare: createTapSequence(/^Pro yearly/),
   },
   {
     name: 'subscribed-offline',

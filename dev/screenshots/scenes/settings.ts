@@ -1,3 +1,5 @@
+import { SAMPLE_PROFILE } from '@/dev/samples/sample-details';
+import { createStubbedLaunch, createTapSequence } from '@/dev/screenshots/scene-steps';
 import { createCanvas } from '@napi-rs/canvas';
 
 import { INK_COLORS } from '@/constants/theme';
@@ -14,11 +16,11 @@ const LOGO_PATH = 'profile/logo.png';
 const LOGO_HEIGHT_PX = 240;
 
 /** Signal bars on a rounded plate. */
-function createLogoPng(width: number): Uint8Array {
-  const canvas = createCanvas(width, LOGO_HEIGHT_PX);
+function createLogoPng(widthPx: number): Uint8Array {
+  const canvas = createCanvas(widthPx, LOGO_HEIGHT_PX);
   const context = canvas.getContext('2d');
   context.fillStyle = INK_COLORS.black;
-  context.roundRect(0, 0, width, LOGO_HEIGHT_PX, 56);
+  context.roundRect(0, 0, widthPx, LOGO_HEIGHT_PX, 56);
   context.fill();
   context.fillStyle = INK_COLORS.amber;
   [50, 90, 130].forEach((height, index) => context.fillRect(56 + 48 * index, 185 - height, 32, height));
@@ -32,7 +34,7 @@ const deliverable = buildDeliverable();
 
 const FILLED_SETTINGS = {
   path: '/settings',
-  profile: { techName: 'Sam Ortiz', company: 'Brightline Low Voltage', logoUri: LOGO_PATH },
+  profile: { ...SAMPLE_PROFILE, logoUri: LOGO_PATH },
   records: [
     buildJobRecord({ captures: [photo, voiceNote], documents: [jobDocument], deliverables: [deliverable] }),
   ],
@@ -65,7 +67,17 @@ export const scenes: Scene[] = [
     },
     files: { [LOGO_PATH]: createLogoPng(3 * LOGO_HEIGHT_PX) },
   },
-  { ...FILLED_SETTINGS, name: 'logo-menu', prepare: (preview) => preview.tapControl('Logo, Change') },
+  { ...FILLED_SETTINGS, name: 'logo-menu', prepare: createTapSequence('Logo, Change') },
+  { ...FILLED_SETTINGS, name: 'remove-logo', prepare: createTapSequence('Logo, Change', 'Remove logo') },
+  {
+    name: 'unreadable-files',
+    path: '/settings',
+    profile: FILLED_SETTINGS.profile,
+    files: { [LOGO_PATH]: 'not an image' },
+    prepare: createStubbedLaunch(() => {
+      window.previewBridge.services.files.getDirectorySize = () => Promise.reject(new Error('stubbed'));
+    }, 'Couldn’t measure'),
+  },
   {
     name: 'failed-write',
     path: '/settings',

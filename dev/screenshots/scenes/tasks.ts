@@ -1,62 +1,71 @@
 import type { Preview } from '@/dev/driver/open-preview';
-import { buildJobRecord, buildTask, DEFAULT_JOB_ID, DEFAULT_TIMESTAMP } from '@/dev/record-builders';
-import type { Scene } from '@/dev/screenshots/scene';
+import { buildJobRecord } from '@/dev/record-builders';
+import { SAMPLE_JOB_DETAILS, SAMPLE_TASK_TEXTS } from '@/dev/samples/sample-details';
+import { buildTasks, listDropTaskTexts } from '@/dev/samples/task-records';
+import { JOB_PATH, type Scene } from '@/dev/screenshots/scene';
+import { createTapSequence, tapControls } from '@/dev/screenshots/scene-steps';
 import type { JobRecord } from '@/lib/storage/schemas/job-record';
-import { createTimestamp } from '@/lib/time/timestamp';
 
-const TASKS_PATH = `/jobs/${DEFAULT_JOB_ID}?tab=tasks`;
-const IMPORT_PATH = `/jobs/${DEFAULT_JOB_ID}/import-checklist`;
-const TASK_TEXTS = [
-  'Check in with site contact',
-  'Mount and ground the rack',
-  'Label both ends of each drop',
-  'Certify all 48 drops',
-  'Firestop the sleeve above the corridor door',
-  'Photograph each faceplate',
-  'Remove packaging',
-  'Walk through with customer',
-];
+const TASKS_PATH = `${JOB_PATH}?tab=tasks`;
+const IMPORT_PATH = `${JOB_PATH}/import-checklist`;
 const LONG_TEXT =
   'Dress the bundles with hook-and-loop ties every 18 inches, and keep clear of lighting. '.repeat(3);
-const MANY_TEXTS = Array.from({ length: 620 }, (_, index) => `Certify drop D-${index + 1}`);
 
-function buildJobWithTasks(texts: string[], doneCount: number): JobRecord {
-  const tasks = texts.map((text, sortIndex) => {
-    const done = sortIndex < doneCount;
-    const doneAt = sortIndex === 0 ? DEFAULT_TIMESTAMP : createTimestamp(new Date());
-    return buildTask({ text, sortIndex, done, doneAt: done ? doneAt : undefined });
+function buildTaskRecord(texts: string[], doneCount: number): JobRecord {
+  return buildJobRecord({
+    job: { ...SAMPLE_JOB_DETAILS, status: 'in_progress' },
+    tasks: buildTasks(texts, doneCount),
   });
-  const job = { status: 'in_progress', customerName: 'Harbor Dental Group', workOrderNo: '48213' } as const;
-  return buildJobRecord({ job, tasks });
 }
 
-const taskList = { path: TASKS_PATH, records: [buildJobWithTasks(TASK_TEXTS, 3)] };
+const taskList = { path: TASKS_PATH, records: [buildTaskRecord(SAMPLE_TASK_TEXTS, 3)] };
 const emptyImport = { path: IMPORT_PATH, records: [buildJobRecord()] };
 
 async function openTaskMenu({ getControl }: Preview): Promise<void> {
   await getControl('Mount and ground the rack').click({ delay: 700 });
 }
 
-function createFileScene(sceneName: string, name: string, contents: string, expectedText: RegExp): Scene {
+function createFileScene(name: string, fileName: string, contents: string, expectedText: RegExp): Scene {
   return {
     ...emptyImport,
-    name: sceneName,
+    name,
     async prepare({ chooseFiles, tapControl, waitForText }) {
-      await chooseFiles(() => tapControl('Choose file'), [{ name, contents }]);
+      await chooseFiles(() => tapControl('Choose file'), [{ name: fileName, contents }]);
       await waitForText(expectedText);
     },
   };
 }
 
-const CSV = ['Task,Area', ...TASK_TEXTS.map((text) => `${text},Level 2`)].join('\n');
-const csvScene = createFileScene('import-csv', 'closeout-checklist.csv', CSV, /tasks found/);
+const CSV = ['Task,Area', ...SAMPLE_TASK_TEXTS.map((text) => `${text},Level 2`)].join('\n');
+
+/** Imports CSV, then taps each control in turn. */
+function createCsvScene(name: string, ...controlNames: string[]): Scene {
+  const scene = createFileScene(name, 'closeout-checklist.csv', CSV, /tasks found/);
+  return {
+    ...scene,
+    async prepare(preview) {
+      await scene.prepare?.(preview);
+      await tapControls(preview, ...controlNames);
+    },
+  };
+}
 
 export const scenes: Scene[] = [
   { ...taskList, name: 'list' },
-  { name: 'empty', path: TASKS_PATH, records: [buildJobWithTasks([], 0)] },
-  { name: 'one-long-done', path: TASKS_PATH, records: [buildJobWithTasks([LONG_TEXT.slice(0, 200)], 1)] },
-  { name: 'five-hundred', path: TASKS_PATH, records: [buildJobWithTasks(MANY_TEXTS.slice(0, 500), 128)] },
-  { ...taskList, name: 'add', prepare: ({ tapControl }) => tapControl('Add task') },
+  { name: 'empty', path: TASKS_PATH, records: [buildTaskRecord([], 0)] },
+  { name: 'one-long-done', path: TASKS_PATH, records: [buildTaskRecord([LONG_TEXT.slice(0, 200)], 1)] },
+  { name: 'five-hundred', path: TASKS_PATH, records: [buildTaskRecord(listDropTaskTexts(500), 128)] },
+  { ...taskList, name: 'add', prepare: createTapSequence('Add task') },
+  {
+    ...taskList,
+    name: 'add-unsaved',
+    async prepare({ getControl, page, tapControl, waitForText }) {
+      await tapControl('Add task');
+      await getControl('Task').fill('Patch to the customer’s switch');
+      await page.touchscreen.tap(8, 8);
+      await waitForText('isn’t saved yet');
+    },
+  },
   { ...taskList, name: 'menu', prepare: openTaskMenu },
   {
     ...taskList,
@@ -75,22 +84,17 @@ export const scenes: Scene[] = [
     },
   },
   { ...emptyImport, name: 'import-start' },
-  { ...emptyImport, name: 'import-paste', prepare: ({ tapControl }) => tapControl('Paste text') },
-  csvScene,
-  {
-    ...csvScene,
-    name: 'import-columns',
-    async prepare(preview) {
-      await csvScene.prepare?.(preview);
-      await preview.tapControl('Change');
-    },
-  },
+  { ...emptyImport, name: 'import-paste', prepare: createTapSequence('Paste text') },
+  createCsvScene('import-csv'),
+  createCsvScene('import-columns', 'Change'),
+  createCsvScene('import-rename', 'Rename Mount and ground the rack'),
+  createCsvScene('import-restart', 'Mount and ground the rack', 'Change', 'Another file'),
   createFileScene(
     'import-markdown',
     'commissioning.md',
     `# Rack\n${LONG_TEXT}\n- [ ] Ground the caf\ufffd rack\n- [ ] Label drops`,
     /too long/,
   ),
-  createFileScene('import-over-limit', 'drops.txt', MANY_TEXTS.join('\n'), /not checked/),
+  createFileScene('import-over-limit', 'drops.txt', listDropTaskTexts(620).join('\n'), /not checked/),
   createFileScene('import-refused', 'checklist.xlsx', 'PK\x03\x04\0', /Excel/),
 ];

@@ -1,10 +1,10 @@
 import { buildJobRecord } from '@/dev/record-builders';
 import { buildLargeTimelineRecord, buildTimelineRecord } from '@/dev/samples/timeline-records';
-import type { Scene } from '@/dev/screenshots/scene';
-import { createTapSequence } from '@/dev/screenshots/tap-controls';
+import { JOB_PATH, type Scene } from '@/dev/screenshots/scene';
+import { createTapSequence } from '@/dev/screenshots/scene-steps';
 
-const timeline = { path: '/jobs/job-1', records: [buildTimelineRecord()] };
-const workItems = { ...timeline, path: '/jobs/job-1?tab=work-items' };
+const timeline = { path: JOB_PATH, records: [buildTimelineRecord()] };
+const workItems = { ...timeline, path: `${JOB_PATH}?tab=work-items` };
 const largeRecords = [buildLargeTimelineRecord(1000, 500)];
 
 export const scenes: Scene[] = [
@@ -23,6 +23,7 @@ export const scenes: Scene[] = [
   { name: 'work-items-500', ...workItems, records: largeRecords },
   { name: 'work-item-new', ...workItems, prepare: createTapSequence('New work item') },
   { name: 'work-item-menu', ...workItems, prepare: createTapSequence('Options for IDF-2 rack') },
+  { name: 'work-item-rename', ...workItems, prepare: createTapSequence('Options for IDF-2 rack', 'Rename') },
   { name: 'work-item-delete', ...workItems, prepare: createTapSequence('Options for IDF-2 rack', 'Delete') },
   {
     name: 'work-item-picker-500',

@@ -15,29 +15,30 @@ export type DrawingContext = Omit<CanvasFillStrokeStyles, 'createPattern'> &
     stroke(): void;
   };
 
-/** `variant` changes labels and colours, so that no two pictures of a subject are the same. */
-export type DrawPicture = (context: DrawingContext, variant: number) => void;
+/** `variant` changes labels and colors, so that no two photos of a subject are the same. */
+export type SubjectDrawer = (context: DrawingContext, variant: number) => void;
 
 type Box = [x: number, y: number, width: number, height: number];
 export type Circle = [x: number, y: number, radius: number];
+/** The x and y of the start, the two control points and the end. */
 type Curve = [number, number, number, number, number, number, number, number];
 
-/** Every picture is drawn in these units, and scaled to its pixel size. */
-export const PICTURE_SIZE: Size = { width: 1600, height: 1200 };
+/** Every photo is drawn in these units, and scaled to its pixel size. */
+export const PHOTO_SIZE: Size = { width: 1600, height: 1200 };
 
-/** Reaches past the picture, which is drawn slightly rotated. */
+/** Extends beyond the photo, which is drawn slightly rotated. */
 export const BACKGROUND_BOX: Box = [-200, -200, 2000, 1600];
 
-export function pickVariant<Item>(items: readonly [Item, ...Item[]], variant: number): Item {
+export function selectVariant<Item>(items: readonly [Item, ...Item[]], variant: number): Item {
   return items[variant % items.length] ?? items[0];
 }
 
-export function repeat(count: number, draw: (index: number) => void): void {
+export function forEachIndex(count: number, draw: (index: number) => void): void {
   for (let index = 0; index < count; index += 1) draw(index);
 }
 
-export function formatPortNumber(portNumber: number): string {
-  return String(portNumber).padStart(2, '0');
+export function formatTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
 }
 
 function addColorStops(gradient: CanvasGradient, colors: string[]): CanvasGradient {
@@ -46,7 +47,7 @@ function addColorStops(gradient: CanvasGradient, colors: string[]): CanvasGradie
   return gradient;
 }
 
-/** Several colours make a gradient from top to bottom. */
+/** Several colors make a gradient from top to bottom. */
 export function fillBox(
   context: DrawingContext,
   [x, y, width, height]: Box,
@@ -59,7 +60,7 @@ export function fillBox(
   context.fill();
 }
 
-/** Several colours make a gradient from a highlight at the upper left to the rim. */
+/** Several colors make a gradient from a highlight at the upper left to the rim. */
 export function fillCircle(context: DrawingContext, [x, y, radius]: Circle, ...colors: string[]): void {
   const gradient = context.createRadialGradient(x - radius / 3, y - radius / 3, 0, x, y, radius);
   context.fillStyle = addColorStops(gradient, colors);
@@ -68,7 +69,7 @@ export function fillCircle(context: DrawingContext, [x, y, radius]: Circle, ...c
   context.fill();
 }
 
-/** Centred on `x`, with its baseline at `y`. */
+/** Centered on `x`, with its baseline at `y`. */
 export function fillLabel(
   context: DrawingContext,
   text: string,
@@ -126,15 +127,15 @@ export function drawIndicatorLight(context: DrawingContext, circle: Circle, colo
   fillCircle(context, circle, '#FFFFFF', color, color);
 }
 
-/** An empty 8P8C jack, centred on `x` and `y`. */
+/** An empty 8P8C jack, centered on `x` and `y`. */
 export function drawJack(context: DrawingContext, x: number, y: number, size: number, color: string): void {
   fillBox(context, [x - size / 2, y - size / 2, size, size], size / 14, color);
   fillBox(context, [x - size * 0.36, y - size * 0.32, size * 0.72, size * 0.5], 2, '#050607', '#1A1D21');
   fillBox(context, [x - size * 0.16, y + size * 0.16, size * 0.32, size * 0.2], 2, '#1A1D21');
-  repeat(8, (pin) => {
+  forEachIndex(8, (pinIndex) => {
     fillBox(
       context,
-      [x - size * 0.29 + pin * size * 0.077, y - size * 0.3, size * 0.035, size * 0.2],
+      [x - size * 0.29 + pinIndex * size * 0.077, y - size * 0.3, size * 0.035, size * 0.2],
       0,
       '#D8B45A',
     );

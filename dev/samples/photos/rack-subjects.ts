@@ -7,9 +7,9 @@ import {
   fillBox,
   fillCircle,
   fillLabel,
-  formatPortNumber,
-  pickVariant,
-  repeat,
+  forEachIndex,
+  formatTwoDigits,
+  selectVariant,
   strokeCable,
   type DrawingContext,
 } from './shapes';
@@ -23,7 +23,8 @@ const FIRST_PORT_X = 228;
 function drawRackUnit(context: DrawingContext, y: number, ...colors: string[]): void {
   fillBox(context, [60, y, 1480, 170], 8, ...colors);
   fillBox(context, [60, y, 1480, 4], 2, '#FFFFFF30');
-  for (const x of [100, 1500]) repeat(2, (row) => drawScrew(context, [x, y + 40 + row * 90, 16]));
+  for (const x of [100, 1500])
+    forEachIndex(2, (rowIndex) => drawScrew(context, [x, y + 40 + rowIndex * 90, 16]));
 }
 
 /** A patch panel above a switch, joined port to port. */
@@ -35,20 +36,25 @@ function drawPatchedPair(
 ): void {
   drawRackUnit(context, y, '#2C3036', '#17191D');
   drawRackUnit(context, y + 290, '#A9B0B8', '#747C86');
-  repeat(PORT_COUNT, (port) => {
-    const x = FIRST_PORT_X + port * PORT_PITCH;
+  forEachIndex(PORT_COUNT, (portIndex) => {
+    const x = FIRST_PORT_X + portIndex * PORT_PITCH;
     fillBox(context, [x - 46, y + 22, 92, 36], 3, '#F4F4EF');
-    fillLabel(context, `D-${formatPortNumber(firstPortNumber + port)}`, [x, y + 50], 27, '#15181B');
+    fillLabel(context, `D-${formatTwoDigits(firstPortNumber + portIndex)}`, [x, y + 50], 27, '#15181B');
     drawJack(context, x, y + 112, 76, '#0D0F11');
     drawJack(context, x, y + 362, 76, '#3B4047');
-    drawIndicatorLight(context, [x - 24, y + 428, 6], port % 5 === 3 ? '#FFB020' : '#35F07A');
+    drawIndicatorLight(context, [x - 24, y + 428, 6], portIndex % 5 === 3 ? '#FFB020' : '#35F07A');
   });
-  repeat(PORT_COUNT, (port) => {
-    const x = FIRST_PORT_X + port * PORT_PITCH;
-    const color = port >= PORT_COUNT - 3 ? CAMERA_CORD_COLOR : cordColor;
-    const bow = 34 + 12 * Math.sin(port * 2.4 + y);
+  forEachIndex(PORT_COUNT, (portIndex) => {
+    const x = FIRST_PORT_X + portIndex * PORT_PITCH;
+    const color = portIndex >= PORT_COUNT - 3 ? CAMERA_CORD_COLOR : cordColor;
+    const bendOffset = 34 + 12 * Math.sin(portIndex * 2.4 + y);
     for (const plugY of [y + 88, y + 336]) fillBox(context, [x - 24, plugY, 48, 48], 10, color);
-    strokeCable(context, [x, y + 112, x + bow, y + 190, x + bow, y + 290, x, y + 360], 27, color);
+    strokeCable(
+      context,
+      [x, y + 112, x + bendOffset, y + 190, x + bendOffset, y + 290, x, y + 360],
+      27,
+      color,
+    );
   });
 }
 
@@ -57,11 +63,18 @@ function drawRackFront(context: DrawingContext, variant: number, pairCount: numb
   fillBox(context, [40, -40, 1520, height], 10, '#0C0D10');
   for (const x of [60, 1460]) {
     fillBox(context, [x, -40, 80, height], 0, '#24272C');
-    repeat(pairCount * 9, (hole) => fillBox(context, [x + 27, hole * 58, 26, 26], 2, '#050506'));
+    forEachIndex(pairCount * 9, (holeIndex) =>
+      fillBox(context, [x + 27, holeIndex * 58, 26, 26], 2, '#050506'),
+    );
   }
-  repeat(pairCount, (pair) => {
-    const firstPortNumber = 1 + ((variant + pair) % 4) * PORT_COUNT;
-    drawPatchedPair(context, 50 + pair * 520, firstPortNumber, pickVariant(CORD_COLORS, variant + pair));
+  forEachIndex(pairCount, (pairIndex) => {
+    const firstPortNumber = 1 + ((variant + pairIndex) % 4) * PORT_COUNT;
+    drawPatchedPair(
+      context,
+      50 + pairIndex * 520,
+      firstPortNumber,
+      selectVariant(CORD_COLORS, variant + pairIndex),
+    );
   });
 }
 
@@ -72,22 +85,22 @@ export function drawPatchPanel(context: DrawingContext, variant: number): void {
 
 export function drawWallRack(context: DrawingContext, variant: number): void {
   fillBox(context, BACKGROUND_BOX, 0, '#DDC191', '#BE9D68');
-  repeat(46, (grain) => {
+  forEachIndex(46, (grainIndex) => {
     fillBox(
       context,
-      [grain * 38 + 14 * Math.sin(grain * 3), -200, 3 + (grain % 4) * 2, 1600],
+      [grainIndex * 38 + 14 * Math.sin(grainIndex * 3), -200, 3 + (grainIndex % 4) * 2, 1600],
       0,
       '#8A653022',
     );
   });
-  repeat(14, (cable) => {
-    const x = 560 + cable * 15;
+  forEachIndex(14, (cableIndex) => {
+    const x = 560 + cableIndex * 15;
     strokeCable(context, [x - 260, -100, x - 240, 120, x, 20, x, 240], 15, CORD_COLORS[0]);
   });
   fillBox(context, [545, 150, 230, 26], 8, '#15171A');
   strokeCable(context, [1180, 900, 1300, 980, 1400, 900, 1400, 560], 14, '#1F9D55');
   drawWithShadow(context, 14, () => fillBox(context, [1290, 500, 230, 70], 6, '#E9A06A', '#A85D2A'));
-  repeat(5, (lug) => drawScrew(context, [1320 + lug * 43, 535, 11]));
+  forEachIndex(5, (lugIndex) => drawScrew(context, [1320 + lugIndex * 43, 535, 11]));
   drawWithShadow(context, 70, () => fillBox(context, [390, 200, 820, 900], 14, '#2A2D32', '#121417'));
   fillBox(context, [720, 214, 160, 42], 4, '#F4F4EF');
   fillLabel(context, 'IDF-2', [800, 247], 32, '#15181B');
@@ -98,17 +111,19 @@ export function drawWallRack(context: DrawingContext, variant: number): void {
 
 export function drawCableBundle(context: DrawingContext, variant: number): void {
   fillBox(context, BACKGROUND_BOX, 0, '#8E9296', '#B9BBBA');
-  repeat(12, (rib) => fillBox(context, [rib * 160 - 120, -200, 70, 560], 0, '#4A4E53', '#7A7F85'));
+  forEachIndex(12, (ribIndex) =>
+    fillBox(context, [ribIndex * 160 - 120, -200, 70, 560], 0, '#4A4E53', '#7A7F85'),
+  );
   drawWithShadow(context, 40, () => fillBox(context, [-200, 340, 2000, 70], 0, '#9A4A36', '#6B2F22'));
   fillBox(context, [1270, 410, 600, 1000], 0, '#D9D6CE', '#BDB9AF');
   fillCircle(context, [1400, 690, 170], '#D8452F', '#A92C1C');
   fillCircle(context, [1400, 690, 128], '#E6E8EA', '#7D8389');
   fillCircle(context, [1400, 690, 110], '#B23220', '#57160D');
-  repeat(9, (cable) => {
-    const y = 620 + cable * 19;
-    const color = cable > 6 ? CAMERA_CORD_COLOR : pickVariant(CORD_COLORS, variant);
+  forEachIndex(9, (cableIndex) => {
+    const y = 620 + cableIndex * 19;
+    const color = cableIndex > 6 ? CAMERA_CORD_COLOR : selectVariant(CORD_COLORS, variant);
     strokeCable(context, [-100, y - 40, 100, y + 60, 300, y + 10, 480, y], 22, color);
-    strokeCable(context, [480, y, 800, y + 110, 1100, y + 70, 1400, 630 + cable * 15], 22, color);
+    strokeCable(context, [480, y, 800, y + 110, 1100, y + 70, 1400, 630 + cableIndex * 15], 22, color);
   });
   fillBox(context, [472, 400, 16, 220], 4, '#D5D9DD', '#8B9096');
   drawWithShadow(context, 20, () => fillBox(context, [435, 590, 90, 225], 26, '#EEF0F2', '#8B9096'));

@@ -6,11 +6,11 @@ import {
   drawFaceplate,
   drawOutdoorCamera,
   drawTesterScreen,
-} from './device-pictures';
-import { drawCableBundle, drawPatchPanel, drawWallRack } from './rack-pictures';
-import { fillCircle, PICTURE_SIZE, pickVariant, type DrawingContext, type DrawPicture } from './shapes';
+} from './device-subjects';
+import { drawCableBundle, drawPatchPanel, drawWallRack } from './rack-subjects';
+import { fillCircle, PHOTO_SIZE, selectVariant, type DrawingContext, type SubjectDrawer } from './shapes';
 
-const PICTURE_SUBJECTS = [
+const PHOTO_SUBJECTS = [
   'patch_panel',
   'wall_rack',
   'faceplate',
@@ -21,17 +21,17 @@ const PICTURE_SUBJECTS = [
   'outdoor_camera',
 ] as const;
 
-export type PictureSubject = (typeof PICTURE_SUBJECTS)[number];
+export type PhotoSubject = (typeof PHOTO_SUBJECTS)[number];
 
-export interface SitePicture {
+export interface SitePhotoOptions {
   /** Defaults to each subject in turn, by `variant`. */
-  subject?: PictureSubject;
+  subject?: PhotoSubject;
   variant?: number;
-  /** In pixels. Defaults to PICTURE_SIZE. */
+  /** In pixels. Defaults to PHOTO_SIZE. */
   size?: Size;
 }
 
-const DRAW_SUBJECT: Record<PictureSubject, DrawPicture> = {
+const SUBJECT_DRAWERS: Record<PhotoSubject, SubjectDrawer> = {
   patch_panel: drawPatchPanel,
   wall_rack: drawWallRack,
   faceplate: drawFaceplate,
@@ -44,10 +44,10 @@ const DRAW_SUBJECT: Record<PictureSubject, DrawPicture> = {
 
 const MAX_TILT_RADIANS = 0.03;
 
-/** Fills the canvas, tilted and lit as a photo taken by hand is. */
-export function drawSitePicture(context: DrawingContext, picture: SitePicture): void {
-  const { variant = 0, subject = pickVariant(PICTURE_SUBJECTS, variant), size = PICTURE_SIZE } = picture;
-  const { width, height } = PICTURE_SIZE;
+/** Fills the canvas, with the tilt and vignette of a handheld photo. */
+export function drawSitePhoto(context: DrawingContext, options: SitePhotoOptions): void {
+  const { variant = 0, subject = selectVariant(PHOTO_SUBJECTS, variant), size = PHOTO_SIZE } = options;
+  const { width, height } = PHOTO_SIZE;
   const scale = Math.max(size.width / width, size.height / height);
   context.translate(size.width / 2, size.height / 2);
   context.scale(scale, scale);
@@ -55,7 +55,7 @@ export function drawSitePicture(context: DrawingContext, picture: SitePicture): 
   context.save();
   context.rotate(MAX_TILT_RADIANS * Math.sin(1 + variant * 2.3 + subject.length));
   context.translate(-width / 2, -height / 2);
-  DRAW_SUBJECT[subject](context, variant);
+  SUBJECT_DRAWERS[subject](context, variant);
   context.restore();
 
   fillCircle(context, [0, 0, 1050], '#FFF6E028', '#FFF6E000', '#00000008', '#00000050');

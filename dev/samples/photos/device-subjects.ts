@@ -7,9 +7,9 @@ import {
   fillBox,
   fillCircle,
   fillLabel,
-  formatPortNumber,
-  pickVariant,
-  repeat,
+  forEachIndex,
+  formatTwoDigits,
+  selectVariant,
   strokeCable,
   type Circle,
   type DrawingContext,
@@ -25,7 +25,7 @@ function drawLabelTape(context: DrawingContext, text: string, x: number, y: numb
 
 function drawCeiling(context: DrawingContext): void {
   fillBox(context, BACKGROUND_BOX, 0, '#DAD8D1', '#BDBBB4');
-  repeat(1400, (index) => {
+  forEachIndex(1400, (index) => {
     fillBox(
       context,
       [(index * 733.7) % 1600, (index * index * 12.31) % 1200, 3 + (index % 7), 3],
@@ -47,14 +47,14 @@ function drawLens(context: DrawingContext, [x, y, radius]: Circle): void {
 }
 
 export function drawFaceplate(context: DrawingContext, variant: number): void {
-  fillBox(context, BACKGROUND_BOX, 0, pickVariant(WALL_COLORS, variant));
+  fillBox(context, BACKGROUND_BOX, 0, selectVariant(WALL_COLORS, variant));
   drawWithShadow(context, 20, () => fillBox(context, [-200, 1080, 2000, 300], 0, '#5C5F63', '#34373A'));
   drawWithShadow(context, 36, () => fillBox(context, [550, 150, 500, 820], 30, '#FFFFFF', '#E4E3DD'));
   for (const y of [205, 915]) drawScrew(context, [800, y, 19]);
-  repeat(2, (port) => {
-    const y = 440 + port * 310;
-    drawLabelTape(context, `D-${formatPortNumber(1 + ((variant * 2 + port) % 48))}`, 800, y - 135);
-    drawJack(context, 800, y, 160, port === 0 ? '#2478F0' : '#F08A24');
+  forEachIndex(2, (portIndex) => {
+    const y = 440 + portIndex * 310;
+    drawLabelTape(context, `D-${formatTwoDigits(1 + ((variant * 2 + portIndex) % 48))}`, 800, y - 135);
+    drawJack(context, 800, y, 160, portIndex === 0 ? '#2478F0' : '#F08A24');
   });
 }
 
@@ -64,7 +64,7 @@ export function drawAccessPoint(context: DrawingContext, variant: number): void 
   fillCircle(context, [800, 590, 150], '#3F9BFF00', '#3F9BFF90', '#3F9BFF00');
   fillCircle(context, [800, 590, 112], '#7DBCFF', '#2D86F5');
   fillCircle(context, [800, 590, 98], '#FFFFFF', '#EDEFF1');
-  drawLabelTape(context, `AP-${formatPortNumber(variant + 1)}`, 800, 830);
+  drawLabelTape(context, `AP-${formatTwoDigits(variant + 1)}`, 800, 830);
 }
 
 export function drawDomeCamera(context: DrawingContext, variant: number): void {
@@ -73,29 +73,34 @@ export function drawDomeCamera(context: DrawingContext, variant: number): void {
   drawWithShadow(context, 30, () => fillCircle(context, [800, 550, 260], '#6A727C', '#1B1E23', '#050607'));
   drawLens(context, [830 - (variant % 3) * 40, 590, 120]);
   fillCircle(context, [700, 430, 80], '#FFFFFF70', '#FFFFFF00');
-  drawLabelTape(context, `CAM-${formatPortNumber(variant + 1)}`, 800, 875);
+  drawLabelTape(context, `CAM-${formatTwoDigits(variant + 1)}`, 800, 875);
 }
 
 export function drawOutdoorCamera(context: DrawingContext, variant: number): void {
   fillBox(context, BACKGROUND_BOX, 0, '#CDBFAE');
-  repeat(14 * 8, (brick) => {
-    const row = Math.floor(brick / 8);
-    const color = pickVariant(
+  forEachIndex(14 * 8, (brickIndex) => {
+    const rowIndex = Math.floor(brickIndex / 8);
+    const color = selectVariant(
       ['#A2523A', '#B26144', '#8F4733', '#AB5A3F', '#99503C'],
-      brick * 7 + row * 3 + variant,
+      brickIndex * 7 + rowIndex * 3 + variant,
     );
-    fillBox(context, [(brick % 8) * 270 - (row % 2) * 135 - 100, row * 100 - 100, 256, 86], 5, color);
+    fillBox(
+      context,
+      [(brickIndex % 8) * 270 - (rowIndex % 2) * 135 - 100, rowIndex * 100 - 100, 256, 86],
+      5,
+      color,
+    );
   });
   strokeCable(context, [1130, -100, 1130, 100, 1130, 200, 1130, 330], 46, '#AEB4BA');
   drawWithShadow(context, 40, () => fillBox(context, [970, 290, 320, 320], 36, '#F7F8F9', '#C9CDD2'));
-  drawLabelTape(context, `CAM-${formatPortNumber(variant + 1)}`, 1130, 355);
+  drawLabelTape(context, `CAM-${formatTwoDigits(variant + 1)}`, 1130, 355);
   strokeCable(context, [1130, 500, 1130, 620, 1050, 660, 950, 670], 96, '#E4E7EA');
   drawWithShadow(context, 80, () =>
     fillBox(context, [330, 520, 720, 340], 150, '#FFFFFF', '#E9EBED', '#A9AFB6'),
   );
   fillCircle(context, [500, 695, 150], '#30353C', '#08090B');
-  repeat(10, (led) => {
-    const angle = (led * Math.PI) / 5;
+  forEachIndex(10, (ledIndex) => {
+    const angle = (ledIndex * Math.PI) / 5;
     drawIndicatorLight(context, [500 + 120 * Math.cos(angle), 695 + 120 * Math.sin(angle), 5], '#C2343C');
   });
   drawLens(context, [500, 695, 92]);
@@ -112,16 +117,16 @@ export function drawTesterScreen(context: DrawingContext, variant: number): void
   fillLabel(context, 'PASS', [800, 290], 96, '#FFFFFF');
   fillLabel(
     context,
-    `D-${formatPortNumber(1 + (variant % 48))}  Cat 6A Perm. Link`,
+    `D-${formatTwoDigits(1 + (variant % 48))}  Cat 6A Perm. Link`,
     [800, 395],
     42,
     '#15181B',
   );
-  ['#F08A24', '#22A56B', '#2478F0', '#8A5A34'].forEach((color, pair) => {
-    repeat(2, (wire) => {
-      const y = 450 + pair * 92 + wire * 38;
-      fillBox(context, [580, y, 440, 12], 6, wire === 0 ? `${color}80` : color);
-      const pinNumber = '12365478'.charAt(pair * 2 + wire);
+  ['#F08A24', '#22A56B', '#2478F0', '#8A5A34'].forEach((color, pairIndex) => {
+    forEachIndex(2, (wireIndex) => {
+      const y = 450 + pairIndex * 92 + wireIndex * 38;
+      fillBox(context, [580, y, 440, 12], 6, wireIndex === 0 ? `${color}80` : color);
+      const pinNumber = '12365478'.charAt(pairIndex * 2 + wireIndex);
       for (const x of [545, 1055]) fillLabel(context, pinNumber, [x, y + 17], 30, '#3A4047');
     });
   });
