@@ -156,6 +156,34 @@ test('the next label follows an edited one', async () => {
   expect(screen.getByLabelText('Next label 2A-08')).toBeOnTheScreen();
 });
 
+test('a label that is corrected after the photo renames the work item that the photo created', async () => {
+  const services = await openEditor({ annotations: [buildDevice({ label: 'D-01' })] });
+  services.photoPicker.queuedPhotos.push(CAMERA_PHOTO);
+  await openSheet('Device');
+  await typeText('Label', '2A-7');
+  await pressControl('Take photo here');
+
+  await typeText('Label', '2A-07');
+  await pressControl('Done');
+
+  expect((await readStoredJob(services, DEFAULT_JOB_ID)).workItems).toMatchObject([{ name: '2A-07' }]);
+});
+
+test('a label that is edited before the photo renames the linked work item', async () => {
+  const workItem = buildWorkItem({ name: 'D-01' });
+  const services = await openEditor({
+    annotations: [buildDevice({ label: 'D-01', workItemId: workItem.id })],
+    workItems: [workItem],
+  });
+  await openSheet('Device');
+
+  await typeText('Label', '2A-07');
+  await pressControl('Take photo here');
+  await pressControl('Done');
+
+  expect((await readStoredJob(services, DEFAULT_JOB_ID)).workItems).toMatchObject([{ name: '2A-07' }]);
+});
+
 test('an emptied label is refused, and the device keeps the one it had', async () => {
   await openEditor({ annotations: [buildDevice({ label: 'D-07' })] });
   await openSheet('Device');

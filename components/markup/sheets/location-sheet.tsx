@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useEditorAction, useEditorState } from '@/components/markup/use-editor';
@@ -61,6 +61,8 @@ function OpenedLocationSheet({
   const editJob = useEditJob();
   const applyAction = useEditorAction();
   const isShortWindow = useIsShortWindow();
+  const { width, height } = useWindowDimensions();
+  const hasTwoColumns = isShortWindow && width > height;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const workItemPicker = useSheet();
   const camera = useTakePhoto();
@@ -69,7 +71,16 @@ function OpenedLocationSheet({
   const location = annotation && isLocation(annotation) ? annotation : openedLocation;
   const workItem = findWorkItem(record, location.workItemId);
 
+  async function renameWorkItemAfterLabel(): Promise<void> {
+    const previousName = getLocationName(openedLocation);
+    if (location.type !== 'device' || location.label === previousName) return;
+    await editJob((latestRecord) => renameDeviceWorkItem(latestRecord, location, previousName));
+  }
+
   const photoAction = useAsyncAction(async () => {
+    // The work item has the current label from here on, so a later edit of the label is compared with it.
+    sheet.open(location);
+    await renameWorkItemAfterLabel();
     const workItemId = await activateLocationWorkItem(services, record.job.id, location);
     applyAction((state) => linkWorkItem(state, location.id, workItemId));
     // Android can end the app while the camera is open.
@@ -78,9 +89,7 @@ function OpenedLocationSheet({
 
   function closeSheet(): void {
     sheet.close();
-    const previousName = getLocationName(openedLocation);
-    if (location.type !== 'device' || location.label === previousName) return;
-    void editJob((latestRecord) => renameDeviceWorkItem(latestRecord, location, previousName));
+    void renameWorkItemAfterLabel();
   }
 
   function deleteLocation(): void {
@@ -89,6 +98,8 @@ function OpenedLocationSheet({
     applyAction((state) => deleteAnnotation(state, location.id));
   }
 
+  const photos = workItem && <LocationPhotos workItemId={workItem.id} />;
+
   return (
     <>
       <BottomSheet
@@ -96,39 +107,55 @@ function OpenedLocationSheet({
         onClose={closeSheet}
         title={getAnnotationTitle(location)}
         isScrollable={false}
-        headerAction={<ActionButton label="Done" variant="text" onPress={closeSheet} />}
+        headerAction={<ActionButton label="Done" variant="text" size="compact" onPress={closeSheet} />}
       >
-        <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
-          {location.type === 'device' && <LabelField device={location} />}
-          <NoteField location={location} />
-          <RowCard>
-            <MenuRow
-              label="Work item"
-              leading={<Icon name="map-marker" color="onPrimaryContainer" />}
-              value={workItem?.name ?? 'None'}
-              trailingIcon="chevron-right"
-              onPress={workItemPicker.open}
-            />
-          </RowCard>
-          {workItem && <LocationPhotos workItemId={workItem.id} />}
-        </ScrollView>
-        <View style={[styles.actions, isShortWindow && isKeyboardVisible && styles.hidden]}>
-          <RoundButton
-            icon="trash-can-outline"
-            accessibilityLabel={`Delete ${location.type}`}
-            color="error"
-            background="surfaceVariant"
-            onPress={deleteLocation}
-            style={styles.deleteButton}
-          />
-          <ActionButton
-            label="Take photo here"
-            icon="camera"
-            maxFontScale={MAX_FONT_SCALE.bar}
-            isBusy={photoAction.isRunning}
-            onPress={photoAction.run}
-            style={styles.photoButton}
-          />
+        <View style={[styles.columns, hasTwoColumns && styles.twoColumns]}>
+          <ScrollView
+            style={hasTwoColumns && styles.column}
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.fields}
+          >
+            {location.type === 'device' && <LabelField device={location} />}
+            <NoteField location={location} />
+            <RowCard>
+              <MenuRow
+                label="Work item"
+                leading={<Icon name="map-marker" color="onPrimaryContainer" />}
+                value={workItem?.name ?? 'None'}
+                trailingIcon="chevron-right"
+                onPress={workItemPicker.open}
+              />
+            </RowCard>
+            {!hasTwoColumns && photos}
+          </ScrollView>
+          <View
+            style={[
+              styles.footer,
+              hasTwoColumns && styles.column,
+              isShortWindow && isKeyboardVisible && styles.hidden,
+            ]}
+          >
+            {hasTwoColumns && photos}
+            <View style={styles.actions}>
+              <RoundButton
+                icon="trash-can-outline"
+                accessibilityLabel={`Delete ${location.type}`}
+                color="error"
+                background="surfaceVariant"
+                onPress={deleteLocation}
+                style={styles.deleteButton}
+              />
+              <ActionButton
+                label="Take photo here"
+                icon="camera"
+                maxFontScale={MAX_FONT_SCALE.bar}
+                isBusy={photoAction.isRunning}
+                onPress={photoAction.run}
+                style={styles.photoButton}
+              />
+            </View>
+          </View>
         </View>
       </BottomSheet>
       <WorkItemPickerSheet
@@ -146,10 +173,14 @@ function OpenedLocationSheet({
 }
 
 const styles = StyleSheet.create({
+  columns: { flexShrink: 1, gap: SPACING.md },
+  twoColumns: { flexDirection: 'row' },
+  column: { flex: 1 },
   fields: { gap: SPACING.md },
+  footer: { justifyContent: 'flex-end', gap: SPACING.md },
   // Above the keyboard, a short window has room only for the field.
   hidden: { display: 'none' },
   actions: { flexDirection: 'row', gap: SPACING.md },
   deleteButton: { width: SIZE.row, borderRadius: RADIUS.card },
-  photoButton: { flex: 1 },
+  photoButton: { flex: 1, paddingHorizontal: SPACING.sm },
 });
