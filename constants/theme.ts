@@ -86,5 +86,8 @@ export const TEXT_STYLES = {
   },
 } as const;
 
-/** Text scales to 200%. Text in a bar of fixed controls stops earlier, so that every control stays on screen. */
-export const MAX_FONT_SCALE = { content: 2, bar: 1.3 } as const;
+/**
+ * Text scales to 200%. Headings and main buttons start large, and stop at about the size of the scaled body text.
+ * Text in a bar of fixed controls stops earlier, so that every control stays on screen.
+ */
+export const MAX_FONT_SCALE = { content: 2, heading: 1.6, bar: 1.3 } as const;

@@ -9,7 +9,7 @@ import type { Services } from '@/lib/services/services';
 const routes = require.context('../../app');
 
 /** The root of the component tree. */
-export function App({ services }: { services: Services }): ReactElement {
+function App({ services }: { services: Services }): ReactElement {
   return (
     <ServicesContext value={services}>
       <ExpoRoot context={routes} />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/action-button';
 import { Card } from '@/components/ui/card';
 import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
-import { IconTile } from '@/components/ui/icon-tile';
+import { RowIconTile } from '@/components/ui/icon-tile';
 import { MenuSheet } from '@/components/ui/menu-sheet';
 import { Typography } from '@/components/ui/typography';
 import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
@@ -39,7 +39,7 @@ export function SourceCard({ preview, onChangeSource, onChangeColumn }: SourceCa
 
   return (
     <Card style={styles.card}>
-      <IconTile icon={isFile ? fileIcon : 'clipboard-text-outline'} />
+      <RowIconTile icon={isFile ? fileIcon : 'clipboard-text-outline'} />
       <View style={styles.texts}>
         <Typography
           weight="semibold"

@@ -7,7 +7,7 @@ import { ActionButton } from '@/components/ui/action-button';
 import { AppBar } from '@/components/ui/app-bar';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
+import { RowIconTile } from '@/components/ui/icon-tile';
 import { RoundButton } from '@/components/ui/round-button';
 import { Screen, useBottomPadding } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
@@ -80,7 +80,7 @@ function DeliverableCard({ deliverable }: { deliverable: Deliverable }): ReactEl
         onPress={() => router.navigate({ pathname: '/jobs/[jobId]/delivered', params })}
         style={styles.summary}
       >
-        <IconTile icon="file-pdf-box" tone={badge.tone} />
+        <RowIconTile icon="file-pdf-box" tone={badge.tone} />
         <View style={styles.texts}>
           <View style={styles.titleRow}>
             <Typography weight="semibold">{signedTime}</Typography>

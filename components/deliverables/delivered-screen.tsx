@@ -6,12 +6,12 @@ import { NotFoundScreen } from '@/components/app/not-found-screen';
 import { ActionButton } from '@/components/ui/action-button';
 import { AppBar } from '@/components/ui/app-bar';
 import { Card } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
+import { RowIconTile } from '@/components/ui/icon-tile';
 import { Screen } from '@/components/ui/screen';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { StateMessage } from '@/components/ui/state-message';
 import { Typography } from '@/components/ui/typography';
-import { SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useJobRecord } from '@/context/job-context';
 import { useCurrentTimestamp } from '@/hooks/use-current-timestamp';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
@@ -110,9 +110,16 @@ function DeliverableDetails({
               icon="export-variant"
               isBusy={sharing.isRunning}
               onPress={sharing.run}
+              maxFontScale={MAX_FONT_SCALE.bar}
               style={styles.button}
             />
-            <ActionButton label="View PDF" variant="secondary" onPress={openViewer} style={styles.button} />
+            <ActionButton
+              label="View PDF"
+              variant="secondary"
+              onPress={openViewer}
+              maxFontScale={MAX_FONT_SCALE.bar}
+              style={styles.button}
+            />
           </View>
         </ScreenFooter>
       }
@@ -138,7 +145,7 @@ function DeliverableDetails({
           )}
         </View>
         <Card style={styles.fileCard}>
-          <IconTile icon="file-pdf-box" />
+          <RowIconTile icon="file-pdf-box" />
           <View style={styles.fileTexts}>
             <Typography weight="semibold" numberOfLines={2}>
               {deliverable.fileName}

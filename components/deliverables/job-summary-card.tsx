@@ -5,15 +5,23 @@ import { StyleSheet, View } from 'react-native';
 import { RowCard } from '@/components/ui/card';
 import { MenuRow } from '@/components/ui/menu-row';
 import { Typography } from '@/components/ui/typography';
-import { SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useJobRecord } from '@/context/job-context';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { formatJobSubtitle } from '@/lib/jobs/job-details';
 import { listJobTotals } from '@/lib/report/job-totals';
+
+/** From this count, a total such as `480/500` does not fit a small phone's card beside the other three. */
+const MIN_WIDE_TASK_COUNT = 100;
 
 /** What the customer is signing for, with the way to read all of it. */
 export function JobSummaryCard(): ReactElement {
   const router = useRouter();
   const record = useJobRecord();
+  const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
+  const hasTwoColumns = isLargeText || (isShortWindow && record.tasks.length >= MIN_WIDE_TASK_COUNT);
   const { job } = record;
   const subtitle = formatJobSubtitle(job);
   return (
@@ -29,8 +37,15 @@ export function JobSummaryCard(): ReactElement {
         )}
         <View style={styles.totals}>
           {listJobTotals(record).map(({ value, label }) => (
-            <View key={label} accessible aria-label={`${value} ${label}`} style={styles.total}>
-              <Typography variant="heading">{value}</Typography>
+            <View
+              key={label}
+              accessible
+              aria-label={`${value} ${label}`}
+              style={[styles.total, hasTwoColumns && styles.halfWidthTotal]}
+            >
+              <Typography variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
+                {value}
+              </Typography>
               <Typography variant="secondary" color="onSurfaceVariant">
                 {label}
               </Typography>
@@ -60,5 +75,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
   },
   total: { flexGrow: 1 },
+  halfWidthTotal: { flexBasis: '45%' },
   reviewRow: { minHeight: 48 },
 });

@@ -23,8 +23,10 @@ import { getPaperSize } from '@/lib/report/page-layout';
 
 import type { CoverImage } from './use-cover-image';
 
-/** The app bar, the texts, the file card and the buttons around the cover. */
-const OTHER_CONTENT_HEIGHT = 430;
+/** The app bar and the buttons around the cover. */
+const CONTROLS_HEIGHT = 240;
+/** The texts and the file card under the cover, at a font scale of 1. */
+const TEXTS_HEIGHT = 190;
 const MIN_COVER_HEIGHT = 150;
 const MAX_COVER_WINDOW_FRACTION = 0.4;
 const BADGE_SIZE = 56;
@@ -44,9 +46,9 @@ const BADGES: Partial<Record<DeliverableState, Badge>> = {
 export function ReportCover({ cover, state }: { cover: CoverImage; state: DeliverableState }): ReactElement {
   const colors = useColors();
   const { appInfo } = useServices();
-  const windowHeight = useWindowDimensions().height;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
   const height = clamp(
-    windowHeight - OTHER_CONTENT_HEIGHT,
+    windowHeight - CONTROLS_HEIGHT - TEXTS_HEIGHT * fontScale,
     MIN_COVER_HEIGHT,
     windowHeight * MAX_COVER_WINDOW_FRACTION,
   );

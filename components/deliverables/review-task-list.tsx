@@ -1,3 +1,4 @@
+import { bindUnits } from '@/lib/format/bind-units';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -47,7 +48,7 @@ function ReviewTaskRow({
           </Typography>
         ) : (
           <Typography variant="secondary" color="onSurfaceVariant" isTabular>
-            Done {formatDateTime(task.doneAt)}
+            Done {bindUnits(formatDateTime(task.doneAt))}
           </Typography>
         )}
       </View>

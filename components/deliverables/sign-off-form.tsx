@@ -1,6 +1,6 @@
 import { useEffect, useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { Controller, useFormState, type Control, type UseFormReturn } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Controller, useFormState, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { ActionButton } from '@/components/ui/action-button';
@@ -10,12 +10,15 @@ import { Screen, useBottomPadding } from '@/components/ui/screen';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { TextField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
+import { useHiddenScrollEnd } from '@/hooks/use-hidden-scroll-end';
 import { MAX_SIGNER_NAME_LENGTH, type SignOff } from '@/lib/deliverables/sign-off';
 
 import { SignatureCard } from './signature-card';
 
 /** A window this low has no room for the pad between the app bar and a footer. */
 const MAX_SIDE_BY_SIDE_HEIGHT = 500;
+/** The padding and the statement under the pad, which can be hidden without hiding any of the pad. */
+const HEIGHT_BELOW_PAD = 40;
 
 interface SignOffFormProps extends PropsWithChildren {
   form: UseFormReturn<SignOff>;
@@ -31,6 +34,8 @@ export function SignOffForm({ form, onSubmit, sheets, children }: SignOffFormPro
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { submitCount } = useFormState({ control });
   const isSideBySide = width > height && height <= MAX_SIDE_BY_SIDE_HEIGHT;
+  const { isEndHidden, scrollViewProps } = useHiddenScrollEnd(HEIGHT_BELOW_PAD);
+  const isUnsigned = useWatch({ control, name: 'strokes', compute: (strokes) => strokes.length === 0 });
 
   useEffect(() => {
     if (submitCount === 0) return;
@@ -38,6 +43,11 @@ export function SignOffForm({ form, onSubmit, sheets, children }: SignOffFormPro
     if (isSideBySide) scrollViewRef.current?.scrollTo({ y: 0 });
     else scrollViewRef.current?.scrollToEnd();
   }, [submitCount, isSideBySide]);
+
+  function showSignaturePad(): void {
+    Keyboard.dismiss();
+    scrollViewRef.current?.scrollToEnd();
+  }
 
   const submitButton = (
     <ActionButton
@@ -48,17 +58,32 @@ export function SignOffForm({ form, onSubmit, sheets, children }: SignOffFormPro
     />
   );
 
+  // A drag on the pad draws instead of scrolling, so a button brings a partly hidden pad into view.
+  const footer = (
+    <ScreenFooter>
+      {isEndHidden && isUnsigned ? (
+        <ActionButton label="Go to signature" icon="arrow-down" onPress={showSignaturePad} />
+      ) : (
+        submitButton
+      )}
+    </ScreenFooter>
+  );
+
   return (
-    <Screen isFullWidth={isSideBySide} footer={!isSideBySide && <ScreenFooter>{submitButton}</ScreenFooter>}>
+    <Screen isFullWidth={isSideBySide} footer={!isSideBySide && footer}>
       <AppBar title="Sign & export">{isSideBySide && submitButton}</AppBar>
       <View style={styles.columns}>
         <View style={styles.formColumn}>
-          <FormScrollView ref={scrollViewRef}>
+          <FormScrollView
+            ref={scrollViewRef}
+            {...scrollViewProps}
+            contentContainerStyle={!isSideBySide && styles.contentAboveFooter}
+          >
             {isSideBySide && <SignerNameField control={control} />}
             {children}
             {!isSideBySide && (
               <>
-                <SignerNameField control={control} onDone={() => scrollViewRef.current?.scrollToEnd()} />
+                <SignerNameField control={control} onDone={showSignaturePad} />
                 <SignatureCard form={form} />
               </>
             )}
@@ -106,6 +131,7 @@ function SignerNameField({
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
+  contentAboveFooter: { paddingBottom: SPACING.xs },
   formColumn: { flex: 2 },
   padColumn: { flex: 3, paddingTop: SPACING.xs, paddingRight: SPACING.lg },
 });

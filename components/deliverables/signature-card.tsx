@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/action-button';
 import { LightThemeScope } from '@/components/ui/paper-theme';
-import { SectionLabel, Typography } from '@/components/ui/typography';
-import { LIGHT_COLORS, PAGE_COLOR, RADIUS, SPACING } from '@/constants/theme';
+import { Typography } from '@/components/ui/typography';
+import { LIGHT_COLORS, MAX_FONT_SCALE, PAGE_COLOR, RADIUS, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { CONFIRMATION_STATEMENT, type SignOff } from '@/lib/deliverables/sign-off';
 import type { Point } from '@/lib/geometry/types';
@@ -34,7 +34,15 @@ export function SignatureCard({ form, fillsParent = false }: SignatureCardProps)
         style={[styles.card, fillsParent && styles.fill, errorMessage !== undefined && styles.invalidCard]}
       >
         <View style={styles.header}>
-          <SectionLabel style={styles.fill}>Customer signature</SectionLabel>
+          <Typography
+            role="heading"
+            variant="sectionLabel"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+            style={styles.fill}
+          >
+            Customer signature
+          </Typography>
           <ActionButton
             label="Clear"
             variant="text"
@@ -52,6 +60,7 @@ export function SignatureCard({ form, fillsParent = false }: SignatureCardProps)
           weight={errorMessage === undefined ? 'regular' : 'medium'}
           color={errorMessage === undefined ? 'onSurfaceVariant' : 'error'}
           isCentered
+          maxFontSizeMultiplier={MAX_FONT_SCALE.heading}
           style={styles.footnote}
         >
           {errorMessage ?? CONFIRMATION_STATEMENT}

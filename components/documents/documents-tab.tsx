@@ -33,6 +33,8 @@ export function DocumentsTab(): ReactElement {
     router.navigate({ pathname: '/jobs/[jobId]/viewer', params: { jobId: job.id, documentId: id } });
   }
 
+  const attachingIndicator = <LoadingIndicator label="Attaching…" />;
+
   const attachRows = (
     <RowCard style={styles.attachCard}>
       {documentSchema.shape.kind.options.map((kind) => (
@@ -64,9 +66,8 @@ export function DocumentsTab(): ReactElement {
 
   return (
     <View style={styles.tab}>
-      {documents.length === 0 && !isAttaching ? (
-        emptyMessage
-      ) : (
+      {documents.length === 0 && (isAttaching ? attachingIndicator : emptyMessage)}
+      {documents.length > 0 && (
         <FlashList
           data={documents}
           keyExtractor={({ id }) => id}
@@ -80,7 +81,7 @@ export function DocumentsTab(): ReactElement {
               onOpenMenu={() => menuSheet.open(item)}
             />
           )}
-          ListFooterComponent={isAttaching ? <LoadingIndicator label="Attaching…" /> : attachRows}
+          ListFooterComponent={isAttaching ? attachingIndicator : attachRows}
         />
       )}
       {menuDocument && (

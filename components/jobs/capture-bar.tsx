@@ -10,17 +10,21 @@ import { Typography } from '@/components/ui/typography';
 import { ActiveWorkItemChip } from '@/components/work-items/work-item-chip';
 import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useJobRecord } from '@/context/job-context';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useSheet } from '@/hooks/use-sheet';
 
 import { AddMenu } from './add-menu';
+import { useIsCompactJobScreen } from './use-is-compact-job-screen';
 
 export function CaptureBar(): ReactElement {
   const router = useRouter();
   const jobId = useJobRecord().job.id;
+  const isCompact = useIsCompactJobScreen();
+  const isLargeText = useIsLargeText();
   const addMenu = useSheet();
   const recorder = useSheet();
   return (
-    <BottomBar>
+    <BottomBar style={isCompact && styles.compactBar}>
       <View style={styles.filingRow}>
         <Typography
           aria-hidden
@@ -47,7 +51,7 @@ export function CaptureBar(): ReactElement {
           onPress={() =>
             router.navigate({ pathname: '/jobs/[jobId]/photos', params: { jobId, source: 'camera' } })
           }
-          style={styles.photoButton}
+          style={[styles.photoButton, isLargeText && styles.iconlessPhotoButton]}
         />
       </View>
       <AddMenu isOpen={addMenu.isOpen} onClose={addMenu.close} />
@@ -57,7 +61,9 @@ export function CaptureBar(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  compactBar: { gap: 6, paddingTop: SPACING.sm },
   filingRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: 18 },
   buttons: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.md },
   photoButton: { flex: 1.75, paddingHorizontal: 0, gap: 6 },
+  iconlessPhotoButton: { flex: 1.3 },
 });

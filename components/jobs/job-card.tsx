@@ -7,6 +7,7 @@ import { ProgressTrack } from '@/components/ui/progress-track';
 import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { formatCount } from '@/lib/format/format-count';
 import type { JobSummary } from '@/lib/storage/schemas/job-summary';
 import { formatAge } from '@/lib/time/format-time';
@@ -25,6 +26,7 @@ function formatTaskState({ taskCount, openTaskCount }: JobSummary): string {
 }
 
 export function JobCard({ summary, currentTimestamp, onPress }: JobCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const { id, title, customerName, siteAddress, status, taskCount, openTaskCount } = summary;
   const details = [customerName, siteAddress].filter((detail) => detail !== undefined);
   const outdatedLabel = summary.isDeliverableOutdated && 'Deliverable out of date';
@@ -37,14 +39,23 @@ export function JobCard({ summary, currentTimestamp, onPress }: JobCardProps): R
       onPress={onPress}
     >
       <Card>
-        <View style={styles.titleRow}>
-          <Typography variant="cardTitle" numberOfLines={2} style={styles.title}>
+        <View style={[styles.titleRow, isLargeText && styles.stackedTitleRow]}>
+          <Typography
+            variant="cardTitle"
+            numberOfLines={isLargeText ? 3 : 2}
+            style={!isLargeText && styles.title}
+          >
             {title}
           </Typography>
           <StatusBadge status={status} />
         </View>
         {details.map((detail, index) => (
-          <Typography key={index} variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
+          <Typography
+            key={index}
+            variant="secondary"
+            color="onSurfaceVariant"
+            numberOfLines={isLargeText ? 2 : 1}
+          >
             {detail}
           </Typography>
         ))}
@@ -81,6 +92,7 @@ export function JobCard({ summary, currentTimestamp, onPress }: JobCardProps): R
 
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm, marginBottom: 2 },
+  stackedTitleRow: { flexDirection: 'column-reverse', gap: SPACING.xs },
   title: { flex: 1 },
   outdatedRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: SPACING.xs },
   footer: {

@@ -66,18 +66,24 @@ export function JobList(): ReactElement {
         ))}
       </ChipRow>
       {visibleJobs.length === 0 && sortedJobs.length > 0 ? (
-        <StateMessage
-          icon={isShortWindow ? undefined : 'magnify'}
-          tone="neutral"
-          title="No matching jobs"
-          message={
-            query.trim() === ''
-              ? 'No job has this status.'
-              : 'Try another title, customer, site or work order number.'
-          }
-        >
-          <ActionButton label="Show all jobs" variant="secondary" onPress={() => changeCriteria('', 'all')} />
-        </StateMessage>
+        <View style={[styles.noMatches, isShortWindow && { marginBottom: bottomPadding + SIZE.row }]}>
+          <StateMessage
+            icon={isShortWindow ? undefined : 'magnify'}
+            tone="neutral"
+            title="No matching jobs"
+            message={
+              query.trim() === ''
+                ? 'No job has this status.'
+                : 'Try another title, customer, site or work order number.'
+            }
+          >
+            <ActionButton
+              label="Show all jobs"
+              variant="secondary"
+              onPress={() => changeCriteria('', 'all')}
+            />
+          </StateMessage>
+        </View>
       ) : (
         <FlashList
           ref={listRef}
@@ -118,6 +124,7 @@ export function JobList(): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flex: 1, gap: SPACING.md },
+  noMatches: { flex: 1 },
   search: { marginHorizontal: SPACING.lg },
   row: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
 });

@@ -15,6 +15,7 @@ import { CaptureBar } from './capture-bar';
 import { DeliverableBanner } from './deliverable-banner';
 import { JobHeader } from './job-header';
 import { JOB_TABS, type JobTab } from './job-tabs';
+import { useIsCompactJobScreen } from './use-is-compact-job-screen';
 
 const TAB_CONTENTS: Record<JobTab, ComponentType> = {
   timeline: TimelineTab,
@@ -25,11 +26,12 @@ const TAB_CONTENTS: Record<JobTab, ComponentType> = {
 
 export function JobScreen({ tab }: { tab: JobTab }): ReactElement {
   const router = useRouter();
+  const isCompact = useIsCompactJobScreen();
   const TabContent = TAB_CONTENTS[tab];
   return (
     <Screen footer={<CaptureBar />}>
       <JobHeader />
-      <View style={styles.tabs}>
+      <View style={[styles.tabs, isCompact && styles.compactTabs]}>
         <SegmentedTabs
           options={JOB_TABS}
           value={tab}
@@ -44,5 +46,6 @@ export function JobScreen({ tab }: { tab: JobTab }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tabs: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  tabs: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  compactTabs: { gap: SPACING.xs, paddingBottom: SPACING.sm },
 });

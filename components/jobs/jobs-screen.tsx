@@ -39,6 +39,7 @@ export function JobsScreen(): ReactElement {
           <ActionButton
             label="New job"
             icon="plus"
+            maxFontScale={MAX_FONT_SCALE.bar}
             onPress={startNewJob}
             style={[styles.newJobButton, { bottom: bottomPadding }]}
           />

@@ -13,7 +13,7 @@ import { StateMessage } from '@/components/ui/state-message';
 import { StoredImage } from '@/components/ui/stored-image';
 import { Touchable } from '@/components/ui/touchable';
 import { SectionLabel } from '@/components/ui/typography';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { useJobRecord } from '@/context/job-context';
 import { useOpenMarkup } from '@/hooks/use-open-markup';
 import { joinDetails } from '@/lib/format/join-details';
@@ -84,12 +84,14 @@ export function MarkupSourcesScreen(): ReactElement {
           variant="secondary"
           isBusy={camera.isSaving}
           onPress={markUpNewPhoto}
+          maxFontScale={MAX_FONT_SCALE.bar}
           style={styles.button}
         />
         <ActionButton
           label={ATTACH_LABELS.plan}
           isBusy={attacher.isAttaching}
           onPress={() => attacher.attachDocument('plan')}
+          maxFontScale={MAX_FONT_SCALE.bar}
           style={styles.button}
         />
       </View>
@@ -132,5 +134,5 @@ const styles = StyleSheet.create({
   photoCell: { width: `${100 / PHOTOS_PER_ROW}%`, padding: PHOTO_PADDING },
   photo: { aspectRatio: 1, borderRadius: RADIUS.thumbnail },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.md },
 });

@@ -80,7 +80,7 @@ export function useStartMarkup(): MarkupStarter {
             />
           ))}
         </View>
-        {/* A draft that was never saved is resumed in place of a new markup. */}
+        {/* A draft that was never saved, and so has no `thumbnailUri`, is resumed instead of a new markup. */}
         {choice?.entries.every(({ thumbnailUri }) => thumbnailUri !== undefined) && (
           <ActionButton
             label="Start a new markup"

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { ProgressTrack } from '@/components/ui/progress-track';
 import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
-import { RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useNoteStores } from '@/context/notes-context';
 import { useColors } from '@/hooks/use-colors';
 import type { VoiceCapture } from '@/lib/storage/schemas/capture';
@@ -53,7 +53,12 @@ export function NotePlayer({ note, onLongPress }: NotePlayerProps): ReactElement
         accessibilityLabel="Playback"
         style={styles.track}
       />
-      <Typography variant="secondary" color="onSurfaceVariant" isTabular>
+      <Typography
+        variant="secondary"
+        color="onSurfaceVariant"
+        isTabular
+        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+      >
         {formatDuration(isPlaying || positionMs > 0 ? positionMs : note.durationMs)}
       </Typography>
     </Touchable>

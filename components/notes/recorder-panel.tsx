@@ -38,6 +38,7 @@ export function RecorderPanel({
       {isUnsaved ? (
         <Banner
           tone="error"
+          maxFontScale={MAX_FONT_SCALE.bar}
           title="Not saved yet"
           message="The recording is still here. Keep Demarc open until it’s saved."
         />

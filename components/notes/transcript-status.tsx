@@ -90,7 +90,7 @@ export function TranscriptActions({ note, onTypeText }: TranscriptActionsProps):
   }, 'The language couldn’t be downloaded. Check your connection and try again.');
 
   const canDownload =
-    note.transcriptFailure === 'language_missing' && 'requestLanguageDownload' in transcriber;
+    note.transcriptFailure === 'language_missing' && transcriber.requestLanguageDownload !== undefined;
   return (
     <View style={styles.actions}>
       {canDownload && (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/action-button';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import type { IconName } from '@/components/ui/icon';
-import { IconTile } from '@/components/ui/icon-tile';
+import { RowIconTile } from '@/components/ui/icon-tile';
 import { Typography } from '@/components/ui/typography';
 import { SPACING } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
@@ -58,7 +58,7 @@ export function PermissionSheet({
   return (
     <BottomSheet isOpen={isOpen} title={title} onClose={onClose}>
       <View style={styles.explanation}>
-        <IconTile icon={icon} tone="warning" />
+        <RowIconTile icon={icon} tone="warning" />
         <Typography color="onSurfaceVariant" style={styles.message}>
           {message}
         </Typography>

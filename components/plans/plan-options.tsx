@@ -5,7 +5,7 @@ import { ActionButton } from '@/components/ui/action-button';
 import { Card } from '@/components/ui/card';
 import { playHaptic } from '@/components/ui/haptics';
 import { Icon } from '@/components/ui/icon';
-import { IconTile } from '@/components/ui/icon-tile';
+import { RowIconTile } from '@/components/ui/icon-tile';
 import { Spinner } from '@/components/ui/spinner';
 import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
@@ -64,7 +64,7 @@ export function PlanOptions({
   return (
     <Card style={styles.placeholder}>
       <View style={styles.row}>
-        <IconTile icon="cloud-off-outline" tone="neutral" />
+        <RowIconTile icon="cloud-off-outline" tone="neutral" />
         <View style={styles.fill}>
           <Typography role="alert" weight="semibold">
             {UNAVAILABLE_TITLE}

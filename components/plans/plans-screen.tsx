@@ -9,7 +9,7 @@ import { Banner } from '@/components/ui/banner';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Screen, useBottomPadding } from '@/components/ui/screen';
 import { Typography } from '@/components/ui/typography';
-import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useBillingStore } from '@/context/billing-context';
 import { useServices } from '@/context/services-context';
 import { useSnackbar } from '@/context/snackbar-context';
@@ -108,11 +108,7 @@ function PlansHeading({ isSubscribed }: { isSubscribed: boolean }): ReactElement
   return (
     <>
       {!isShortWindow && <IconTile icon="infinity" size={64} />}
-      <Typography
-        role="heading"
-        variant={isShortWindow ? 'heading' : 'screenTitle'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
-      >
+      <Typography role="heading" variant={isShortWindow ? 'heading' : 'screenTitle'}>
         {isSubscribed ? 'You’re on Pro' : 'Keep as many jobs open as you need'}
       </Typography>
     </>

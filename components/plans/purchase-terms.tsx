@@ -19,7 +19,7 @@ export function PurchaseTerms({ plan }: { plan: BillingPlan | undefined }): Reac
   return (
     <View>
       <Typography variant="caption" color="onSurfaceVariant" isCentered>
-        {renewal} until cancelled in your store account.
+        {renewal} until canceled in your store account.
       </Typography>
       <View style={styles.links}>
         {LINKS.map(({ label, href }) => (

@@ -55,7 +55,7 @@ export const TERMS_PAGE: LegalPage = {
     },
     {
       icon: 'calendar-remove-outline',
-      heading: 'Cancelling and refunds',
+      heading: 'Canceling and refunds',
       text: 'Cancel in your store account; removing the app doesn’t cancel. Pro lasts until the paid period ends, and you keep every job after that. The store handles refunds.',
     },
     {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppBar } from '@/components/ui/app-bar';
 import { Card } from '@/components/ui/card';
 import { FormScrollView } from '@/components/ui/form-scroll-view';
-import { IconTile } from '@/components/ui/icon-tile';
+import { RowIconTile } from '@/components/ui/icon-tile';
 import { Screen } from '@/components/ui/screen';
 import { Typography } from '@/components/ui/typography';
 import { SPACING } from '@/constants/theme';
@@ -22,7 +22,7 @@ export function LegalScreen({ page }: { page: LegalPage }): ReactElement {
         {page.sections.map(({ icon, heading, text }) => (
           <Card key={heading} style={styles.section}>
             <View style={styles.headingRow}>
-              <IconTile icon={icon} size={36} />
+              <RowIconTile icon={icon} size={36} />
               <Typography role="heading" variant="cardTitle" style={styles.heading}>
                 {heading}
               </Typography>

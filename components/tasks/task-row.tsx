@@ -5,6 +5,7 @@ import { useCardRowStyle } from '@/components/ui/card';
 import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
 import { SIZE, SPACING } from '@/constants/theme';
+import { bindUnits } from '@/lib/format/bind-units';
 import type { Task } from '@/lib/storage/schemas/task';
 import { formatRecentTime } from '@/lib/time/format-time';
 
@@ -50,7 +51,7 @@ export const TaskRow = memo(function TaskRow({
           <Typography color={task.done ? 'onSurfaceVariant' : 'onSurface'}>{task.text}</Typography>
           {doneLabel !== undefined && (
             <Typography variant="caption" weight="medium" color="success" isTabular>
-              {doneLabel}
+              {bindUnits(doneLabel)}
             </Typography>
           )}
         </View>

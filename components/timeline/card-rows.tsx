@@ -16,10 +16,12 @@ import type { CardRow } from '@/lib/timeline/timeline-rows';
 import { MarkupPreview } from './markup-preview';
 import { PhotoGridRow } from './photo-grid-row';
 import { SelectionCheck, SelectionOverlay } from './selection-overlay';
-import { TimeLabel } from './time-label';
+import { TimeLabel, useTimeLabelScale } from './time-label';
 import type { TimelineInteraction } from './timeline-interaction';
 
 export const CARD_PADDING = SPACING.md;
+/** The time and the menu icon or check under it, at a font scale of 1. */
+const TIME_COLUMN_HEIGHT = 58;
 
 interface CardHeadingProps {
   group: CaptureGroup;
@@ -122,14 +124,15 @@ interface TimeColumnProps {
 /** The time doubles as the menu button, which leaves the card's width to the note or markup. */
 function TimeColumn({ capture, interaction }: TimeColumnProps): ReactElement {
   const time = <TimeLabel timestamp={capture.capturedAt} />;
+  const columnStyle = [styles.timeColumn, { minHeight: TIME_COLUMN_HEIGHT * useTimeLabelScale() }];
   if (!interaction) return time;
-  if (interaction.selectedIds) return <View style={styles.timeColumn}>{time}</View>;
+  if (interaction.selectedIds) return <View style={columnStyle}>{time}</View>;
   return (
     <Touchable
       aria-label={`Options for ${getCaptureTitle(capture)}`}
       onPress={() => interaction.openCaptureMenu(capture)}
       onLongPress={() => interaction.toggleSelection([capture])}
-      style={styles.timeColumn}
+      style={columnStyle}
     >
       {time}
       <Icon name="dots-horizontal" color="onSurfaceVariant" />
@@ -157,5 +160,5 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: RADIUS.card,
   },
   content: { flex: 1, gap: SPACING.xs },
-  timeColumn: { minHeight: 58, gap: 2 },
+  timeColumn: { gap: 2 },
 });

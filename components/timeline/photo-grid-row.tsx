@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/components/ui/typography';
+import { MAX_FONT_SCALE } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { getPhotoOriginLabel } from '@/lib/captures/capture-labels';
 import type { PhotoRow } from '@/lib/timeline/timeline-rows';
 
@@ -18,13 +20,22 @@ interface PhotoGridRowProps {
 
 /** One line of a photo grid. Captions go under the photos, or beside a photo that is alone. */
 export function PhotoGridRow({ photos, columnCount, interaction }: PhotoGridRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const [firstPhoto] = photos;
   const originLabel = getPhotoOriginLabel(firstPhoto);
   const isAlone = photos.length === 1;
-  const origin = originLabel !== undefined && (
-    <Typography variant="caption" color="onSurfaceVariant">
-      {originLabel}
-    </Typography>
+  const hasSideTexts = isAlone && !isLargeText;
+  const texts = (
+    <>
+      {isAlone && firstPhoto.caption !== undefined && (
+        <Typography variant="secondary">{firstPhoto.caption}</Typography>
+      )}
+      {originLabel !== undefined && (
+        <Typography variant="caption" color="onSurfaceVariant">
+          {originLabel}
+        </Typography>
+      )}
+    </>
   );
   return (
     <>
@@ -34,22 +45,19 @@ export function PhotoGridRow({ photos, columnCount, interaction }: PhotoGridRowP
           <View key={index} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
             <CaptureImage capture={photo} interaction={interaction} style={styles.thumbnail} />
             {!isAlone && photo.caption !== undefined && (
-              <Typography variant="caption" numberOfLines={interaction ? 2 : undefined}>
+              <Typography
+                variant="caption"
+                numberOfLines={interaction ? 2 : undefined}
+                maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+              >
                 {photo.caption}
               </Typography>
             )}
           </View>
         ))}
-        {isAlone && (
-          <View style={styles.sideTexts}>
-            {firstPhoto.caption !== undefined && (
-              <Typography variant="secondary">{firstPhoto.caption}</Typography>
-            )}
-            {origin}
-          </View>
-        )}
+        {hasSideTexts && <View style={styles.sideTexts}>{texts}</View>}
       </View>
-      {!isAlone && origin}
+      {!hasSideTexts && texts}
     </>
   );
 }

@@ -6,15 +6,10 @@ import { buildTimelineRows } from '@/lib/timeline/timeline-rows';
 
 import { TimelineList, usePhotoColumnCount } from './timeline-list';
 
-interface ReadOnlyTimelineProps {
-  header?: ReactElement;
-  footer?: ReactElement;
-}
-
-/** The whole timeline from its start, for the customer to read. `header` and `footer` scroll with it. */
-export function ReadOnlyTimeline({ header, footer }: ReadOnlyTimelineProps): ReactElement {
+/** The whole timeline from its start, for the customer to read. `header` scrolls with it. */
+export function ReadOnlyTimeline({ header }: { header: ReactElement }): ReactElement {
   const record = useJobRecord();
   const columnCount = usePhotoColumnCount();
   const rows = buildTimelineRows(buildTimeline(record).days, columnCount);
-  return <TimelineList rows={rows} ListHeaderComponent={header} ListFooterComponent={footer} />;
+  return <TimelineList rows={rows} ListHeaderComponent={header} />;
 }

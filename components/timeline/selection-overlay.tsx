@@ -8,9 +8,12 @@ import { useColors } from '@/hooks/use-colors';
 import { getCaptureDescription } from '@/lib/captures/capture-labels';
 import type { Capture } from '@/lib/storage/schemas/capture';
 
+import { useTimeLabelScale } from './time-label';
 import type { TimelineInteraction } from './timeline-interaction';
 
 const CHECK_SIZE = 22;
+/** At a font scale of 1. The check takes the position of the note's menu icon, so that selecting moves no text. */
+const NOTE_CHECK_TOP = 38;
 
 interface SelectionCheckProps {
   isSelected: boolean;
@@ -42,6 +45,7 @@ interface SelectionOverlayProps {
 /** In selection mode, covers its parent with the capture's checkbox. */
 export function SelectionOverlay({ capture, interaction }: SelectionOverlayProps): ReactElement | null {
   const colors = useColors();
+  const noteCheckTop = NOTE_CHECK_TOP * useTimeLabelScale();
   if (!interaction?.selectedIds) return null;
   const isSelected = interaction.selectedIds.has(capture.id);
   const isOnImage = capture.type === 'photo' || capture.type === 'markup';
@@ -54,7 +58,7 @@ export function SelectionOverlay({ capture, interaction }: SelectionOverlayProps
       onPress={() => interaction.toggleSelection([capture])}
       style={[
         StyleSheet.absoluteFill,
-        isOnImage ? styles.imageOverlay : styles.noteOverlay,
+        isOnImage ? styles.imageOverlay : [styles.noteOverlay, { paddingTop: noteCheckTop }],
         { borderColor: isSelected ? colors.primary : 'transparent' },
       ]}
     >
@@ -64,8 +68,7 @@ export function SelectionOverlay({ capture, interaction }: SelectionOverlayProps
 }
 
 const styles = StyleSheet.create({
-  // The check takes the position of the note's menu icon, so that selecting moves no text.
-  noteOverlay: { paddingTop: 38, paddingLeft: SPACING.md },
+  noteOverlay: { paddingLeft: SPACING.md },
   imageOverlay: {
     alignItems: 'flex-end',
     padding: SPACING.xs,

@@ -16,10 +16,14 @@ const TEXT_PROPS = {
   maxFontSizeMultiplier: MAX_FONT_SCALE.bar,
 } as const;
 
+export function useTimeLabelScale(): number {
+  return clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE.bar);
+}
+
 /** The time column of a row: `9:12` over a smaller `AM`. */
 export function TimeLabel({ timestamp }: { timestamp: string }): ReactElement {
   const [time, period] = formatTime(timestamp).split(' ');
-  const width = TIME_COLUMN_WIDTH * clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE.bar);
+  const width = TIME_COLUMN_WIDTH * useTimeLabelScale();
   return (
     <Typography {...TEXT_PROPS} isTabular style={[styles.time, { width }]}>
       {`${time}\n`}

@@ -22,11 +22,7 @@ export function usePhotoColumnCount(): number {
 
 type ListProps = Pick<
   FlashListProps<TimelineRow>,
-  | 'ListHeaderComponent'
-  | 'ListFooterComponent'
-  | 'initialScrollIndex'
-  | 'onViewableItemsChanged'
-  | 'viewabilityConfig'
+  'ListHeaderComponent' | 'initialScrollIndex' | 'onViewableItemsChanged' | 'viewabilityConfig'
 >;
 
 interface TimelineListProps extends ListProps {

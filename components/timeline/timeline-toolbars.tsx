@@ -41,7 +41,7 @@ export function DayToolbar({
         variant="sectionLabel"
         color="onSurfaceVariant"
         maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
-        numberOfLines={2}
+        numberOfLines={filterLabel === undefined ? 2 : 1}
         style={styles.day}
       >
         {joinDetails([formatDay(timestamp, currentTimestamp), groupLabel])}
@@ -92,7 +92,7 @@ export function SelectionToolbar({
         aria-live="polite"
         weight="semibold"
         isTabular
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
         style={styles.count}
       >
@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.lg,
     marginTop: -SPACING.xs,
-    marginBottom: SPACING.sm,
+    marginBottom: SPACING.xs,
     paddingHorizontal: SPACING.lg,
   },
   selectionToolbar: { gap: SPACING.sm },

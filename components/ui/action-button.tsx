@@ -3,6 +3,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING, type ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import { Icon, type IconName } from './icon';
 import { Spinner } from './spinner';
@@ -30,13 +31,14 @@ interface ActionButtonProps {
   variant?: keyof typeof VARIANTS;
   /** `large` is a screen's or sheet's main button. `compact` is a pill for bars and cards. */
   size?: 'large' | 'compact';
+  /** A large button leaves it out at large text, so that the label has the whole width. */
   icon?: IconName;
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
   /** The full name of the action, where `label` shortens it. */
   accessibilityLabel?: string;
-  /** Defaults to the limit for content in a large button, and for bars in a compact one. */
+  /** Defaults to the limit for headings in a large button, and for bars in a compact one. */
   maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
@@ -50,12 +52,14 @@ export function ActionButton({
   isDisabled = false,
   isBusy = false,
   accessibilityLabel = label,
-  maxFontScale = size === 'large' ? MAX_FONT_SCALE.content : MAX_FONT_SCALE.bar,
+  maxFontScale = size === 'large' ? MAX_FONT_SCALE.heading : MAX_FONT_SCALE.bar,
   style,
 }: ActionButtonProps): ReactElement {
   const colors = useColors();
   const { background, foreground }: ButtonColors = VARIANTS[variant];
   const isLarge = size === 'large';
+  const isLargeText = useIsLargeText();
+  const showsIcon = !isBusy && !(isLarge && isLargeText);
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -72,7 +76,7 @@ export function ActionButton({
       ]}
     >
       {isBusy && <Spinner color={foreground} />}
-      {icon && !isBusy && <Icon name={icon} color={foreground} size={isLarge ? SIZE.icon : 20} />}
+      {icon && showsIcon && <Icon name={icon} color={foreground} size={isLarge ? SIZE.icon : 20} />}
       <Typography
         variant="cardTitle"
         color={foreground}

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import { Icon, type IconName } from './icon';
 import { TONES, type Tone } from './tones';
@@ -33,11 +34,12 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { background, foreground } = TONES[tone];
   const bannerStyle = [styles.banner, { backgroundColor: colors[background] }, style];
   const content = (
     <>
-      <Icon name={icon} color={foreground} />
+      {!isLargeText && <Icon name={icon} color={foreground} />}
       <View style={styles.texts}>
         <Typography
           variant="secondary"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIZE } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import { Icon, type IconName } from './icon';
 import { TONES, type Tone } from './tones';
@@ -26,6 +27,11 @@ export function IconTile({ icon, tone = 'primary', size = SIZE.touchTarget }: Ic
       <Icon name={icon} color={foreground} size={size / 2} />
     </View>
   );
+}
+
+/** The decoration at the start of a row. Large text takes its width. */
+export function RowIconTile(props: IconTileProps): ReactElement | null {
+  return useIsLargeText() ? null : <IconTile {...props} />;
 }
 
 const styles = StyleSheet.create({

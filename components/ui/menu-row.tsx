@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { MAX_FONT_SCALE, SIZE, SPACING, type ColorName } from '@/constants/theme';
+import { SIZE, SPACING, type ColorName } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
@@ -18,7 +19,7 @@ export interface MenuRowProps {
   onPress: () => void;
   description?: string;
   icon?: IconName;
-  /** Replaces `icon`, as with an IconTile or a thumbnail. */
+  /** Replaces `icon`, as with an IconTile or a thumbnail. Neither shows at large text. */
   leading?: ReactNode;
   /** The current setting, at the end of the row. */
   value?: string;
@@ -42,6 +43,7 @@ export function MenuRow({
   variant = isSelected ? 'primary' : 'default',
   style,
 }: MenuRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const labelColor = LABEL_COLORS[variant];
   const iconColor = variant === 'default' ? 'onSurfaceVariant' : labelColor;
   return (
@@ -51,31 +53,28 @@ export function MenuRow({
       onPress={() => onPress()}
       style={[styles.row, style]}
     >
-      {leading ?? (icon && <Icon name={icon} color={iconColor} />)}
-      <View style={styles.texts}>
-        <Typography
-          weight={variant === 'primary' ? 'semibold' : 'medium'}
-          color={labelColor}
-          numberOfLines={2}
-        >
-          {label}
-        </Typography>
-        {description !== undefined && (
-          <Typography variant="secondary" color="onSurfaceVariant">
-            {description}
+      {!isLargeText && (leading ?? (icon && <Icon name={icon} color={iconColor} />))}
+      <View style={[styles.content, isLargeText && styles.wrappingContent]}>
+        <View style={isLargeText ? styles.wrappingTexts : styles.texts}>
+          <Typography
+            weight={variant === 'primary' ? 'semibold' : 'medium'}
+            color={labelColor}
+            numberOfLines={isLargeText ? 4 : 2}
+          >
+            {label}
+          </Typography>
+          {description !== undefined && (
+            <Typography variant="secondary" color="onSurfaceVariant">
+              {description}
+            </Typography>
+          )}
+        </View>
+        {value !== undefined && (
+          <Typography color="onSurfaceVariant" numberOfLines={1} style={!isLargeText && styles.value}>
+            {value}
           </Typography>
         )}
       </View>
-      {value !== undefined && (
-        <Typography
-          color="onSurfaceVariant"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
-          style={styles.value}
-        >
-          {value}
-        </Typography>
-      )}
       {trailingIcon && <Icon name={trailingIcon} color={iconColor} />}
     </Touchable>
   );
@@ -90,6 +89,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 10,
   },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: SPACING.md },
   texts: { flex: 1 },
+  // The value moves under the label where both do not fit on one line.
+  wrappingContent: { flexWrap: 'wrap' },
+  wrappingTexts: { flexGrow: 1, flexShrink: 1 },
   value: { maxWidth: '50%' },
 });

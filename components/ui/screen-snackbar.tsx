@@ -5,7 +5,15 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DARK_COLORS, DURATION_MS, FLOATING_SHADOW, RADIUS, SIZE, SPACING } from '@/constants/theme';
+import {
+  DARK_COLORS,
+  DURATION_MS,
+  FLOATING_SHADOW,
+  MAX_FONT_SCALE,
+  RADIUS,
+  SIZE,
+  SPACING,
+} from '@/constants/theme';
 import { useSnackbar, useSnackbarMessage, type SnackbarMessage } from '@/context/snackbar-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
@@ -49,7 +57,12 @@ function Snackbar({ message: { text, action } }: { message: SnackbarMessage }): 
 
   return (
     <Animated.View style={[styles.snackbar, !action && styles.untouchable, fadeStyle]}>
-      <Typography role="alert" variant="secondary" style={styles.text}>
+      <Typography
+        role="alert"
+        variant="secondary"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.heading}
+        style={styles.text}
+      >
         {text}
       </Typography>
       {action && (

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import { playHaptic } from './haptics';
+import { TabScrollView } from './tab-scroll-view';
 import { Touchable } from './touchable';
 import { Typography } from './typography';
 
@@ -21,15 +23,13 @@ export function SegmentedTabs<Value extends string>({
   onChange,
 }: SegmentedTabsProps<Value>): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
-    <ScrollView
-      horizontal
-      bounces={false}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
+    <TabScrollView
+      tabCount={options.length}
+      selectedIndex={options.findIndex((option) => option.value === value)}
       style={[styles.track, { backgroundColor: colors.surface }]}
       contentContainerStyle={styles.tabs}
-      role="tablist"
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -43,7 +43,7 @@ export function SegmentedTabs<Value extends string>({
               playHaptic('selection');
               onChange(option.value);
             }}
-            style={styles.tab}
+            style={[styles.tab, isLargeText && styles.largeTextTab]}
           >
             {isSelected && <View style={[styles.highlight, { backgroundColor: colors.primaryContainer }]} />}
             <Typography
@@ -58,16 +58,17 @@ export function SegmentedTabs<Value extends string>({
           </Touchable>
         );
       })}
-    </ScrollView>
+    </TabScrollView>
   );
 }
 
 const HIGHLIGHT_INSET = 3;
 
 const styles = StyleSheet.create({
-  track: { flexGrow: 0, flexShrink: 0, borderRadius: RADIUS.field },
-  tabs: { flexGrow: 1, paddingHorizontal: HIGHLIGHT_INSET },
+  track: { borderRadius: RADIUS.field },
+  tabs: { paddingHorizontal: HIGHLIGHT_INSET },
   tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.xs },
+  largeTextTab: { paddingHorizontal: SPACING.md },
   highlight: {
     position: 'absolute',
     top: HIGHLIGHT_INSET,

@@ -9,6 +9,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import { CardColorContext } from './card';
 import { useBottomPadding } from './screen';
@@ -40,6 +41,7 @@ export function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const colors = useColors();
   const isDark = useTheme().dark;
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const keyboard = useReanimatedKeyboardAnimation();
@@ -95,8 +97,8 @@ export function SheetPanel({
               <Typography
                 role="heading"
                 variant="heading"
-                numberOfLines={2}
-                maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+                numberOfLines={isLargeText ? 3 : 2}
+                maxFontSizeMultiplier={headerAction ? MAX_FONT_SCALE.bar : MAX_FONT_SCALE.heading}
                 style={styles.title}
               >
                 {title}

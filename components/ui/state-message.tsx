@@ -2,9 +2,11 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
+import { useBottomPadding } from './screen';
 import { Spinner } from './spinner';
 import type { Tone } from './tones';
 import { Typography } from './typography';
@@ -27,10 +29,15 @@ export function StateMessage({
   illustration,
   children,
 }: StateMessageProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const paddingBottom = useBottomPadding();
   return (
-    <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
-      {illustration ?? (icon && <IconTile icon={icon} tone={tone} size={64} />)}
-      <View style={styles.texts}>
+    <ScrollView
+      contentContainerStyle={[styles.container, { paddingBottom }]}
+      keyboardShouldPersistTaps="handled"
+    >
+      {illustration ?? (icon && !isLargeText && <IconTile icon={icon} tone={tone} size={64} />)}
+      <View style={[styles.texts, !isLargeText && styles.narrowTexts]}>
         <Typography role="heading" variant="heading" isCentered>
           {title}
         </Typography>
@@ -63,6 +70,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xxl,
     paddingVertical: SPACING.lg,
   },
-  texts: { maxWidth: 320, gap: SPACING.sm },
-  actions: { minWidth: 240, gap: SPACING.xs, paddingTop: SPACING.xs },
+  texts: { gap: SPACING.sm },
+  narrowTexts: { maxWidth: 320 },
+  actions: { minWidth: 240, gap: SPACING.sm, paddingTop: SPACING.xs },
 });

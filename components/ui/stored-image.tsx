@@ -2,6 +2,7 @@ import { Image, type ImageContentFit } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { MAX_FONT_SCALE } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
 import { useColors } from '@/hooks/use-colors';
 
@@ -32,7 +33,12 @@ export function StoredImage({
       {failedPath === path ? (
         <>
           <Icon name="image-off-outline" color="onSurfaceVariant" />
-          <Typography variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+          <Typography
+            variant="caption"
+            color="onSurfaceVariant"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+          >
             Missing
           </Typography>
         </>

@@ -1,12 +1,5 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import {
-  StyleSheet,
-  TextInput,
-  View,
-  type StyleProp,
-  type TextInputProps,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { FONT_FAMILY, MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -20,7 +13,6 @@ export interface TextFieldProps extends TextInputProps {
   errorMessage?: string;
   /** Shown under the field while there is no error. */
   hint?: string;
-  containerStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
 
@@ -28,7 +20,6 @@ export function TextField({
   label,
   errorMessage,
   hint,
-  containerStyle,
   style,
   onFocus,
   onBlur,
@@ -42,7 +33,7 @@ export function TextField({
   const footnote = errorMessage ?? hint;
   useAnnouncement(errorMessage);
   return (
-    <View style={containerStyle}>
+    <View>
       <View
         style={[
           styles.field,

@@ -8,9 +8,9 @@ import { SAVE_FAILURE_MESSAGE } from '@/hooks/use-edit-job';
 import { validateTextLength } from '@/lib/format/text-length';
 
 import { ActionButton } from './action-button';
+import { Banner } from './banner';
 import { BottomSheet, type BottomSheetProps } from './bottom-sheet';
 import { TextField, type TextFieldProps } from './text-field';
-import { Typography } from './typography';
 
 const UNSAVED_TEXT_MESSAGE = 'What you typed isn’t saved yet.';
 
@@ -136,11 +136,7 @@ function PromptForm({
         onChangeText={changeText}
         onSubmitEditing={fieldProps.multiline ? undefined : () => submission.run()}
       />
-      {isAskingToDiscard && (
-        <Typography role="alert" variant="secondary" color="warning">
-          {UNSAVED_TEXT_MESSAGE}
-        </Typography>
-      )}
+      {isAskingToDiscard && <Banner title={UNSAVED_TEXT_MESSAGE} />}
       <View style={styles.buttons}>
         {isAskingToDiscard && (
           <ActionButton label="Discard" variant="danger" onPress={onFinish} style={styles.button} />
@@ -153,5 +149,5 @@ function PromptForm({
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: SPACING.md },
-  button: { flex: 1 },
+  button: { flex: 1, paddingHorizontal: SPACING.sm },
 });

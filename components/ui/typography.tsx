@@ -23,9 +23,10 @@ export function Typography({
   ...textProps
 }: TypographyProps): ReactElement {
   const colors = useColors();
+  const isHeading = variant === 'heading' || variant === 'screenTitle';
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE.content}
+      maxFontSizeMultiplier={isHeading ? MAX_FONT_SCALE.heading : MAX_FONT_SCALE.content}
       {...textProps}
       style={[
         TEXT_STYLES[variant],
@@ -41,7 +42,13 @@ export function Typography({
 
 export function SectionLabel({ children, style }: Pick<TextProps, 'children' | 'style'>): ReactElement {
   return (
-    <Typography role="heading" variant="sectionLabel" color="onSurfaceVariant" style={style}>
+    <Typography
+      role="heading"
+      variant="sectionLabel"
+      color="onSurfaceVariant"
+      maxFontSizeMultiplier={MAX_FONT_SCALE.heading}
+      style={style}
+    >
       {children}
     </Typography>
   );

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { useCardRowStyle } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
+import { RowIconTile } from '@/components/ui/icon-tile';
 import { RoundButton } from '@/components/ui/round-button';
 import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { formatWorkItemDetails, type WorkItemSummary } from '@/lib/work-items/work-item-summaries';
 
 import { getWorkItemIcon } from './work-item-icon';
@@ -30,6 +31,7 @@ export function WorkItemRow({
   onActivate,
   onOpenMenu,
 }: WorkItemRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const cardStyle = useCardRowStyle(isFirst, isLast);
   const details = formatWorkItemDetails(summary);
   return (
@@ -43,10 +45,10 @@ export function WorkItemRow({
         onLongPress={onOpenMenu}
         style={[styles.choice, !onOpenMenu && styles.fullWidthChoice]}
       >
-        <IconTile icon={getWorkItemIcon(summary.workItem?.id)} tone={isActive ? 'primary' : 'neutral'} />
+        <RowIconTile icon={getWorkItemIcon(summary.workItem?.id)} tone={isActive ? 'primary' : 'neutral'} />
         <View style={styles.texts}>
           <View style={styles.titleRow}>
-            <Typography weight="semibold" numberOfLines={2} style={styles.title}>
+            <Typography weight="semibold" numberOfLines={isLargeText ? 4 : 2} style={styles.title}>
               {summary.label}
             </Typography>
             {isActive && <Badge label="Active" tone="primary" />}

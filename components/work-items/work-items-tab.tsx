@@ -1,3 +1,4 @@
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -27,6 +28,7 @@ export function WorkItemsTab(): ReactElement {
   const menu = useSheet<WorkItemMenuSubject>();
   const nameSheet = useSheet();
   const lastRowStyle = useCardRowStyle(false, true);
+  const isLargeText = useIsLargeText();
   const [query, setQuery] = useState('');
   const allSummaries = summarizeWorkItems(record);
   // A long list also has "New work item" beside the search field, where it needs no scrolling.
@@ -45,7 +47,7 @@ export function WorkItemsTab(): ReactElement {
         icon="plus"
         variant="primary"
         onPress={nameSheet.open}
-        style={[styles.newRow, lastRowStyle]}
+        style={[!isLargeText && styles.newRow, lastRowStyle]}
       />
       {record.workItems.length === 0 && (
         <Typography variant="secondary" color="onSurfaceVariant" style={styles.hint}>
@@ -115,7 +117,7 @@ const styles = StyleSheet.create({
   },
   search: { flex: 1 },
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  // Centres the plus under the rows' icon tiles, and aligns the label with their names.
+  // Centers the plus under the rows' icon tiles, and aligns the label with their names.
   newRow: { paddingLeft: 25, gap: 23 },
   hint: { padding: SPACING.lg },
 });

@@ -109,7 +109,7 @@ describe('Prices', () => {
 
     await pressControl(/Pro monthly/, 'radio');
 
-    expect(screen.getByText(/Renews at \$9\.99 a month until cancelled/)).toBeOnTheScreen();
+    expect(screen.getByText(/Renews at \$9\.99 a month until canceled/)).toBeOnTheScreen();
   });
 
   test.each([

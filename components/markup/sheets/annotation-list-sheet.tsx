@@ -33,7 +33,7 @@ export function AnnotationListSheet({ onSelect, ...sheetProps }: AnnotationListS
       {...sheetProps}
       title="All marks"
       isScrollable={false}
-      headerAction={<ActionButton label="Done" variant="text" onPress={sheetProps.onClose} />}
+      headerAction={<ActionButton label="Done" variant="text" size="compact" onPress={sheetProps.onClose} />}
     >
       <AnnotationList
         onSelect={(annotation) => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DeviceIcon } from '@/components/markup/device-symbol';
 import { ColorSwatches } from '@/components/markup/toolbar/color-swatches';
@@ -11,7 +11,7 @@ import { useCardColor } from '@/components/ui/card';
 import { playHaptic } from '@/components/ui/haptics';
 import { Touchable } from '@/components/ui/touchable';
 import { SectionLabel, Typography } from '@/components/ui/typography';
-import { MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { DEVICE_SYMBOLS } from '@/lib/markup/device-symbols';
 import { selectDeviceType } from '@/lib/markup/editor-actions';
@@ -23,18 +23,20 @@ export function DevicePickerSheet({
 }: Pick<BottomSheetProps, 'isOpen' | 'onClose'>): ReactElement {
   const activeType = useEditorState((state) => state.deviceType);
   const applyAction = useEditorAction();
+  const isWide = useWindowDimensions().width >= SIZE.maxContentWidth;
   return (
     <BottomSheet
       isOpen={isOpen}
       onClose={onClose}
       title="Devices"
-      headerAction={<ActionButton label="Done" variant="text" onPress={onClose} />}
+      headerAction={<ActionButton label="Done" variant="text" size="compact" onPress={onClose} />}
     >
       <View style={styles.grid}>
         {deviceTypeSchema.options.map((deviceType) => (
           <DeviceTile
             key={deviceType}
             deviceType={deviceType}
+            columnCount={isWide ? 6 : 3}
             isSelected={deviceType === activeType}
             onPress={() => {
               playHaptic('selection');
@@ -45,20 +47,25 @@ export function DevicePickerSheet({
         ))}
       </View>
       <SectionLabel style={styles.styleLabel}>{DEVICE_SYMBOLS[activeType].name} color and size</SectionLabel>
-      <ColorSwatches />
-      <LineWidthChips />
+      <View style={[styles.styleOptions, isWide && styles.styleRow]}>
+        <ColorSwatches />
+        <LineWidthChips />
+      </View>
     </BottomSheet>
   );
 }
 
 interface DeviceTileProps {
   deviceType: DeviceType;
+  columnCount: number;
   isSelected: boolean;
   onPress: () => void;
 }
 
-function DeviceTile({ deviceType, isSelected, onPress }: DeviceTileProps): ReactElement {
+function DeviceTile({ deviceType, columnCount, isSelected, onPress }: DeviceTileProps): ReactElement {
   const colors = useColors();
+  // The rest of the row is for the gaps.
+  const flexBasis = `${90 / columnCount}%` as const;
   const cardColor = useCardColor();
   const { name } = DEVICE_SYMBOLS[deviceType];
   const color = isSelected ? 'onPrimaryContainer' : 'onSurface';
@@ -67,7 +74,7 @@ function DeviceTile({ deviceType, isSelected, onPress }: DeviceTileProps): React
       aria-label={name}
       aria-selected={isSelected}
       onPress={() => onPress()}
-      style={[styles.tile, { backgroundColor: isSelected ? colors.primaryContainer : cardColor }]}
+      style={[styles.tile, { flexBasis, backgroundColor: isSelected ? colors.primaryContainer : cardColor }]}
     >
       <DeviceIcon deviceType={deviceType} color={colors[color]} size={28} />
       <Typography
@@ -86,7 +93,6 @@ function DeviceTile({ deviceType, isSelected, onPress }: DeviceTileProps): React
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
-    flexBasis: '30%',
     flexGrow: 1,
     alignItems: 'center',
     gap: 6,
@@ -94,5 +100,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     borderRadius: RADIUS.field,
   },
+  styleOptions: { gap: SPACING.md },
+  styleRow: { flexDirection: 'row' },
   styleLabel: { paddingTop: SPACING.xs },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DeviceIcon } from '@/components/markup/device-symbol';
 import { useEditorAction, useEditorState, useOtherLocations } from '@/components/markup/use-editor';
@@ -7,6 +7,7 @@ import { playHaptic } from '@/components/ui/haptics';
 import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
 import { DARK_COLORS, MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { DEVICE_SYMBOLS } from '@/lib/markup/device-symbols';
 import { selectDeviceType } from '@/lib/markup/editor-actions';
 import { getContent } from '@/lib/markup/editor-state';
@@ -24,7 +25,8 @@ export function DeviceOptions({ onOpenPicker }: { onOpenPicker: () => void }): R
   const annotations = useEditorState((state) => getContent(state).annotations);
   const nextLabel = getNextDeviceLabel(activeType, annotations, useOtherLocations());
   const { width } = useWindowDimensions();
-  const typeCount = MIN_WINDOW_WIDTHS.filter((minWidth) => width >= minWidth).length;
+  const isLargeText = useIsLargeText();
+  const typeCount = isLargeText ? 1 : MIN_WINDOW_WIDTHS.filter((minWidth) => width >= minWidth).length;
   const [recentTypes, setRecentTypes] = useState(() => {
     const usedTypes = annotations.flatMap((annotation) =>
       annotation.type === 'device' ? annotation.deviceType : [],
@@ -36,17 +38,11 @@ export function DeviceOptions({ onOpenPicker }: { onOpenPicker: () => void }): R
 
   return (
     <>
-      <ScrollView
-        horizontal
-        bounces={false}
-        showsHorizontalScrollIndicator={false}
-        style={styles.types}
-        contentContainerStyle={styles.typeRow}
-      >
+      <View style={styles.types}>
         {shownTypes.map((deviceType) => (
           <DeviceChip key={deviceType} deviceType={deviceType} isSelected={deviceType === activeType} />
         ))}
-      </ScrollView>
+      </View>
       <OptionButton label="All devices" icon="dots-horizontal" onPress={onOpenPicker} />
       <View accessible aria-label={`Next label ${nextLabel}`} style={styles.next}>
         <Typography variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
@@ -92,6 +88,8 @@ function DeviceChip({
           variant="secondary"
           weight="semibold"
           color={color}
+          numberOfLines={1}
+          style={styles.name}
           maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
         >
           {name}
@@ -102,9 +100,10 @@ function DeviceChip({
 }
 
 const styles = StyleSheet.create({
-  types: { flexGrow: 0 },
-  typeRow: { gap: 6 },
+  types: { flexShrink: 1, flexDirection: 'row', gap: 6 },
+  name: { flexShrink: 1 },
   chip: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -114,7 +113,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.round,
   },
   selectedChip: {
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 10,
     borderColor: DARK_COLORS.primaryContainer,
     backgroundColor: DARK_COLORS.primaryContainer,
   },

@@ -1,20 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ANNOTATION_ICONS } from '@/components/markup/annotation-icons';
 import { useEditorAction, useEditorState } from '@/components/markup/use-editor';
 import { playHaptic } from '@/components/ui/haptics';
 import { Icon } from '@/components/ui/icon';
+import { TabScrollView } from '@/components/ui/tab-scroll-view';
 import { Touchable } from '@/components/ui/touchable';
 import { Typography } from '@/components/ui/typography';
-import { DARK_COLORS, MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { DARK_COLORS, MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { SHAPE_TYPES } from '@/lib/markup/annotation';
 import { activateTool } from '@/lib/markup/editor-actions';
 import type { ToolName } from '@/lib/markup/tools/tools';
@@ -31,8 +26,6 @@ const TOOL_GROUPS: readonly { label: string; toolNames: readonly [TabToolName, .
   { label: 'Device', toolNames: ['device'] },
   { label: 'Cable', toolNames: ['cable_run'] },
 ];
-/** Where the tabs do not all fit, half of one shows at the edge, so that the row looks scrollable. */
-const PARTLY_VISIBLE_TAB_COUNT = 6.5;
 
 interface ToolTabsProps {
   hasCaptions: boolean;
@@ -40,37 +33,40 @@ interface ToolTabsProps {
 }
 
 export function ToolTabs({ hasCaptions, style }: ToolTabsProps): ReactElement {
-  const { width } = useWindowDimensions();
-  const doTabsFit = width >= TOOL_GROUPS.length * SIZE.touchTarget + 2 * SPACING.xs;
+  // Calibration is a step of the Cable tool.
+  const activeToolName = useEditorState(({ toolName }) =>
+    toolName === 'calibration' ? 'cable_run' : toolName,
+  );
+  const selectedIndex = TOOL_GROUPS.findIndex(({ toolNames }) => toolNames.includes(activeToolName));
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      bounces={false}
-      showsHorizontalScrollIndicator={false}
+    <TabScrollView
+      tabCount={TOOL_GROUPS.length}
+      selectedIndex={selectedIndex}
       style={style}
       contentContainerStyle={styles.tabs}
     >
-      {TOOL_GROUPS.map((group) => (
+      {TOOL_GROUPS.map((group, index) => (
         <ToolTab
           key={group.label}
           {...group}
+          activeToolName={index === selectedIndex ? activeToolName : undefined}
           hasCaption={hasCaptions}
-          minWidth={doTabsFit ? SIZE.touchTarget : width / PARTLY_VISIBLE_TAB_COUNT}
         />
       ))}
-    </ScrollView>
+    </TabScrollView>
   );
 }
 
-type ToolTabProps = (typeof TOOL_GROUPS)[number] & { hasCaption: boolean; minWidth: number };
+type ToolTabProps = (typeof TOOL_GROUPS)[number] & {
+  /** Undefined while a tool of another tab is active. */
+  activeToolName: TabToolName | undefined;
+  hasCaption: boolean;
+};
 
 /** A tab with several tools returns to the one last used. */
-function ToolTab({ label, toolNames, hasCaption, minWidth }: ToolTabProps): ReactElement {
+function ToolTab({ label, toolNames, activeToolName, hasCaption }: ToolTabProps): ReactElement {
   const applyAction = useEditorAction();
-  const activeToolName = useEditorState((state) =>
-    toolNames.find((name) => name === (state.toolName === 'calibration' ? 'cable_run' : state.toolName)),
-  );
+  const isLargeText = useIsLargeText();
   const [toolName, setToolName] = useState(toolNames[0]);
   if (activeToolName !== undefined && activeToolName !== toolName) setToolName(activeToolName);
   const isActive = activeToolName !== undefined;
@@ -84,7 +80,7 @@ function ToolTab({ label, toolNames, hasCaption, minWidth }: ToolTabProps): Reac
         playHaptic('selection');
         applyAction((state) => activateTool(state, toolName));
       }}
-      style={[styles.tab, { minWidth }]}
+      style={[styles.tab, hasCaption && isLargeText && styles.largeTextTab]}
     >
       <View style={[styles.indicator, isActive && styles.activeIndicator]}>
         <Icon
@@ -109,8 +105,9 @@ function ToolTab({ label, toolNames, hasCaption, minWidth }: ToolTabProps): Reac
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+  tabs: { paddingHorizontal: SPACING.xs },
   tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 3, paddingTop: 2 },
+  largeTextTab: { paddingHorizontal: SPACING.sm },
   indicator: {
     width: 42,
     height: 32,
