@@ -1,7 +1,12 @@
 import type { JobServices } from '@/lib/jobs/job-editor';
 import type { JobRecord } from '@/lib/storage/schemas/job-record';
 import { addWorkItem, renameWorkItem, setActiveWorkItem } from '@/lib/work-items/work-item-edits';
-import { findWorkItem, findWorkItemByName, validateWorkItemName } from '@/lib/work-items/work-item-names';
+import {
+  areNamesEqual,
+  findWorkItem,
+  findWorkItemByName,
+  validateWorkItemName,
+} from '@/lib/work-items/work-item-names';
 
 import type { DeviceAnnotation, LocationAnnotation } from './annotation';
 import { formatPinName } from './pin-names';
@@ -37,7 +42,7 @@ export function renameDeviceWorkItem(
   previousLabel: string,
 ): JobRecord {
   const workItem = findWorkItem(record, device.workItemId);
-  if (workItem?.name !== previousLabel || validateWorkItemName(record, device.label, workItem.id))
-    return record;
+  if (!workItem || !areNamesEqual(workItem.name, previousLabel)) return record;
+  if (validateWorkItemName(record, device.label, workItem.id) !== undefined) return record;
   return renameWorkItem(record, workItem.id, device.label);
 }

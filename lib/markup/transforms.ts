@@ -34,14 +34,16 @@ export function stretchStroke(
   source: Point,
   target: Point,
 ): PolylineAnnotation {
-  const stretch = (point: Point, axis: keyof Point): number => {
+  const stretchCoordinate = (point: Point, axis: keyof Point): number => {
     const extent = source[axis] - anchor[axis];
     if (extent === 0) return point[axis];
     return anchor[axis] + ((point[axis] - anchor[axis]) * (target[axis] - anchor[axis])) / extent;
   };
   return {
     ...stroke,
-    points: stroke.points.map((point) => roundPoint({ x: stretch(point, 'x'), y: stretch(point, 'y') })),
+    points: stroke.points.map((point) =>
+      roundPoint({ x: stretchCoordinate(point, 'x'), y: stretchCoordinate(point, 'y') }),
+    ),
   };
 }
 

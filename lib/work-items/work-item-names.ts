@@ -12,10 +12,13 @@ export function getWorkItemLabel(record: JobRecord, workItemId: string | undefin
   return findWorkItem(record, workItemId)?.name ?? GENERAL_LABEL;
 }
 
-/** Ignores letter case. */
+/** Whether two work item names, or a name and the label of a pin or device, are equal but for letter case. */
+export function areNamesEqual(first: string, second: string): boolean {
+  return first.toLowerCase() === second.toLowerCase();
+}
+
 export function findWorkItemByName(record: JobRecord, name: string): WorkItem | undefined {
-  const lowerCaseName = name.toLowerCase();
-  return record.workItems.find((workItem) => workItem.name.toLowerCase() === lowerCaseName);
+  return record.workItems.find((workItem) => areNamesEqual(workItem.name, name));
 }
 
 /** The message for a `name` that the report could not tell from another heading. */
@@ -24,7 +27,7 @@ export function validateWorkItemName(
   name: string,
   renamedWorkItemId?: string,
 ): string | undefined {
-  if (name.toLowerCase() === GENERAL_LABEL.toLowerCase()) {
+  if (areNamesEqual(name, GENERAL_LABEL)) {
     return 'General already holds everything without a work item. Choose another name.';
   }
   const duplicate = findWorkItemByName(record, name);

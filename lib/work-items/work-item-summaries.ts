@@ -6,7 +6,7 @@ import type { Capture } from '@/lib/storage/schemas/capture';
 import type { JobRecord } from '@/lib/storage/schemas/job-record';
 import type { WorkItem } from '@/lib/storage/schemas/work-item';
 
-import { GENERAL_LABEL } from './work-item-names';
+import { areNamesEqual, GENERAL_LABEL } from './work-item-names';
 
 const MAX_NAMED_LOCATION_COUNT = 2;
 
@@ -41,9 +41,7 @@ export function formatLocationLabel(
   workItemName: string,
   locations: readonly WorkItemLocation[] = [],
 ): string | undefined {
-  const labels = locations
-    .map(({ label }) => label)
-    .filter((label) => label.toLowerCase() !== workItemName.toLowerCase());
+  const labels = locations.map(({ label }) => label).filter((label) => !areNamesEqual(label, workItemName));
   if (labels.length === 0) return locations[0]?.sourceName;
   return joinFirstItems(labels, MAX_NAMED_LOCATION_COUNT);
 }

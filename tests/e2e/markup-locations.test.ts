@@ -37,7 +37,7 @@ const editorOptions = {
 type TapFeet = (...points: [xFeet: number, yFeet: number][]) => Promise<void>;
 
 /** Sets the scale from the 96 ft front of the building. */
-async function calibrate(preview: Preview, tapFeet: TapFeet) {
+async function calibratePage(preview: Preview, tapFeet: TapFeet) {
   await preview.tapControl('Cable');
   await preview.tapControl('Set scale');
   await tapFeet([0, 0], [96, 0]);
@@ -73,7 +73,7 @@ test('devices, their photos and a measured cable run reach the legend of the sig
     await preview.getControl('Photo 1 of 1').waitFor();
     await preview.tapControl('Done');
   }
-  await calibrate(preview, tapFeet);
+  await calibratePage(preview, tapFeet);
   await tapFeet([10, 10], [10, 40], [50, 40]);
   await preview.tapControl('Finish run');
   await saveMarkup(preview);
@@ -106,7 +106,7 @@ test('a run across a rotated page is within 1% of its known length', async (cont
     }
   };
 
-  await calibrate(preview, tapFeet);
+  await calibratePage(preview, tapFeet);
   // 60 ft at a right angle to the calibration, then the hypotenuse of a 24 by 32 ft triangle.
   await tapFeet([30, 0], [30, 60], [54, 28]);
   await preview.tapControl('Finish run');

@@ -70,6 +70,25 @@ test('a new label renames the work item that was named after the previous one', 
   assert.equal(record.workItems[0].name, '2A-07');
 });
 
+test('a new label renames a work item that had the previous one in another letter case', () => {
+  const workItem = buildWorkItem({ name: 'd-01' });
+  const device = buildDevice({ label: '2A-07', workItemId: workItem.id });
+
+  const record = renameDeviceWorkItem(buildJobRecord({ workItems: [workItem] }), device, 'D-01');
+
+  assert.equal(record.workItems[0].name, '2A-07');
+});
+
+test('a new label that another work item has renames nothing', () => {
+  const workItems = [buildWorkItem({ name: 'D-01' }), buildWorkItem({ name: 'D-02' })];
+  const record = buildJobRecord({ workItems });
+
+  assert.equal(
+    renameDeviceWorkItem(record, buildDevice({ label: 'D-02', workItemId: workItems[0].id }), 'D-01'),
+    record,
+  );
+});
+
 test('a new label leaves a work item with a name of its own', () => {
   const workItem = buildWorkItem({ name: 'Reception' });
   const record = buildJobRecord({ workItems: [workItem] });

@@ -43,7 +43,7 @@ function createHarness({
     },
   });
 
-  function send(type, x, y, { id = 0, isStylus = false, delayMs = 100 } = {}) {
+  function sendTouch(type, x, y, { id = 0, isStylus = false, delayMs = 100 } = {}) {
     timeMs += delayMs;
     const result = reduceGesture(state, { type, touches: [{ id, x, y }], isStylus, timeMs }, context);
     state = result.state;
@@ -55,15 +55,15 @@ function createHarness({
   return {
     calls,
     context,
-    send,
+    sendTouch,
     tap(x, y, options = {}) {
-      send('down', x, y, options);
-      send('up', x, y, options);
+      sendTouch('down', x, y, options);
+      sendTouch('up', x, y, options);
     },
     drag(startX, endX, options = {}) {
-      send('down', startX, 300, options);
-      send('move', endX, 300, options);
-      send('up', endX, 300, options);
+      sendTouch('down', startX, 300, options);
+      sendTouch('move', endX, 300, options);
+      sendTouch('up', endX, 300, options);
     },
   };
 }
@@ -135,24 +135,24 @@ test('a fling pans further than the finger moved', () => {
 });
 
 test('a second finger cancels the stroke, and neither finger reaches the tool again', () => {
-  const { calls, send } = createHarness();
+  const { calls, sendTouch } = createHarness();
 
-  send('down', 100, 100);
-  send('down', 200, 100, { id: 1, delayMs: 80 });
-  send('up', 200, 100, { id: 1 });
-  send('move', 150, 150);
-  send('up', 150, 150);
+  sendTouch('down', 100, 100);
+  sendTouch('down', 200, 100, { id: 1, delayMs: 80 });
+  sendTouch('up', 200, 100, { id: 1 });
+  sendTouch('move', 150, 150);
+  sendTouch('up', 150, 150);
 
   assert.deepEqual(calls, ['down', 'cancel']);
 });
 
 test('a pinch keeps the page point that is between the fingers', () => {
-  const { context, send } = createHarness();
+  const { context, sendTouch } = createHarness();
 
-  send('down', 100, 300);
-  send('down', 200, 300, { id: 1 });
-  send('move', 80, 340);
-  send('move', 280, 340, { id: 1 });
+  sendTouch('down', 100, 300);
+  sendTouch('down', 200, 300, { id: 1 });
+  sendTouch('move', 80, 340);
+  sendTouch('move', 280, 340, { id: 1 });
 
   assert.equal(context.viewport.zoomScale, 2);
   assert.deepEqual(
@@ -162,26 +162,26 @@ test('a pinch keeps the page point that is between the fingers', () => {
 });
 
 test('lifting one finger of a pinch does not move the page', () => {
-  const { context, send } = createHarness();
-  send('down', 100, 300);
-  send('down', 200, 300, { id: 1 });
-  send('move', 300, 300, { id: 1 });
+  const { context, sendTouch } = createHarness();
+  sendTouch('down', 100, 300);
+  sendTouch('down', 200, 300, { id: 1 });
+  sendTouch('move', 300, 300, { id: 1 });
   const pinchedViewport = context.viewport;
 
-  send('up', 100, 300);
-  send('move', 300, 300, { id: 1 });
+  sendTouch('up', 100, 300);
+  sendTouch('move', 300, 300, { id: 1 });
 
   assert.deepEqual(context.viewport, pinchedViewport);
 });
 
 test('a page pinched smaller than the view is fitted again on release', () => {
-  const { context, send } = createHarness({ viewport: bounds.fitted });
+  const { context, sendTouch } = createHarness({ viewport: bounds.fitted });
 
-  send('down', 50, 300);
-  send('down', 350, 300, { id: 1 });
-  send('move', 100, 300, { id: 1 });
-  send('up', 100, 300, { id: 1 });
-  send('up', 50, 300);
+  sendTouch('down', 50, 300);
+  sendTouch('down', 350, 300, { id: 1 });
+  sendTouch('move', 100, 300, { id: 1 });
+  sendTouch('up', 100, 300, { id: 1 });
+  sendTouch('up', 50, 300);
 
   assert.deepEqual(context.viewport, bounds.fitted);
 });
@@ -234,33 +234,33 @@ test('once a stylus has been used, a finger only pans', () => {
 });
 
 test('a palm that lands during a stylus stroke is ignored', () => {
-  const { calls, send } = createHarness();
+  const { calls, sendTouch } = createHarness();
 
-  send('down', 100, 100, { isStylus: true });
-  send('down', 300, 400, { id: 1 });
-  send('move', 320, 420, { id: 1 });
-  send('move', 120, 100);
-  send('up', 120, 100);
+  sendTouch('down', 100, 100, { isStylus: true });
+  sendTouch('down', 300, 400, { id: 1 });
+  sendTouch('move', 320, 420, { id: 1 });
+  sendTouch('move', 120, 100);
+  sendTouch('up', 120, 100);
 
   assert.deepEqual(calls, ['down', 'move', 'up']);
 });
 
 test('a stylus takes over from the palm that landed before it', () => {
-  const { calls, send } = createHarness();
+  const { calls, sendTouch } = createHarness();
 
-  send('down', 300, 400);
-  send('down', 100, 100, { id: 1, isStylus: true });
-  send('up', 300, 400);
-  send('up', 100, 100, { id: 1 });
+  sendTouch('down', 300, 400);
+  sendTouch('down', 100, 100, { id: 1, isStylus: true });
+  sendTouch('up', 300, 400);
+  sendTouch('up', 100, 100, { id: 1 });
 
   assert.deepEqual(calls, ['down', 'cancel', 'down', 'up']);
 });
 
 test('a touch that the system cancels also cancels the stroke', () => {
-  const { calls, send } = createHarness();
+  const { calls, sendTouch } = createHarness();
 
-  send('down', 100, 100);
-  send('cancel', 100, 100);
+  sendTouch('down', 100, 100);
+  sendTouch('cancel', 100, 100);
 
   assert.deepEqual(calls, ['down', 'cancel']);
 });
