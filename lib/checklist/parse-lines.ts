@@ -4,7 +4,7 @@ import type { ParsedRow } from './checklist';
 import { stripPrefixes } from './strip-prefixes';
 
 const CODE_FENCE = /^(?:```[^`]*|~~~[^~]*)$/;
-const HEADING_MARKER = /^#{1,6} /;
+export const HEADING_MARKER = /^#{1,6} /;
 /** Also the line under the header of a Markdown table. */
 const RULE = /^[-*_=|: ]{3,}$/;
 const UNDERLINE = /^(?:={3,}|-{3,}|\|[-|: ]+)$/;

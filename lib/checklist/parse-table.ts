@@ -1,13 +1,8 @@
 import type { Checklist, ParsedRow, TableColumn, TableDetails, TaskColumn } from './checklist';
 import { splitTable } from './split-table';
 import { stripPrefixes } from './strip-prefixes';
-import {
-  countTitleRows,
-  findHeaderIndex,
-  findTaskColumn,
-  SAMPLE_ROW_COUNT,
-  type Cells,
-} from './table-header';
+import { findHeaderIndex, findTaskColumn, SAMPLE_ROW_COUNT, type Cells } from './table-header';
+import { countTitleRows } from './title-rows';
 
 /** The columns offered as the task column. A 2 MB line of commas would otherwise offer millions. */
 const MAX_COLUMN_COUNT = 100;
@@ -18,10 +13,11 @@ const TOTAL_LABEL = /^(?:sub|grand )?totals?:?$/i;
 
 /** Each non-empty table row gives exactly one row. `chosenColumn` overrides the detected task column. */
 export function parseTable(text: string, delimiter: string, chosenColumn?: TaskColumn): Checklist {
-  const { rows, hasUnbalancedQuotes, isDelimiterPunctuation } = splitTable(text, delimiter);
+  const table = splitTable(text, delimiter);
+  const { rows, hasUnbalancedQuotes } = table;
   const headerIndex = findHeaderIndex(rows);
   const header = rows[headerIndex];
-  const guessedTitleCount = header || isDelimiterPunctuation ? 0 : countTitleRows(rows);
+  const guessedTitleCount = header ? 0 : countTitleRows(table);
   const titleCount = header ? headerIndex : guessedTitleCount;
   const bodyRows = rows.slice(header ? headerIndex + 1 : titleCount);
   const sampleRows = bodyRows.slice(0, SAMPLE_ROW_COUNT);

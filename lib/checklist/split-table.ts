@@ -10,12 +10,14 @@ const SAMPLE_LENGTH = 20_000;
 /** No checklist holds this character, so Papa finds no quoted cell. */
 const DISABLED_QUOTE_CHARACTER = '\0';
 
-interface SplitTable {
+export interface SplitTable {
   /** The non-empty rows. */
   rows: Cells[];
   hasUnbalancedQuotes: boolean;
   /** A space follows every delimiter, as in `Mount camera, north door`, so the cells may not be columns. */
   isDelimiterPunctuation: boolean;
+  /** An empty row follows the first of `rows`, and none separates the others. */
+  isFirstRowSeparated: boolean;
 }
 
 export function splitTable(text: string, delimiter: string): SplitTable {
@@ -25,8 +27,10 @@ export function splitTable(text: string, delimiter: string): SplitTable {
   const { data } = hasUnbalancedQuotes
     ? Papa.parse<string[]>(text, { delimiter, newline: '\n', quoteChar: DISABLED_QUOTE_CHARACTER })
     : quotedResult;
+  const allRows = data.map(normalizeCells);
   return {
-    rows: data.map(normalizeCells).filter((cells) => cells.length > 0),
+    rows: allRows.filter((cells) => cells.length > 0),
+    isFirstRowSeparated: isOnlyGapAfterFirstRow(allRows),
     hasUnbalancedQuotes,
     isDelimiterPunctuation: data.every((cells) => cells.slice(1).every((cell) => cell.startsWith(' '))),
   };
@@ -60,6 +64,14 @@ function parseSample(text: string, delimiter: string): Papa.ParseResult<string[]
 
 function splitSample(text: string, delimiter: string): Cells[] {
   return parseSample(text, delimiter).data.map(normalizeCells);
+}
+
+function isOnlyGapAfterFirstRow(allRows: readonly Cells[]): boolean {
+  const filledIndexes = allRows.flatMap((cells, index) => (cells.length > 0 ? [index] : []));
+  const followsGap = filledIndexes.map(
+    (rowIndex, index) => index > 0 && filledIndexes[index - 1] !== rowIndex - 1,
+  );
+  return followsGap.lastIndexOf(true) === 1;
 }
 
 function normalizeCells(rawCells: string[]): Cells {

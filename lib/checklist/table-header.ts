@@ -29,14 +29,6 @@ export function findHeaderIndex(rows: readonly Cells[]): number {
   return findCertainHeaderIndex(sampleRows) ?? findLikelyHeaderIndex(sampleRows) ?? -1;
 }
 
-/** In a table without a header: the leading rows of one cell, when they are the only such rows and a minority. */
-export function countTitleRows(rows: readonly Cells[]): number {
-  const bodyIndex = rows.findIndex((cells) => cells.length > 1);
-  if (bodyIndex === -1) return 0;
-  const bodyRows = rows.slice(bodyIndex);
-  return bodyRows.length > bodyIndex && bodyRows.every((cells) => cells.length > 1) ? bodyIndex : 0;
-}
-
 /** A row of column names. The widest wins, so that a title such as "Task list" above it does not. */
 export function findCertainHeaderIndex(sampleRows: readonly Cells[]): number | undefined {
   const candidates = sampleRows

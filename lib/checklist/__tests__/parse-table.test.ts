@@ -40,6 +40,10 @@ const EQUIVALENT_TABLES = {
   'prefixes in cells': 'Task,Area\n"1. Mount camera, north door",Dock\n2. Test,IDF',
   'one column and an unquoted comma': 'Task\nMount camera, north door\nTest',
   'no header': 'Mount camera, north door\nTest',
+  'no header and a title above an empty line': 'Harbor Dental closeout\n\nMount camera, north door\nTest\n',
+  'no header and a title above an empty spreadsheet row':
+    'Harbor Dental closeout,\n,\nMount camera, north door\nTest',
+  'no header and comment lines': '# Exported: 2027-01-08\n# Site: Harbor\nMount camera, north door\nTest',
   'no header and a sep= line': 'sep=;\nMount camera;north door\nTest;',
   'a header in unknown words': 'Nr;Arbete\n1;Mount camera, north door\n2;Test',
 };
@@ -75,6 +79,8 @@ test('a title above a table without a header is not a task', () => {
 const TABLES_WITHOUT_TITLE = {
   'commas in the text of the later tasks': 'Check in\nMount camera, north door\nMount camera, south door',
   'another row of one cell': 'Check in\nMount the rack,IDF\nLabel drops,Dock\nSweep up',
+  'an empty line after every row': 'Check in\n\nMount the rack\n\nSweep up',
+  'an empty line and one more row': 'Check in\n\nMount the rack',
   'only one row of several cells': 'Check in\nMount the rack,IDF',
 };
 
