@@ -20,6 +20,8 @@ export type BillingResult =
 export interface BillingStore {
   prices: StoreApi<Prices>;
   loadPrices(): Promise<void>;
+  /** Returns to `loading`, and drops the response to a running request. */
+  resetPrices(): void;
   buyPlan(planId: string): Promise<BillingResult>;
   restorePurchases(): Promise<BillingResult>;
   /** Reads the entitlement now, in the foreground and after each store event. Returns the function that stops. */
@@ -40,9 +42,14 @@ export function createBillingStore(
     return isConnected ? billing.getPlans() : [];
   }
 
-  async function loadPrices(): Promise<void> {
-    const requestId = ++latestPricesRequestId;
+  function resetPrices(): void {
+    latestPricesRequestId += 1;
     prices.setState({ status: 'loading' }, true);
+  }
+
+  async function loadPrices(): Promise<void> {
+    resetPrices();
+    const requestId = latestPricesRequestId;
     const plans = await pTimeout(requestPlans(), { milliseconds: PRICES_TIMEOUT_MS }).catch(() => []);
     if (requestId !== latestPricesRequestId) return;
     prices.setState(plans.length > 0 ? { status: 'ready', plans } : { status: 'unavailable' }, true);
@@ -99,6 +106,7 @@ export function createBillingStore(
   return {
     prices,
     loadPrices,
+    resetPrices,
     buyPlan,
     restorePurchases: () => restorePurchases().catch(() => 'restore_failed'),
     watchEntitlement,

@@ -35,7 +35,7 @@ export const BILLING_NOTICES: Record<BillingResult, BillingNotice> = {
     icon: 'pause-circle-outline',
   },
   cancelled: {
-    title: 'Purchase cancelled',
+    title: 'Purchase canceled',
     message: 'You weren’t charged.',
     tone: 'neutral',
     icon: 'information-outline',

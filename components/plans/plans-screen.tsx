@@ -42,7 +42,11 @@ export function PlansScreen({ isBeforeNewJob }: { isBeforeNewJob: boolean }): Re
   const showsBuyButton = !isOnHold && (!isSubscribed || canSwitchPlan);
   const buyVerb = isSubscribed ? 'Switch to' : 'Buy';
 
-  useEffect(() => void billingStore.loadPrices(), [billingStore]);
+  useEffect(() => {
+    void billingStore.loadPrices();
+    // The next visit would otherwise show and announce this result before its own.
+    return billingStore.resetPrices;
+  }, [billingStore]);
   useContinueToNewJob(isBeforeNewJob ? planId : undefined);
 
   return (

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildJobRecord } from '@/dev/record-builders';
 import { advanceTime, pressControl, renderApp, typeText } from '@/tests/support/render-app';
@@ -149,6 +150,17 @@ describe('Prices', () => {
     expect(screen.getByRole('button', { name: 'Buy' })).toBeDisabled();
   });
 
+  test('a screen reader is told once for each visit that prices are unavailable', async () => {
+    await renderApp({ records: buildJobs(3), settings: { network: 'offline' } });
+    await pressControl('New job');
+    await pressControl('Close');
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await pressControl('New job');
+
+    expect(announce.mock.calls).toEqual([[UNAVAILABLE_MESSAGE]]);
+  });
+
   test('Try again loads the prices once the phone is online', async () => {
     const { settings } = await renderApp({ url: '/plans', settings: { network: 'offline' } });
     settings.network = 'online';
@@ -192,7 +204,7 @@ describe('Buying', () => {
   });
 
   test.each([
-    ['cancel', 'Purchase cancelled'],
+    ['cancel', 'Purchase canceled'],
     ['pending', 'Purchase pending'],
     ['suspended', 'Your subscription is on hold'],
     ['fail', 'The purchase didn’t go through'],
