@@ -6,14 +6,14 @@ import { createFakeSettings, type FakeSettings } from './fake-settings';
 import { createFakeFileStorage, FAKE_CACHE_DIRECTORY, type FakeFileStorage } from './file-storage.fake';
 import { createFakeImageProcessor, createFakeViewCapture } from './images.fake';
 import { createFakeKeyValueStorage, type FakeKeyValueStorage } from './key-value-storage.fake';
-import { createFakePdfRenderer, createFakePrinter } from './pdf.fake';
+import { createFakePdfRenderer } from './pdf.fake';
 import {
   createFakeDocumentPicker,
   createFakePhotoPicker,
   type FakeDocumentPicker,
   type FakePhotoPicker,
 } from './pickers.fake';
-import { printImagesOnly } from './printer.fake';
+import { createFakePrinter, printImagesOnly } from './printer.fake';
 import { addFileFailures, addKeyValueFailures } from './storage-failures';
 import {
   createFakeAppLifecycle,

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/lib/services/services';
+import type { EditProfile } from '@/lib/settings/profile-editor';
 import { PROFILE_KEY, UNREADABLE_PROFILE_KEY } from '@/lib/storage/keys';
 import { parseStoredValue } from '@/lib/storage/parse-stored-value';
 import { EMPTY_PROFILE, profileSchema, type Profile } from '@/lib/storage/schemas/profile';
@@ -9,8 +10,7 @@ import { EMPTY_PROFILE, profileSchema, type Profile } from '@/lib/storage/schema
 export interface ProfileStore {
   state: StoreApi<Profile>;
   loadProfile(): Promise<void>;
-  /** Stores, then commits. Rejects, with nothing changed, when the write fails. */
-  editProfile(edit: (profile: Profile) => Profile): Promise<void>;
+  editProfile: EditProfile;
 }
 
 export function createProfileStore({ keyValueStorage }: Pick<Services, 'keyValueStorage'>): ProfileStore {

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { useShareDeliverable } from '@/components/deliverables/use-share-deliverable';
 import { useStartMarkup } from '@/components/markup-sources/use-start-markup';
 import { ActionButton } from '@/components/ui/action-button';
 import { useJobRecord } from '@/context/job-context';
-import { useServices } from '@/context/services-context';
-import { useAsyncAction } from '@/hooks/use-async-action';
 import { useLandscape } from '@/hooks/use-landscape';
 import { DOCUMENT_KIND_LABELS, getDocumentFile, getDocumentTitle } from '@/lib/documents/document-labels';
 import type { Deliverable } from '@/lib/storage/schemas/deliverable';
@@ -59,11 +58,7 @@ function DocumentViewer({ jobDocument }: { jobDocument: JobDocument }): ReactEle
 }
 
 function DeliverableViewer({ deliverable }: { deliverable: Deliverable }): ReactElement {
-  const { files, shareSheet } = useServices();
-  const sharing = useAsyncAction(
-    () => shareSheet.sharePdf(files.getUri(deliverable.pdfUri), deliverable.fileName),
-    'The share sheet didn’t open. Try again.',
-  );
+  const sharing = useShareDeliverable(deliverable);
   return (
     <SourceLoader
       file={{ type: 'pdf', path: deliverable.pdfUri }}

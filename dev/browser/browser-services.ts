@@ -2,7 +2,7 @@ import { createFakeAudioPlayer, createFakeAudioRecorder } from '@/dev/audio.fake
 import { createFakeBilling } from '@/dev/billing.fake';
 import { createFakeServices, type FakeServices } from '@/dev/fake-services';
 import type { FakeSettings } from '@/dev/fake-settings';
-import { createFakePrinter } from '@/dev/pdf.fake';
+import { createFakePrinter } from '@/dev/printer.fake';
 import { addFileFailures, addKeyValueFailures } from '@/dev/storage-failures';
 import { createTemporaryFileWriter } from '@/dev/temporary-files';
 import type { Services } from '@/lib/services/services';

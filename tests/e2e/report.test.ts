@@ -148,6 +148,27 @@ test('field fault: 120 distinct photos print in order, each with its own caption
   );
 });
 
+test('a job with 300 photos, 500 tasks, 40 notes and 10 markups prints every one of them', async () => {
+  const { captures, files } = createPhotos(310, { width: 80, height: 60 });
+  const markups = captures.slice(300).map(({ reportImage }) => buildMarkup({ flattenedImage: reportImage }));
+  const notes = Array.from({ length: 40 }, (_, index) => buildTextNote({ text: `Note-${index}` }));
+  const tasks = Array.from({ length: 500 }, (_, index) => buildTask({ text: `Task-${index}` }));
+
+  const { text, pages } = await printRecord(
+    buildJobRecord({ tasks, captures: [...captures.slice(0, 300), ...notes, ...markups] }),
+    files,
+  );
+
+  const countDistinct = (pattern) => new Set(text.match(pattern)).size;
+  assert.deepEqual(
+    [
+      pages.flatMap((page) => page.images).length,
+      ...[/Caption-\d+/g, /Task-\d+/g, /Note-\d+/g].map(countDistinct),
+    ],
+    [310, 300, 500, 40],
+  );
+});
+
 test('photos are inlined, in order and with their captions, when the printer loses the placeholders', async () => {
   const { captures, files } = createPhotos(7, LANDSCAPE_SIZE);
   const services = await createPrintingServices(browser, buildJobRecord({ captures }), files);

@@ -1,7 +1,7 @@
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 
 import { createFakeServices } from '@/dev/fake-services';
-import { createFakePrinter } from '@/dev/pdf.fake';
+import { createFakePrinter } from '@/dev/printer.fake';
 import { printHtmlInBrowser } from '@/dev/server/print-html';
 import { scaleDownToFit } from '@/lib/device/pixel-sizes';
 

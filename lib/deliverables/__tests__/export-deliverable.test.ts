@@ -88,6 +88,52 @@ test('a second export keeps the first PDF', async () => {
   );
 });
 
+test('a failed export leaves the previous PDF untouched', async () => {
+  const services = await createJobServices(createPhotoJob());
+  await exportSignedPdf(services);
+  const previousContents = new Map(services.files.contents);
+  services.pdfRenderer.getPageInfo = () => Promise.reject(new Error('injected failure'));
+
+  await assert.rejects(exportSignedPdf(services), /injected failure/);
+
+  assert.deepEqual(services.files.contents, previousContents);
+});
+
+test('an export lets timers run between images that take long to write', async (t) => {
+  const services = await createJobServices(createPhotoJob());
+  t.mock.timers.enable({ apis: ['Date'] });
+  const events = [];
+  function onProgress({ stage }) {
+    if (stage !== 'writing') return;
+    events.push('image');
+    setTimeout(() => events.push('timer'));
+    t.mock.timers.tick(100);
+  }
+
+  await exportSignedPdf(services, { onProgress });
+
+  assert.deepEqual(events, ['image', 'timer', 'image', 'timer']);
+});
+
+test('cancelling while photos shrink to Email size leaves no file behind', async () => {
+  const captures = [buildPhoto(), buildPhoto()].map((photo) => ({
+    ...photo,
+    reportImage: { ...photo.reportImage, bytes: 25e6 },
+  }));
+  const services = await createJobServices(buildJobRecord({ captures }));
+  const previousUris = listFileUris(services);
+  const controller = new AbortController();
+  const onProgress = ({ stage, completedCount }) =>
+    stage === 'reducing' && completedCount === 1 && controller.abort();
+
+  await assert.rejects(
+    exportSignedPdf(services, { imageQuality: 'email', signal: controller.signal, onProgress }),
+    ExportCancelledError,
+  );
+
+  assert.deepEqual(listFileUris(services), previousUris);
+});
+
 test('an export survives a fault at each storage call', () =>
   assertFaultTolerance({
     records: [createPhotoJob()],
