@@ -40,7 +40,7 @@ export interface RecorderStore {
   /** Never rejects. */
   discard(): Promise<void>;
   /** Call at launch. Saves the recording that was unsaved when the process ended. */
-  recover(): Promise<void>;
+  recoverRecording(): Promise<void>;
 }
 
 interface Session {
@@ -140,7 +140,7 @@ export function createRecorderStore(services: JobServices, listener: RecorderLis
     state.setState(IDLE_STATE);
   }
 
-  async function recover(): Promise<void> {
+  async function recoverRecording(): Promise<void> {
     const result = await recoverPendingRecording(services);
     if (result.status === 'ready') await saveAudio(result.audio, 'process_exit');
     if (result.status === 'unplayable') listener.onRecordingLost('process_exit');
@@ -151,6 +151,6 @@ export function createRecorderStore(services: JobServices, listener: RecorderLis
     start,
     save: () => (unsavedAudio ? saveAudio(unsavedAudio, 'user') : stopAndSave('user')),
     discard,
-    recover,
+    recoverRecording,
   };
 }

@@ -52,7 +52,7 @@ export function NotesProvider({ children }: PropsWithChildren): ReactElement {
   }));
 
   useEffect(() => stores.transcriptionQueue.start(), [stores]);
-  useEffect(() => void ignoreFailure(stores.recorderStore.recover()), [stores]);
+  useEffect(() => void ignoreFailure(stores.recorderStore.recoverRecording()), [stores]);
 
   return <NoteStoresContext value={stores}>{children}</NoteStoresContext>;
 }

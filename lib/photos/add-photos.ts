@@ -59,7 +59,7 @@ export async function addPhotos(
     ignoreFailure(removePendingTarget(keyValueStorage)),
   );
   if (result.status !== 'picked') return result;
-  const selection = createSelection(services, target, result.photos);
+  const selection = createSelection(services, target, result.photos, clock.getTimestamp());
   return { status: 'picked', batch: await saveSelection(services, selection, options) };
 }
 
@@ -74,7 +74,7 @@ export async function takePendingSelection(services: JobServices): Promise<Photo
   // The target stays: its picker may still be open, or Android may deliver the result after launch.
   if (pickedPhotos.length === 0) return undefined;
   await ignoreFailure(removePendingTarget(keyValueStorage));
-  return createSelection(services, target, pickedPhotos);
+  return createSelection(services, target, pickedPhotos, target.openedAt);
 }
 
 async function openPicker(photoPicker: PhotoPicker, source: PhotoSource): Promise<PhotoPickerResult> {
@@ -96,7 +96,7 @@ export async function saveSelection(
   { onProgress, signal }: SaveOptions = {},
 ): Promise<PhotoBatch> {
   const { display, files, keyValueStorage } = services;
-  const { target, photos } = selection;
+  const { target, pickedAt, photos } = selection;
   let batch: PhotoBatch = { totalCount: photos.length, savedIds: [], failures: [] };
   // A phone that locks suspends the app.
   const allowSleep = display.keepAwake();
@@ -108,7 +108,7 @@ export async function saveSelection(
     }
     onProgress?.(batch);
     try {
-      await savePhoto(services, target, photo, photo.captureId);
+      await savePhoto(services, target, photo, { id: photo.captureId, pickedAt });
       batch = { ...batch, savedIds: [...batch.savedIds, photo.captureId] };
     } catch (error) {
       const failure = { fileName: photo.name, userMessage: getUserMessage(error, WRITE_FAILURE_MESSAGE) };

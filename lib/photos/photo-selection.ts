@@ -4,15 +4,16 @@ import type { JobServices } from '@/lib/jobs/job-editor';
 import type { KeyValueStorage } from '@/lib/services/key-value-storage';
 import type { PickedPhoto } from '@/lib/services/pickers';
 import type { Services } from '@/lib/services/services';
-import { PHOTO_SELECTION_KEY_PREFIX } from '@/lib/storage/keys';
+import { getJobKey, PHOTO_SELECTION_KEY_PREFIX } from '@/lib/storage/keys';
 import { parseStoredValue } from '@/lib/storage/parse-stored-value';
-import { idSchema } from '@/lib/storage/schemas/primitives';
+import { idSchema, timestampSchema } from '@/lib/storage/schemas/primitives';
 
 import { photoTargetSchema, type PhotoTarget } from './pending-photo-target';
 
 const photoSelectionSchema = z.object({
   id: idSchema,
   target: photoTargetSchema,
+  pickedAt: timestampSchema,
   photos: z.array(
     z.object({
       /** Chosen before saving, so that a restart can tell which photos the job already has. */
@@ -32,9 +33,10 @@ export function createSelection(
   { ids }: Pick<Services, 'ids'>,
   target: PhotoTarget,
   pickedPhotos: readonly PickedPhoto[],
+  pickedAt: string,
 ): PhotoSelection {
   const photos = pickedPhotos.map((photo) => ({ ...photo, captureId: ids.createId() }));
-  return { id: ids.createId(), target, photos };
+  return { id: ids.createId(), target, pickedAt, photos };
 }
 
 export function writeSelection(storage: KeyValueStorage, selection: PhotoSelection): Promise<void> {
@@ -50,16 +52,17 @@ export async function readInterruptedSelections({
   jobs,
   keyValueStorage,
 }: JobServices): Promise<PhotoSelection[]> {
-  const keys = (await keyValueStorage.getAllKeys()).filter((key) =>
-    key.startsWith(PHOTO_SELECTION_KEY_PREFIX),
-  );
+  const keys = await keyValueStorage.getAllKeys();
   const selections: PhotoSelection[] = [];
-  for (const key of keys) {
+  for (const key of keys.filter((otherKey) => otherKey.startsWith(PHOTO_SELECTION_KEY_PREFIX))) {
     const result = parseStoredValue((await keyValueStorage.getItem(key)) ?? '', photoSelectionSchema);
     if (result.status !== 'ready') continue;
     const selection = result.value;
-    // The job can have been deleted since.
-    const record = await jobs.loadJob(selection.target.jobId).catch(() => undefined);
+    const { jobId } = selection.target;
+    const isJobDeleted = !keys.includes(getJobKey('record', jobId));
+    const record = isJobDeleted ? undefined : await jobs.loadJob(jobId).catch(() => undefined);
+    // An unreadable job keeps its selection for the next launch.
+    if (!record && !isJobDeleted) continue;
     const savedIds = new Set(record?.captures.map(({ id }) => id));
     const photos = selection.photos.filter(({ captureId }) => !savedIds.has(captureId));
     if (record && photos.length > 0) selections.push({ ...selection, photos });

@@ -26,10 +26,10 @@ export async function savePhoto(
   services: JobServices,
   { jobId, workItemId, source }: PhotoTarget,
   pickedPhoto: PickedPhoto,
-  id = services.ids.createId(),
+  { id, pickedAt } = { id: services.ids.createId(), pickedAt: services.clock.getTimestamp() },
 ): Promise<string> {
-  const { clock, files, imageProcessor, jobs } = services;
-  const provenance = getProvenance(source, parseExifTimestamp(pickedPhoto), clock.getTimestamp());
+  const { files, imageProcessor, jobs } = services;
+  const provenance = getProvenance(source, parseExifTimestamp(pickedPhoto), pickedAt);
   try {
     await jobs.editJobWithFiles(jobId, async (allocateFile) => {
       if ((await files.getFileSize(pickedPhoto.uri)) === undefined) {
@@ -77,9 +77,9 @@ async function renderReportImage(imageProcessor: ImageProcessor, uri: string): P
 function getProvenance(
   source: PhotoSource,
   exifTimestamp: string | undefined,
-  currentTimestamp: string,
+  pickedAt: string,
 ): Pick<PhotoCapture, 'origin' | 'capturedAt'> {
-  if (source === 'camera') return { origin: 'camera', capturedAt: currentTimestamp };
-  if (exifTimestamp === undefined) return { origin: 'library_undated', capturedAt: currentTimestamp };
+  if (source === 'camera') return { origin: 'camera', capturedAt: pickedAt };
+  if (exifTimestamp === undefined) return { origin: 'library_undated', capturedAt: pickedAt };
   return { origin: 'library', capturedAt: exifTimestamp };
 }

@@ -9,6 +9,7 @@ import {
   type MarkupSummary,
 } from '@/lib/storage/schemas/markup';
 import type { Timeline } from '@/lib/timeline/build-timeline';
+import { areNamesEqual } from '@/lib/work-items/work-item-names';
 
 import { compareLabels, formatNumberRanges, listLabelRanges } from './format-ranges';
 
@@ -88,7 +89,7 @@ function buildLocationRow(
   workItemIndex: WorkItemIndex,
 ): LocationRow {
   const { name = '', photoNumbers = [] } = workItemIndex.get(workItemId) ?? {};
-  const workItemName = name.toLowerCase() === label.toLowerCase() ? '' : name;
+  const workItemName = areNamesEqual(name, label) ? '' : name;
   return { label, color, note, workItemName, photoNumbers: formatNumberRanges(photoNumbers) };
 }
 

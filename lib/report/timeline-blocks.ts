@@ -4,6 +4,7 @@ import { getWorkItemLocations, type WorkItemLocation } from '@/lib/markup/work-i
 import type { MarkupCapture, PhotoCapture, TextCapture, VoiceCapture } from '@/lib/storage/schemas/capture';
 import type { JobRecord } from '@/lib/storage/schemas/job-record';
 import type { CaptureGroup, DocumentEntry, TaskEntry, Timeline } from '@/lib/timeline/build-timeline';
+import { areNamesEqual } from '@/lib/work-items/work-item-names';
 
 import { listLabelRanges } from './format-ranges';
 import {
@@ -145,8 +146,7 @@ function formatLocations(locations: readonly WorkItemLocation[], workItemName: s
       .filter((location) => location.sourceName === sourceName)
       .map(({ label }) => label);
     const ranges = joinFirstItems(listLabelRanges(labels), MAX_HEADING_ITEM_COUNT);
-    const isWorkItemName = ranges.toLowerCase() === workItemName.toLowerCase();
-    return isWorkItemName ? `on ${sourceName}` : `${ranges} on ${sourceName}`;
+    return areNamesEqual(ranges, workItemName) ? `on ${sourceName}` : `${ranges} on ${sourceName}`;
   });
   return joinFirstItems(descriptions, MAX_HEADING_ITEM_COUNT);
 }

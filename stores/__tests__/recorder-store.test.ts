@@ -31,7 +31,7 @@ function attachRecorder(services) {
 /** Abandons the running recorder, as the end of the process does, and launches again. */
 async function relaunchRecorder(services) {
   const relaunched = attachRecorder(await launchJobServices(services));
-  await relaunched.recorder.recover();
+  await relaunched.recorder.recoverRecording();
   return relaunched;
 }
 

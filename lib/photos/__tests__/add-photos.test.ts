@@ -188,6 +188,16 @@ test('field fault: a photo is filed to its work item after Android ends the app 
   );
 });
 
+test('a recovered camera photo has the time when the camera opened, not that of the launch', async () => {
+  const services = await endAppInCamera();
+  services.clock.fixedTimestamp = '2027-01-08T09:04:00.000-08:00';
+  services.photoPicker.pendingPhotos.push(buildPickedPhoto());
+
+  await saveSelection(services, await takePendingSelection(services));
+
+  assert.equal((await services.jobs.loadJob(DEFAULT_JOB_ID)).captures[0].capturedAt, DEFAULT_TIMESTAMP);
+});
+
 test('a pending photo that Android delivers after launch is still recovered', async () => {
   const services = await endAppInCamera();
   await takePendingSelection(services);
@@ -248,6 +258,14 @@ test('the selection of a deleted job is not resumed', async () => {
   await services.jobs.deleteJob(DEFAULT_JOB_ID);
 
   assert.deepEqual(await readInterruptedSelections(services), []);
+});
+
+test('the selection of a job that fails to load is kept for the next launch', async (t) => {
+  const services = await endAppInSecondPhoto();
+  t.mock.method(services.jobs, 'loadJob', () => Promise.reject(new Error('injected failure')), { times: 1 });
+  await readInterruptedSelections(services);
+
+  assert.equal((await readInterruptedSelections(services)).length, 1);
 });
 
 test('savePhoto tolerates a fault at each storage call', () =>
