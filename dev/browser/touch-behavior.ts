@@ -8,8 +8,11 @@ export function suppressEmulatedClicks(): void {
   let touchedElement: Element | undefined;
 
   function handleTouchStart(event: TouchEvent): void {
-    if (!(event.target instanceof Element)) return;
-    touchedElement = event.target;
+    if (event.target instanceof Element) touchedElement = event.target;
+  }
+
+  function handleTouchEnd(event: TouchEvent): void {
+    if (!touchedElement || !event.cancelable) return;
     // A gesture handler's view reads pointer events, which still arrive. Emulated ones would move the focus.
     if (getComputedStyle(touchedElement).touchAction === 'none') event.preventDefault();
   }
@@ -20,7 +23,9 @@ export function suppressEmulatedClicks(): void {
     if (control && touchedElement?.isConnected && !control.contains(touchedElement)) event.stopPropagation();
   }
 
-  document.addEventListener('touchstart', handleTouchStart, { passive: false });
+  // Unless this listener is passive, Chromium waits for the page at every move.
+  document.addEventListener('touchstart', handleTouchStart, { passive: true });
+  document.addEventListener('touchend', handleTouchEnd, { passive: false });
   document.addEventListener('click', handleClick, { capture: true });
 }
 
