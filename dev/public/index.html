@@ -45,9 +45,18 @@
         will-change: transform;
         contain: layout size;
       }
+      /* That bitmap has a fixed size. Without #fixed-bounds, Chromium rebuilds every layer as a stroke grows. */
+      [data-testid='page-viewport'] [role='img'] div[aria-hidden]:last-child > svg > path {
+        marker-start: url(#fixed-bounds);
+      }
     </style>
   </head>
   <body>
     <div id="root"></div>
+    <svg width="0" height="0" style="position: absolute" aria-hidden="true">
+      <marker id="fixed-bounds" markerUnits="userSpaceOnUse" overflow="visible">
+        <rect x="-20000" y="-20000" width="40000" height="40000" fill="none" />
+      </marker>
+    </svg>
   </body>
 </html>
