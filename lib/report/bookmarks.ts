@@ -12,7 +12,7 @@ import {
 import { html, type Html, type HtmlContent } from './html';
 
 export interface Bookmark {
-  /** The id given to `renderBookmarkAnchor`. */
+  /** The id given to `renderBookmarkAnchor` or `renderBookmarkMarker`. */
   id: string;
   title: string;
   children?: readonly Bookmark[];
@@ -24,6 +24,14 @@ const SPACE_ABOVE_ANCHOR_PT = 16;
 /** The printer reports no positions, but it turns a link into an annotation with a page and a rectangle. */
 export function renderBookmarkAnchor(bookmarkId: string, content: HtmlContent): Html {
   return html`<a href="${ANCHOR_URI_PREFIX}${bookmarkId}">${content}</a>`;
+}
+
+/**
+ * An anchor without text, to put above a repeated heading. Inside one, Chromium writes an annotation for
+ * every repetition on every page, which is quadratic in the page count.
+ */
+export function renderBookmarkMarker(bookmarkId: string): Html {
+  return html`<a class="marker" href="${ANCHOR_URI_PREFIX}${bookmarkId}"></a>`;
 }
 
 /** Replaces the anchors' links with an outline. A bookmark whose anchor was not printed is left out. */

@@ -57,6 +57,7 @@ export function renderTable(
   heading: HtmlContent,
   columns: readonly Column[],
   rows: readonly HtmlContent[][],
+  marker: HtmlContent = false,
 ): HtmlContent {
   if (rows.length === 0) return false;
   const titles = columns.map((column) => column.title);
@@ -64,6 +65,7 @@ export function renderTable(
     html`<h2>${heading}</h2>
       ${renderRow('row label', columns, titles)}`,
     rows.map((cells) => renderRow('row', columns, cells)),
+    marker,
   );
 }
 

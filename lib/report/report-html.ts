@@ -2,7 +2,7 @@ import { INK_COLORS, LIGHT_COLORS, PAGE_COLOR } from '@/constants/theme';
 import type { Task } from '@/lib/storage/schemas/task';
 import { getSiteTime } from '@/lib/time/timestamp';
 
-import { renderBookmarkAnchor } from './bookmarks';
+import { renderBookmarkAnchor, renderBookmarkMarker } from './bookmarks';
 import { html, renderUserText, type Html, type HtmlContent } from './html';
 import { renderDateTime, renderField, renderTable, type Column } from './html-parts';
 import { getLetterhead } from './letterhead';
@@ -92,7 +92,7 @@ function renderTasks(report: Report): HtmlContent {
     renderUserText(task.text),
     renderTaskStatus(task, report),
   ]);
-  return renderTable(renderBookmarkAnchor(id, title), TASK_COLUMNS, rows);
+  return renderTable(title, TASK_COLUMNS, rows, renderBookmarkMarker(id));
 }
 
 function renderTaskStatus({ done, doneAt }: Task, report: Report): HtmlContent {

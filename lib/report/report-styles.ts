@@ -38,6 +38,10 @@ export function renderStyles(contentSize: Size): Html {
       color: inherit;
       text-decoration: none;
     }
+    .marker {
+      display: block;
+      height: 0.75pt;
+    }
     b,
     .value {
       font-weight: 600;

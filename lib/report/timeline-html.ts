@@ -8,7 +8,7 @@ import type { DocumentKind, JobDocument } from '@/lib/storage/schemas/document';
 import type { StoredImage } from '@/lib/storage/schemas/primitives';
 import { formatDuration } from '@/lib/time/format-time';
 
-import { renderBookmarkAnchor } from './bookmarks';
+import { renderBookmarkAnchor, renderBookmarkMarker } from './bookmarks';
 import { html, renderUserText, type Html, type HtmlContent } from './html';
 import { renderDateTime, renderSection, renderTime } from './html-parts';
 import { renderLegend } from './legend-html';
@@ -81,7 +81,10 @@ function renderGroup(
   const pieces = parts.flatMap((part, index) =>
     renderGroupPart(part, index > 0 ? heading.name : undefined, context),
   );
-  return renderSection(renderHeading(heading), pieces, dayHeading);
+  return renderSection(renderHeading(heading), pieces, [
+    dayHeading,
+    renderBookmarkMarker(heading.bookmarkId),
+  ]);
 }
 
 /** The first piece is the one that a heading stays with. `workItemName` is given for a part away from it. */
@@ -116,7 +119,7 @@ function renderHeading(heading: WorkItemHeading): Html {
   const location =
     heading.location !== undefined &&
     html` <span class="location">· ${renderUserText(heading.location)}</span>`;
-  return html`<h3>${renderBookmarkAnchor(heading.bookmarkId, renderUserText(heading.name))}${location}</h3>`;
+  return html`<h3>${renderUserText(heading.name)}${location}</h3>`;
 }
 
 function renderEntry(timestamp: string, content: HtmlContent, context: TimelineContext): Html {
@@ -150,7 +153,7 @@ function renderSegments(segments: readonly PhotoSegment[], context: TimelineCont
   const headings = segments.map(
     ({ heading, cells }) =>
       html`<div style="width:${getCellWidth(countColumns(cells), contentSize)}pt">
-        ${renderHeading(heading)}
+        ${renderBookmarkMarker(heading.bookmarkId)}${renderHeading(heading)}
       </div>`,
   );
   const cells = segments.flatMap((segment) => segment.cells);

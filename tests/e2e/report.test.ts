@@ -211,6 +211,26 @@ test('a work item’s heading is printed once on each page of its photos', async
   );
 });
 
+test('a repeated heading adds no link annotation to its later pages', async () => {
+  const { record, files } = createLongGroup();
+  const services = await createPrintingServices(browser, record, files);
+  const { printToFile } = services.printer;
+  let printedPdf;
+  services.printer.printToFile = async (request) => {
+    const uri = await printToFile(request);
+    printedPdf = await PDFDocument.load(await services.files.readBytes(uri));
+    return uri;
+  };
+
+  await exportSignedPdf(services);
+
+  // The summary, the day and the work item, and on the last page the sign-off.
+  assert.deepEqual(
+    printedPdf.getPages().map((page) => page.node.Annots()?.size() ?? 0),
+    [3, 0, 0, 1],
+  );
+});
+
 test('without repeated headings, each row of photos names its work item', async () => {
   const { record, files } = createLongGroup();
   const services = await createPrintingServices(browser, record, files);
