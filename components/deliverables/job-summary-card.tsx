@@ -14,6 +14,8 @@ import { listJobTotals } from '@/lib/report/job-totals';
 
 /** From this count, a total such as `480/500` does not fit a small phone's card beside the other three. */
 const MIN_WIDE_TASK_COUNT = 100;
+/** The largest scale at which that total fits half of the card. */
+const MAX_TOTAL_FONT_SCALE = 1.2;
 
 /** What the customer is signing for, with the way to read all of it. */
 export function JobSummaryCard(): ReactElement {
@@ -35,7 +37,7 @@ export function JobSummaryCard(): ReactElement {
             {subtitle}
           </Typography>
         )}
-        <View style={styles.totals}>
+        <View style={[styles.totals, !hasTwoColumns && styles.singleRowTotals]}>
           {listJobTotals(record).map(({ value, label }) => (
             <View
               key={label}
@@ -43,10 +45,14 @@ export function JobSummaryCard(): ReactElement {
               aria-label={`${value} ${label}`}
               style={[styles.total, hasTwoColumns && styles.halfWidthTotal]}
             >
-              <Typography variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
+              <Typography variant="heading" maxFontSizeMultiplier={MAX_TOTAL_FONT_SCALE}>
                 {value}
               </Typography>
-              <Typography variant="secondary" color="onSurfaceVariant">
+              <Typography
+                variant="secondary"
+                color="onSurfaceVariant"
+                maxFontSizeMultiplier={MAX_FONT_SCALE.heading}
+              >
                 {label}
               </Typography>
             </View>
@@ -70,11 +76,11 @@ const styles = StyleSheet.create({
   totals: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.md,
     rowGap: SPACING.sm,
     paddingTop: SPACING.md,
   },
+  singleRowTotals: { columnGap: SPACING.md },
   total: { flexGrow: 1 },
-  halfWidthTotal: { flexBasis: '45%' },
+  halfWidthTotal: { width: '50%' },
   reviewRow: { minHeight: 48 },
 });

@@ -47,7 +47,7 @@ export function CaptionField({ photo }: { photo: PhotoCapture }): ReactElement {
     <>
       <TextField
         label="Caption (optional)"
-        placeholder="What this photo shows"
+        placeholder="What it shows"
         returnKeyType="done"
         maxLength={MAX_CAPTION_LENGTH}
         hint={

@@ -1,5 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import { SPACING } from '@/constants/theme';
 import type { LeaveGuard } from '@/hooks/use-leave-guard';
 
 import { ActionButton } from './action-button';
@@ -32,8 +34,11 @@ export function ConfirmationSheet({
   }, [isOpen, isDestructive]);
 
   return (
-    <BottomSheet {...sheetProps}>
-      <SheetMessage>{message}</SheetMessage>
+    <BottomSheet {...sheetProps} isScrollable={false}>
+      {/* Only the message scrolls, so that both answers stay in view at large text. */}
+      <ScrollView bounces={false} style={styles.message} contentContainerStyle={styles.messageContent}>
+        <SheetMessage>{message}</SheetMessage>
+      </ScrollView>
       <ActionButton
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
@@ -67,3 +72,9 @@ export function DiscardChangesSheet({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Takes over the top padding of the sheet's content, which SheetMessage overlaps.
+  message: { flexGrow: 0, marginTop: -SPACING.xs },
+  messageContent: { paddingTop: SPACING.xs },
+});

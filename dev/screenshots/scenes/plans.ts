@@ -37,7 +37,7 @@ export const scenes: Scene[] = [
   createActionScene('buying', 'never', 'Buy Pro yearly'),
   createActionScene('purchased', 'succeed', 'Buy Pro yearly', 'Purchase complete'),
   createActionScene('pending', 'pending', 'Buy Pro yearly', 'Purchase pending'),
-  createActionScene('canceled', 'cancel', 'Buy Pro yearly', 'Purchase cancel'),
+  createActionScene('canceled', 'cancel', 'Buy Pro yearly', 'Purchase canceled'),
   createActionScene('failed', 'fail', 'Buy Pro yearly', 'The purchase didn’t go through'),
   createActionScene('on-hold', 'suspended', 'Buy Pro yearly', 'Your subscription is on hold'),
   createActionScene('nothing-to-restore', 'succeed', 'Restore purchases', 'Nothing to restore'),
