@@ -5,6 +5,7 @@ import {
   areNamesEqual,
   findWorkItem,
   findWorkItemByName,
+  GENERAL_LABEL,
   validateWorkItemName,
 } from '@/lib/work-items/work-item-names';
 
@@ -25,7 +26,9 @@ export async function activateLocationWorkItem(
   jobId: string,
   location: LocationAnnotation,
 ): Promise<string | undefined> {
-  const name = getLocationName(location);
+  const locationName = getLocationName(location);
+  // GENERAL_LABEL is reserved for the captures without a work item.
+  const name = areNamesEqual(locationName, GENERAL_LABEL) ? `${locationName} device` : locationName;
   const newWorkItem = { id: ids.createId(), name, createdAt: clock.getTimestamp() };
   const { job } = await jobs.editJob(jobId, (record) => {
     const workItem = findWorkItem(record, location.workItemId) ?? findWorkItemByName(record, name);

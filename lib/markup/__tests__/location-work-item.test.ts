@@ -55,6 +55,14 @@ test('an unlinked device takes the work item that already has its label', async 
   );
 });
 
+test('a device labelled General gets a work item that is distinct from General', async () => {
+  const services = await createJobServices(buildJobRecord());
+
+  await activateLocationWorkItem(services, DEFAULT_JOB_ID, buildDevice({ label: 'General' }));
+
+  assert.equal((await services.jobs.loadJob(DEFAULT_JOB_ID)).workItems[0].name, 'General device');
+});
+
 test('activateLocationWorkItem tolerates a fault in each storage call', () =>
   assertFaultTolerance({
     records: [buildJobRecord()],
