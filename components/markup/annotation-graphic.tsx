@@ -95,11 +95,11 @@ export function getLocalTransform({ x, y }: Point, scale: number): ColumnMajorTr
   return [scale, 0, 0, scale, x, y];
 }
 
-export function getLineProps(line: Pick<Annotation, 'type' | 'color' | 'lineWidth' | 'scale'>): PathProps {
+/** Everything about a line's look but its colour. */
+export function getLineStyle(line: Pick<Annotation, 'type' | 'lineWidth' | 'scale'>): PathProps {
   const strokeWidth = getStrokeWidth(line);
   return {
     fill: 'none',
-    stroke: line.color,
     strokeWidth,
     strokeOpacity: line.type === 'highlighter' ? HIGHLIGHTER_OPACITY : undefined,
     strokeDasharray: line.type === 'cable_run' ? [2.2 * strokeWidth, 2.2 * strokeWidth] : undefined,
@@ -109,7 +109,7 @@ export function getLineProps(line: Pick<Annotation, 'type' | 'color' | 'lineWidt
 }
 
 function LineGraphic({ annotation }: { annotation: PolylineAnnotation | ShapeAnnotation }): ReactElement {
-  return <Path d={getAnnotationPath(annotation)} {...getLineProps(annotation)} />;
+  return <Path d={getAnnotationPath(annotation)} stroke={annotation.color} {...getLineStyle(annotation)} />;
 }
 
 const RunLabelGraphic = memo(function RunLabelGraphic({

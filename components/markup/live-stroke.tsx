@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
-import { Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import type { DrawingState } from '@/lib/markup/tools/tool';
 
-import { getLineProps } from './annotation-graphic';
+import { getLineStyle } from './annotation-graphic';
 import { useEditorState } from './use-editor';
 import { useEditorSharedValue } from './use-editor-shared-value';
 
@@ -26,5 +26,10 @@ function StrokePath({ stroke }: Pick<DrawingState, 'stroke'>): ReactElement {
     '',
   );
   const animatedProps = useAnimatedProps(() => ({ d: path.get() }));
-  return <AnimatedPath {...getLineProps(stroke)} animatedProps={animatedProps} />;
+  // The path inherits its style, so that each update has fewer props to apply.
+  return (
+    <G {...getLineStyle(stroke)}>
+      <AnimatedPath stroke={stroke.color} animatedProps={animatedProps} />
+    </G>
+  );
 }
