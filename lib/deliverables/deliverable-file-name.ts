@@ -8,12 +8,15 @@ const DEFAULT_NAME = 'Closeout report';
 /** `WO-48213 Harbor Dental Group.pdf`, or `Harbor Dental Group Lobby camera.pdf` without a work order. */
 export function getDeliverableFileName({ title, customerName, workOrderNo }: Job): string {
   const workOrder = workOrderNo && formatWorkOrderNo(workOrderNo).replace(/^WO /, 'WO-');
-  const parts = workOrder ? [workOrder, customerName] : [customerName, title];
-  return `${sanitizeFileName(parts.join(' ')) || DEFAULT_NAME}.pdf`;
+  const parts = (workOrder ? [workOrder, customerName] : [customerName, title])
+    .map((part = '') => sanitizeFileName(part))
+    .filter((part) => part !== '');
+  const name = [...parts.join(workOrder ? ' ' : ' - ')].slice(0, MAX_NAME_LENGTH).join('').trim();
+  return `${name || DEFAULT_NAME}.pdf`;
 }
 
 /** Keeps only what is safe in a path, a file URI and a mail attachment: letters, digits and `_&()-`. */
 function sanitizeFileName(text: string): string {
   const words = text.replace(/['’.\uFE0F]/g, '').match(/[\p{L}\p{M}\p{N}_&()-]+/gu) ?? [];
-  return [...words.join(' ')].slice(0, MAX_NAME_LENGTH).join('').trim();
+  return words.join(' ');
 }

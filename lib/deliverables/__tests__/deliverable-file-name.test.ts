@@ -13,7 +13,8 @@ function getFileName(job) {
 for (const [job, expectedName] of [
   [{ workOrderNo: '48213', customerName: 'Harbor Dental' }, 'WO-48213 Harbor Dental.pdf'],
   [{ workOrderNo: 'WO-48213' }, 'WO-48213.pdf'],
-  [{ customerName: 'O’Neil & Sons, Inc.', title: 'Dock' }, 'ONeil & Sons Inc Dock.pdf'],
+  [{ customerName: 'O’Neil & Sons, Inc.', title: 'Dock' }, 'ONeil & Sons Inc - Dock.pdf'],
+  [{ customerName: 'Harbor Dental', title: '🔧' }, 'Harbor Dental.pdf'],
   [{ title: 'Lobby camera' }, 'Lobby camera.pdf'],
   [{ title: '../../IDF 2/3: rack 🔧' }, 'IDF 2 3 rack.pdf'],
   [{ title: '機房 Café' }, '機房 Café.pdf'],
