@@ -95,6 +95,9 @@ export function renderStyles(contentSize: Size): Html {
     .offset {
       white-space: nowrap;
     }
+    .origin {
+      display: inline-block;
+    }
     .label {
       color: ${onSurfaceVariant};
       font-size: 7pt;
@@ -245,11 +248,9 @@ export function renderStyles(contentSize: Size): Html {
       padding: 2pt 0 6pt;
     }
     .drawing {
+      margin: 0 auto;
       padding: 0.75pt;
       border: 0.75pt solid ${RULE_COLOR};
-    }
-    .drawing img {
-      margin: 0 auto;
     }
 
     .sign-off {

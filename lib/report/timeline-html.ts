@@ -184,7 +184,7 @@ function renderPhoto(
     <div>
       <b>${renderTime(photo.capturedAt, context.report)}</b> · Photo ${number}
       ${workItemName !== undefined && html`<span class="row-work-item muted">· ${renderUserText(workItemName)}</span>`}
-      ${originLabel !== undefined && html`<span class="muted">· ${originLabel}</span>`}
+      ${originLabel !== undefined && html`<span class="muted">· <span class="origin">${originLabel}</span></span>`}
     </div>
     ${renderCaption(photo.caption)}
   </div>`;
@@ -213,7 +213,9 @@ function renderDrawing(image: StoredImage, context: TimelineContext): Html {
   const { width, height } = context.report.contentSize;
   const size = fitSize(image, { width: width - MARKUP_FRAME_PT, height: height - MARKUP_TEXT_HEIGHT_PT });
   return html`<div class="drawing-block">
-    <div class="drawing">${renderImage(image, size, context)}</div>
+    <div class="drawing" style="width:${(size.width + MARKUP_FRAME_PT).toFixed(2)}pt">
+      ${renderImage(image, size, context)}
+    </div>
   </div>`;
 }
 
