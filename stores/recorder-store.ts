@@ -11,6 +11,7 @@ import {
 } from '@/lib/notes/pending-recording';
 import { saveVoiceNote } from '@/lib/notes/save-voice-note';
 import type { Recording, RecordingProgress } from '@/lib/services/audio';
+import { isJobDeleted } from '@/lib/storage/job-storage';
 
 export const LEVEL_HISTORY_LENGTH = 48;
 
@@ -124,6 +125,7 @@ export function createRecorderStore(services: JobServices, listener: RecorderLis
       await saveVoiceNote(services, audio);
     } catch (error) {
       unsavedAudio = audio;
+      if (await isJobDeleted(services, audio.jobId)) return discard();
       state.setState({ status: 'unsaved' });
       listener.onSaveFailed(error);
       return;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { ignoreFailure } from '@/lib/errors/ignore-failure';
-import type { Services } from '@/lib/services/services';
+import type { StorageServices } from '@/lib/storage/job-storage';
 import { PENDING_RECORDING_KEY } from '@/lib/storage/keys';
 import { parseStoredValue } from '@/lib/storage/parse-stored-value';
 import { idSchema, relativePathSchema, timestampSchema } from '@/lib/storage/schemas/primitives';
@@ -23,13 +23,11 @@ export interface RecordedAudio extends PendingRecording {
   durationMs: number;
 }
 
-type Storage = Pick<Services, 'files' | 'keyValueStorage'>;
-
 type RecoveryResult = { status: 'ready'; audio: RecordedAudio } | { status: 'none' | 'unplayable' };
 
 /** Never rejects: the value matters only if the process ends, so it must not block the recording. */
 export function writePendingRecording(
-  { keyValueStorage }: Storage,
+  { keyValueStorage }: StorageServices,
   recording: PendingRecording,
 ): Promise<void> {
   return ignoreFailure(keyValueStorage.setItem(PENDING_RECORDING_KEY, JSON.stringify(recording)));
@@ -37,7 +35,7 @@ export function writePendingRecording(
 
 /** Never rejects. Either deletion alone keeps the next launch from recovering the recording. */
 export async function deletePendingRecording(
-  { files, keyValueStorage }: Storage,
+  { files, keyValueStorage }: StorageServices,
   { path }: PendingRecording,
 ): Promise<void> {
   await ignoreFailure(files.deleteFile(files.getUri(path)));
@@ -48,7 +46,7 @@ export async function deletePendingRecording(
  * Finds the recording that was unsaved when the process ended, and deletes it if it is unplayable. A file is
  * finalised by `stop`, and on Android also by the media server when the app's process ends.
  */
-export async function recoverPendingRecording(storage: Storage): Promise<RecoveryResult> {
+export async function recoverPendingRecording(storage: StorageServices): Promise<RecoveryResult> {
   const { files, keyValueStorage } = storage;
   const json = await keyValueStorage.getItem(PENDING_RECORDING_KEY);
   const result = json === undefined ? undefined : parseStoredValue(json, pendingRecordingSchema);

@@ -68,3 +68,11 @@ export async function finishDeletion(
   await files.deleteDirectory(files.getUri(getJobDirectory(jobId)));
   await keyValueStorage.removeItem(getJobKey('tombstone', jobId));
 }
+
+/** Never rejects: false when the record's key cannot be read. */
+export function isJobDeleted({ keyValueStorage }: StorageServices, jobId: string): Promise<boolean> {
+  return keyValueStorage.getItem(getJobKey('record', jobId)).then(
+    (json) => json === undefined,
+    () => false,
+  );
+}

@@ -234,3 +234,26 @@ test('a recording that cannot be saved at launch is kept for the next one', asyn
 
   assert.deepEqual(await readDurations(relaunched.services), [2000]);
 });
+
+test('the unsaved recording of a deleted job is deleted at launch, without a message', async () => {
+  const { services, recorder } = await createRecorder();
+  await suspendSave(recorder, services.files, 'writeFile');
+  await services.jobs.deleteJob(DEFAULT_JOB_ID);
+
+  const { events } = await relaunchRecorder(services);
+
+  assert.deepEqual([events, await listRecordingNames(services)], [[], []]);
+});
+
+test('retrying the save of a recording whose job was deleted frees the recorder', async () => {
+  const { services, recorder } = await createRecorder();
+  await recordAudio(recorder, 2000);
+  services.settings.storageWrites = 'fail';
+  await recorder.save();
+  services.settings.storageWrites = 'succeed';
+  await services.jobs.deleteJob(DEFAULT_JOB_ID);
+
+  await recorder.save();
+
+  assert.equal(recorder.state.getState().status, 'idle');
+});
