@@ -41,6 +41,7 @@ export function createFakeFileStorage(
         close: async () => void contents.set(uri, mergeIntoTypedArray(...chunks)),
       };
     },
+    copyFile: async (sourceUri, destinationUri) => void contents.set(destinationUri, getContents(sourceUri)),
     async moveFile(sourceUri, destinationUri) {
       contents.set(destinationUri, getContents(sourceUri));
       contents.delete(sourceUri);

@@ -32,6 +32,7 @@ export function addFileFailures<Storage extends FileStorage>(
     ...storage,
     writeFile: failWhenFull(storage.writeFile, settings),
     openWriter: failWhenFull(storage.openWriter, settings),
+    copyFile: failWhenFull(storage.copyFile, settings),
     moveFile: failWhenFull(storage.moveFile, settings),
     getFreeBytes: async () => FREE_BYTES[settings.freeSpace],
   };

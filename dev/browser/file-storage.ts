@@ -45,6 +45,7 @@ export function createBrowserFileStorage(): FileStorage {
       const stream = await openWritableStream(uri);
       return { write: (bytes) => stream.write(new Uint8Array(bytes)), close: () => stream.close() };
     },
+    copyFile: async (sourceUri, destinationUri) => writeBlob(destinationUri, await readFile(sourceUri)),
     async moveFile(sourceUri, destinationUri) {
       await writeBlob(destinationUri, await readFile(sourceUri));
       await removeEntry(sourceUri);

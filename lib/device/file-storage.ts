@@ -14,6 +14,9 @@ export function createDeviceFileStorage(): FileStorage {
     readText: async (uri) => new File(uri).text(),
     writeFile,
     openWriter,
+    async copyFile(sourceUri, destinationUri) {
+      await new File(sourceUri).copy(prepareDestination(destinationUri), { overwrite: true });
+    },
     async moveFile(sourceUri, destinationUri) {
       await new File(sourceUri).move(prepareDestination(destinationUri), { overwrite: true });
     },

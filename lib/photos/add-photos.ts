@@ -2,6 +2,7 @@ import { ignoreFailure } from '@/lib/errors/ignore-failure';
 import { getUserMessage, UserFacingError } from '@/lib/errors/user-facing-error';
 import type { JobServices } from '@/lib/jobs/job-editor';
 import type { PhotoPicker, PhotoPickerResult } from '@/lib/services/pickers';
+import { isJobDeleted } from '@/lib/storage/job-storage';
 import { compareTimestamps } from '@/lib/time/timestamp';
 
 import {
@@ -11,7 +12,7 @@ import {
   type PhotoSource,
   type PhotoTarget,
 } from './pending-photo-target';
-import { createSelection, removeSelection, writeSelection, type PhotoSelection } from './photo-selection';
+import { createSelection, removeSelection, stageSelection, type PhotoSelection } from './photo-selection';
 import { savePhoto } from './save-photo';
 
 /** An older target is left from a picker whose result Android dropped, and must not claim another picker's. */
@@ -95,27 +96,23 @@ export async function saveSelection(
   selection: PhotoSelection,
   { onProgress, signal }: SaveOptions = {},
 ): Promise<PhotoBatch> {
-  const { display, files, keyValueStorage } = services;
-  const { target, pickedAt, photos } = selection;
-  let batch: PhotoBatch = { totalCount: photos.length, savedIds: [], failures: [] };
+  const { target, pickedAt, isRetry } = selection;
+  let batch: PhotoBatch = { totalCount: selection.photos.length, savedIds: [], failures: [] };
   // A phone that locks suspends the app.
-  const allowSleep = display.keepAwake();
-  await ignoreFailure(writeSelection(keyValueStorage, selection));
-  for (const photo of photos) {
-    if (signal?.aborted && target.source === 'library') {
-      await ignoreFailure(files.deleteFile(photo.uri));
-      continue;
-    }
+  const allowSleep = services.display.keepAwake();
+  for (const photo of await stageSelection(services, selection)) {
+    if (signal?.aborted && target.source === 'library') break;
     onProgress?.(batch);
     try {
-      await savePhoto(services, target, photo, { id: photo.captureId, pickedAt });
+      await savePhoto(services, target, photo, { id: photo.captureId, pickedAt, isRetry });
       batch = { ...batch, savedIds: [...batch.savedIds, photo.captureId] };
     } catch (error) {
+      if (await isJobDeleted(services, target.jobId)) break;
       const failure = { fileName: photo.name, userMessage: getUserMessage(error, WRITE_FAILURE_MESSAGE) };
       batch = { ...batch, failures: [...batch.failures, failure] };
     }
   }
-  await ignoreFailure(removeSelection(keyValueStorage, selection));
+  await ignoreFailure(removeSelection(services, selection));
   allowSleep();
   return batch;
 }

@@ -18,15 +18,25 @@ const REPORT_IMAGE_OPTIONS: ImageRenderOptions = {
   quality: 0.75,
 };
 
+interface SavePhotoOptions {
+  id: string;
+  pickedAt: string;
+  /** The process ended during an earlier attempt. */
+  isRetry?: boolean;
+}
+
 /**
  * Stores the original, an upright report copy and a thumbnail, and resolves to the new capture's id. The
- * picker's temporary file is gone afterwards, whatever the outcome.
+ * file at `pickedPhoto.uri` is gone afterwards, whatever the outcome.
  */
 export async function savePhoto(
   services: JobServices,
   { jobId, workItemId, source }: PhotoTarget,
   pickedPhoto: PickedPhoto,
-  { id, pickedAt } = { id: services.ids.createId(), pickedAt: services.clock.getTimestamp() },
+  { id, pickedAt, isRetry }: SavePhotoOptions = {
+    id: services.ids.createId(),
+    pickedAt: services.clock.getTimestamp(),
+  },
 ): Promise<string> {
   const { files, imageProcessor, jobs } = services;
   const provenance = getProvenance(source, parseExifTimestamp(pickedPhoto), pickedAt);
@@ -40,8 +50,10 @@ export async function savePhoto(
       }
       const { extension } = await inspectFile(files, pickedPhoto.uri);
       const original = allocateFile(extension);
-      // Moved before it is decoded, so that a photo that crashes the decoder is not retried at each launch.
-      await files.moveFile(pickedPhoto.uri, original.uri);
+      // A copy leaves the source for a retry. The retry consumes it, so that a photo that crashes the decoder
+      // cannot end every launch.
+      if (isRetry) await files.moveFile(pickedPhoto.uri, original.uri);
+      else await files.copyFile(pickedPhoto.uri, original.uri);
       const rendered = await renderReportImage(imageProcessor, original.uri);
       const reportImage = await moveImageIntoJob(files, rendered.uri, allocateFile);
       // The report copy decodes several times faster than the original.

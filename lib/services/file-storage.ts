@@ -17,6 +17,7 @@ export interface FileStorage {
   writeFile(uri: string, contents: string | Uint8Array): Promise<void>;
   /** Creates a file to be written in chunks. */
   openWriter(uri: string): Promise<FileWriter>;
+  copyFile(sourceUri: string, destinationUri: string): Promise<void>;
   moveFile(sourceUri: string, destinationUri: string): Promise<void>;
   /** Undefined when the file does not exist. */
   getFileSize(uri: string): Promise<number | undefined>;

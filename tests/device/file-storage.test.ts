@@ -73,6 +73,15 @@ test('openWriter replaces the file with its chunks in order', async () => {
   expect([...(await files.readBytes(fileUri))]).toEqual([1, 2, 3]);
 });
 
+test('copyFile creates the destination’s directories and keeps the source', async () => {
+  const destinationUri = files.getUri('jobs/job-3/record.json');
+  await files.writeFile(fileUri, 'abc');
+
+  await files.copyFile(fileUri, destinationUri);
+
+  expect([await files.getFileSize(fileUri), await files.getFileSize(destinationUri)]).toEqual([3, 3]);
+});
+
 test('moveFile creates the destination’s directories and removes the source', async () => {
   const destinationUri = files.getUri('jobs/job-2/record.json');
   await files.writeFile(fileUri, 'abc');

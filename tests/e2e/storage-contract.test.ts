@@ -66,6 +66,15 @@ const CONTRACT = [
     expected: [1, 2, 3],
   },
   {
+    title: 'copyFile leaves the file at its source and its destination',
+    async run({ files, writeTemporaryFile }) {
+      const sourceUri = await writeTemporaryFile('txt', 'abc');
+      await files.copyFile(sourceUri, files.getUri('jobs/1/a.txt'));
+      return [await files.getFileSize(sourceUri), await files.getFileSize(files.getUri('jobs/1/a.txt'))];
+    },
+    expected: [3, 3],
+  },
+  {
     title: 'moveFile leaves the file only at its destination',
     async run({ files, writeTemporaryFile }) {
       const sourceUri = await writeTemporaryFile('txt', 'abc');

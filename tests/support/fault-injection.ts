@@ -39,6 +39,23 @@ export async function assertFaultTolerance({ records = [], prepare = undefined, 
   }
 }
 
+/** Runs `operation` until the storage call at `callIndex` returns. False when it makes fewer calls. */
+export async function stopAfterStorageCall(services, callIndex, operation) {
+  const injector = createFaultInjector({ type: 'stop', callIndex });
+  const faultyServices = await launchFaultyServices(services, injector);
+  injector.state.isArmed = true;
+  await Promise.race([operation(faultyServices), injector.stopped]);
+  return injector.state.hasStopped;
+}
+
+function launchFaultyServices(services, injector) {
+  return launchJobServices({
+    ...services,
+    files: injector.wrapService(services.files),
+    keyValueStorage: injector.wrapService(services.keyValueStorage),
+  });
+}
+
 async function runScenario({ records, prepare, operation }, fault) {
   const services = createFakeServices();
   let idCount = 0;
@@ -47,11 +64,7 @@ async function runScenario({ records, prepare, operation }, fault) {
   for (const record of records) await seedJob(services, record);
 
   const injector = createFaultInjector(fault);
-  const faultyServices = await launchJobServices({
-    ...services,
-    files: injector.wrapService(services.files),
-    keyValueStorage: injector.wrapService(services.keyValueStorage),
-  });
+  const faultyServices = await launchFaultyServices(services, injector);
   const prepared = await prepare?.(faultyServices);
   const before = await readStoredJobs(services);
 

@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { FAKE_CACHE_DIRECTORY } from '@/dev/file-storage.fake';
+import { createFakeFileStorage, FAKE_CACHE_DIRECTORY } from '@/dev/file-storage.fake';
 import { createJpegBytes } from '@/dev/images.fake';
 import { buildJobRecord, buildWorkItem, DEFAULT_JOB_ID, DEFAULT_TIMESTAMP } from '@/dev/record-builders';
 import { addPhotos, saveSelection, takePendingSelection } from '@/lib/photos/add-photos';
 import { summarizeFailures } from '@/lib/photos/describe-failures';
-import { readInterruptedSelections } from '@/lib/photos/photo-selection';
+import { createSelection, readInterruptedSelections } from '@/lib/photos/photo-selection';
 import { savePhoto } from '@/lib/photos/save-photo';
 import { formatTime } from '@/lib/time/format-time';
 import { buildTimeline } from '@/lib/timeline/build-timeline';
-import { assertFaultTolerance } from '@/tests/support/fault-injection';
+import { assertFaultTolerance, stopAfterStorageCall } from '@/tests/support/fault-injection';
 import { createJobServices, launchJobServices } from '@/tests/support/job-services';
 import { addExifSegment, buildPickedPhoto } from '@/tests/support/photo-fixtures';
 
@@ -53,6 +53,15 @@ async function endAppInSecondPhoto() {
     void addPhotos({ ...services, imageProcessor }, libraryTarget, { onProgress });
   });
   return launchJobServices(services);
+}
+
+async function resumeSelections(services) {
+  const selections = await readInterruptedSelections(services);
+  return Promise.all(selections.map((selection) => saveSelection(services, selection)));
+}
+
+async function countCaptures({ jobs }) {
+  return (await jobs.loadJob(DEFAULT_JOB_ID)).captures.length;
 }
 
 function getReportSize({ reportImage }) {
@@ -223,34 +232,99 @@ test('the pending photo of another picker is not filed to the last target', asyn
   assert.equal(await takePendingSelection(services), undefined);
 });
 
-test('the photos that had not begun to save when the app ended are saved at launch', async () => {
+test('the photos that were unsaved when the app ended are saved at launch', async () => {
   const services = await endAppInSecondPhoto();
-  const [selection] = await readInterruptedSelections(services);
 
-  await saveSelection(services, selection);
+  await resumeSelections(services);
 
   const { captures } = await services.jobs.loadJob(DEFAULT_JOB_ID);
   assert.deepEqual(
     captures.map((photo) => photo.workItemId),
-    [workItem.id, workItem.id],
+    [workItem.id, workItem.id, workItem.id],
   );
 });
 
-test('the photo that was being decoded when the app ended is reported, not retried', async () => {
+test('unsaved photos are saved after the cache directory was emptied', async () => {
   const services = await endAppInSecondPhoto();
-  const [selection] = await readInterruptedSelections(services);
+  await services.files.deleteDirectory(FAKE_CACHE_DIRECTORY);
 
-  const { failures } = await saveSelection(services, selection);
+  await resumeSelections(services);
+
+  assert.equal(await countCaptures(services), 3);
+});
+
+test('unsaved photos are saved after an update moved the document directory', async () => {
+  const endedServices = await endAppInSecondPhoto();
+  const movedContents = [...endedServices.files.contents].map(([uri, bytes]) => [
+    uri.replace('file:///', 'file:///updated/'),
+    bytes,
+  ]);
+  endedServices.files.contents.clear();
+  for (const [uri, bytes] of movedContents) endedServices.files.contents.set(uri, bytes);
+  const files = createFakeFileStorage(endedServices.files.contents, 'file:///updated/documents');
+  const services = await launchJobServices({ ...endedServices, files });
+
+  await resumeSelections(services);
+
+  assert.equal(await countCaptures(services), 3);
+});
+
+test('a photo whose decoding ended the app twice is reported, not retried', async () => {
+  const relaunchedServices = await endAppInSecondPhoto();
+  await new Promise((reportDecoding) => {
+    const imageProcessor = { renderImage: () => new Promise(() => reportDecoding()) };
+    void resumeSelections({ ...relaunchedServices, imageProcessor });
+  });
+
+  const [{ failures }] = await resumeSelections(await launchJobServices(relaunchedServices));
 
   assert.deepEqual(failures, [
     { fileName: '2.jpg', userMessage: 'Demarc closed while saving. Add it again.' },
   ]);
 });
 
+test('each photo is saved once, after whichever storage call the app ends', async () => {
+  for (let callIndex = 0, hasStopped = true; hasStopped; callIndex += 1) {
+    const services = await createJobServices(record);
+    services.photoPicker.queuedPhotos.push(buildPickedPhoto(), buildPickedPhoto());
+    const { photos } = await services.photoPicker.pickPhotos({ allowsMultiple: true });
+    const selection = createSelection(services, libraryTarget, photos, DEFAULT_TIMESTAMP);
+    hasStopped = await stopAfterStorageCall(services, callIndex, (faultyServices) =>
+      saveSelection(faultyServices, selection),
+    );
+    const relaunchedServices = await launchJobServices(services);
+
+    await resumeSelections(relaunchedServices);
+
+    assert.equal(await countCaptures(relaunchedServices), 2, `callIndex ${callIndex}`);
+  }
+});
+
+test('no staged file outlives a resumed selection', async () => {
+  const services = await endAppInSecondPhoto();
+
+  await resumeSelections(services);
+
+  assert.deepEqual(
+    [...services.files.contents.keys()].filter((uri) => uri.includes('/selections/')),
+    [],
+  );
+});
+
 test('a finished selection is not resumed, even when a photo failed', async () => {
   const { services } = await pickPhotos([buildPickedPhoto({ contents: 'not an image' })]);
 
   assert.deepEqual(await readInterruptedSelections(services), []);
+});
+
+test('deleting the job while its photos save reports no failure', async () => {
+  const services = await createJobServices(record);
+  services.photoPicker.queuedPhotos.push(buildPickedPhoto(), buildPickedPhoto());
+  const onProgress = () => void services.jobs.deleteJob(DEFAULT_JOB_ID);
+
+  const { batch } = await addPhotos(services, libraryTarget, { onProgress });
+
+  assert.deepEqual(batch.failures, []);
 });
 
 test('the selection of a deleted job is not resumed', async () => {
