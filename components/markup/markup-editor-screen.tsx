@@ -7,6 +7,7 @@ import { MarkupEditorContext } from '@/context/markup-editor-context';
 import { useStores } from '@/context/stores-context';
 import { useDisabledSwipeBack } from '@/hooks/use-disabled-swipe-back';
 import { useSheet } from '@/hooks/use-sheet';
+import { getBoundingRect } from '@/lib/geometry/rects';
 import type { LoadedMarkup } from '@/lib/markup-storage/load-markup';
 import type { Annotation, LocationAnnotation, TextAnnotation } from '@/lib/markup/annotation';
 import { getAnnotationBounds, getFocusRect } from '@/lib/markup/annotation-bounds';
@@ -28,8 +29,8 @@ import { EditorToolbar } from './toolbar/editor-toolbar';
 import { useEditorAction } from './use-editor';
 import { useEditorPersistence } from './use-editor-persistence';
 
-/** How much of the drawing a sheet covers, as a fraction of the window's height. Text adds the keyboard. */
-const COVERED_FRACTIONS = { edit_text: 0.58, edit_location: 0.45 };
+/** How much of the drawing a sheet covers, as a fraction of the window's height. Typing adds the keyboard. */
+const COVERED_FRACTIONS = { edit_text: 0.58, enter_length: 0.58, edit_location: 0.45 };
 
 interface MarkupEditorScreenProps {
   markup: LoadedMarkup;
@@ -72,35 +73,41 @@ function EditorLayout({ markup, focusedAnnotation }: EditorLayoutProps): ReactEl
   const annotationList = useSheet();
 
   const restoreViewportRef = useRef<() => void>(undefined);
-  const isEditingAnnotation = textSheet.isOpen || locationSheet.isOpen;
+  const isSubjectRevealed = textSheet.isOpen || locationSheet.isOpen || calibrationSheet.isOpen;
 
   useDisabledSwipeBack();
 
   useEffect(() => {
-    if (isEditingAnnotation) return;
+    if (isSubjectRevealed) return;
     restoreViewportRef.current?.();
     restoreViewportRef.current = undefined;
-  }, [isEditingAnnotation]);
+  }, [isSubjectRevealed]);
 
   function handleRequest(request: ToolRequest): void {
-    if (request.type === 'enter_length') return calibrationSheet.open(request);
-    if (request.type === 'edit_location') {
+    if (request.type === 'enter_length') {
+      calibrationSheet.open(request);
+    } else if (request.type === 'edit_location') {
       locationSheet.open(request.annotation);
     } else {
       textSheet.open(request.annotation);
       applyAction((state) => previewText(state, request.annotation, request.annotation.text));
     }
-    restoreViewportRef.current = revealAnnotation(request.annotation, COVERED_FRACTIONS[request.type]);
+    restoreViewportRef.current = revealSubject(request);
   }
 
-  function revealAnnotation(annotation: Annotation, coveredFraction: number): (() => void) | undefined {
-    return viewportRef.current?.revealRect(getAnnotationBounds(annotation), windowHeight * coveredFraction);
+  /** Pans what a sheet is about into the part of the view that the sheet leaves uncovered. */
+  function revealSubject(request: ToolRequest): (() => void) | undefined {
+    const pageRect =
+      request.type === 'enter_length'
+        ? getBoundingRect([request.start, request.end])
+        : getAnnotationBounds(request.annotation);
+    return viewportRef.current?.revealRect(pageRect, windowHeight * COVERED_FRACTIONS[request.type]);
   }
 
   function showTypedText(annotation: TextAnnotation, text: string): void {
     applyAction((state) => previewText(state, annotation, text));
     const preview = keepOnPage({ ...annotation, text }, markup.content.pageSize);
-    revealAnnotation(preview, COVERED_FRACTIONS.edit_text);
+    revealSubject({ type: 'edit_text', annotation: preview });
   }
 
   function showAnnotation(annotation: Annotation): void {
