@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
 import { playHaptic } from '@/components/ui/haptics';
 import { useJobRecord } from '@/context/job-context';
+import { useSnackbar } from '@/context/snackbar-context';
 import { useDisabledSwipeBack } from '@/hooks/use-disabled-swipe-back';
 import { useEditJob } from '@/hooks/use-edit-job';
 import { useLandscape } from '@/hooks/use-landscape';
@@ -32,6 +33,7 @@ export function SignScreen(): ReactElement {
   const router = useRouter();
   const record = useJobRecord();
   const editJob = useEditJob();
+  const { hideSnackbar } = useSnackbar();
   const form = useForm<SignOff>({
     defaultValues: { signerName: record.signatures.at(-1)?.signerName ?? '', strokes: [] },
     resolver: zodResolver(signOffSchema),
@@ -48,6 +50,8 @@ export function SignScreen(): ReactElement {
   const { hasPendingPhotos, pendingPhotoCount, cancelPendingPhotos } = usePendingPhotos();
   useLandscape();
   useDisabledSwipeBack();
+  // A message from the previous screen would cover the bottom of the signature pad.
+  useEffect(() => hideSnackbar(), [hideSnackbar]);
 
   const { status, startExport, cancelExport } = useExport({
     onFailed: (error) => failureSheet.open(getUserMessage(error, FAILURE_MESSAGE)),

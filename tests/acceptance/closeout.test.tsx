@@ -428,3 +428,14 @@ describe('a signed job', () => {
     expect(screen.getByRole('button', { name: 'Sign & export' })).toBeOnTheScreen();
   });
 });
+
+test('a message from the previous screen does not cover the signature pad', async () => {
+  const task = buildTask({ text: 'Label patch panel', done: true, doneAt: DEFAULT_TIMESTAMP });
+  await renderApp({ url: `${JOB_URL}?tab=tasks`, records: [buildJobRecord({ tasks: [task] })] });
+  await pressControl(/^Label patch panel/, 'checkbox');
+  await screen.findByText('Undo');
+
+  await pressControl('Sign & export');
+
+  expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+});
