@@ -11,9 +11,10 @@ import {
   DEFAULT_TIMESTAMP,
 } from '@/dev/record-builders';
 import { SAMPLE_JOB_DETAILS, SAMPLE_PROFILE, SAMPLE_TASK_TEXTS } from '@/dev/samples/sample-details';
+import { createSitePhoto } from '@/dev/samples/site-photo';
 import { buildTasks, listDropTaskTexts } from '@/dev/samples/task-records';
 import { JOB_PATH, type Scene } from '@/dev/screenshots/scene';
-import { createTapSequence } from '@/dev/screenshots/scene-steps';
+import { createTapSequence, tapControls } from '@/dev/screenshots/scene-steps';
 import type { JobRecord } from '@/lib/storage/schemas/job-record';
 
 const SIGN_PATH = `${JOB_PATH}/sign`;
@@ -92,6 +93,21 @@ export const scenes: Scene[] = [
     ...unfinishedScene,
     name: 'pending-transcription',
     prepare: createTapSequence(/still being transcribed/),
+  },
+  {
+    name: 'pending-photos',
+    path: JOB_PATH,
+    records: [buildJobRecord()],
+    async prepare(preview) {
+      await preview.page.evaluate(() => {
+        window.previewBridge.services.imageProcessor.renderImage = () => new Promise(() => {});
+      });
+      const contents = createSitePhoto();
+      const files = Array.from({ length: 12 }, (_, index) => ({ name: `IMG_${index}.jpg`, contents }));
+      await preview.chooseFiles(() => preview.tapControl('Add from library'), files);
+      await preview.waitForText('Saving 1 of 12');
+      await tapControls(preview, 'Done', 'Sign & export', /12 photos are/);
+    },
   },
   {
     ...signScene,
