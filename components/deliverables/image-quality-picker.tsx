@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCardColor } from '@/components/ui/card';
 import { playHaptic } from '@/components/ui/haptics';
@@ -15,7 +15,7 @@ import { listReportImages } from '@/lib/report/report-images';
 import { estimateReportBytes, type ImageQuality } from '@/lib/report/report-size';
 import { buildTimeline } from '@/lib/timeline/build-timeline';
 
-/** The options stack where a row would wrap their labels. */
+/** At a font scale of 1. The options stack where a row would wrap their labels. */
 const MIN_OPTION_WIDTH = 160;
 
 const OPTIONS: { quality: ImageQuality; label: string }[] = [
@@ -32,6 +32,7 @@ interface ImageQualityPickerProps {
 export function ImageQualityPicker({ value, onChange }: ImageQualityPickerProps): ReactElement | null {
   const colors = useColors();
   const backgroundColor = useCardColor();
+  const flexBasis = MIN_OPTION_WIDTH * useWindowDimensions().fontScale;
   const record = useJobRecord();
   const estimatedBytes = estimateReportBytes(record, listReportImages(buildTimeline(record)));
   if (estimatedBytes.full <= MAX_EMAIL_PDF_BYTES) return null;
@@ -54,7 +55,7 @@ export function ImageQualityPicker({ value, onChange }: ImageQualityPickerProps)
               }}
               style={[
                 styles.option,
-                { backgroundColor, borderColor: isSelected ? colors.primary : backgroundColor },
+                { flexBasis, backgroundColor, borderColor: isSelected ? colors.primary : backgroundColor },
               ]}
             >
               <Icon
@@ -86,7 +87,7 @@ const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   option: {
     flexGrow: 1,
-    flexBasis: MIN_OPTION_WIDTH,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
