@@ -8,6 +8,7 @@ import { useStores } from '@/context/stores-context';
 import { useDisabledSwipeBack } from '@/hooks/use-disabled-swipe-back';
 import { useSheet } from '@/hooks/use-sheet';
 import { getBoundingRect } from '@/lib/geometry/rects';
+import type { Rect } from '@/lib/geometry/types';
 import type { LoadedMarkup } from '@/lib/markup-storage/load-markup';
 import type { Annotation, LocationAnnotation, TextAnnotation } from '@/lib/markup/annotation';
 import { getAnnotationBounds, getFocusRect } from '@/lib/markup/annotation-bounds';
@@ -92,22 +93,22 @@ function EditorLayout({ markup, focusedAnnotation }: EditorLayoutProps): ReactEl
       textSheet.open(request.annotation);
       applyAction((state) => previewText(state, request.annotation, request.annotation.text));
     }
-    restoreViewportRef.current = revealSubject(request);
-  }
-
-  /** Pans what a sheet is about into the part of the view that the sheet leaves uncovered. */
-  function revealSubject(request: ToolRequest): (() => void) | undefined {
     const pageRect =
       request.type === 'enter_length'
         ? getBoundingRect([request.start, request.end])
         : getAnnotationBounds(request.annotation);
-    return viewportRef.current?.revealRect(pageRect, windowHeight * COVERED_FRACTIONS[request.type]);
+    restoreViewportRef.current = revealSubject(pageRect, request.type);
+  }
+
+  /** Pans what a sheet is about into the part of the view that the sheet leaves uncovered. */
+  function revealSubject(pageRect: Rect, requestType: ToolRequest['type']): (() => void) | undefined {
+    return viewportRef.current?.revealRect(pageRect, windowHeight * COVERED_FRACTIONS[requestType]);
   }
 
   function showTypedText(annotation: TextAnnotation, text: string): void {
     applyAction((state) => previewText(state, annotation, text));
     const preview = keepOnPage({ ...annotation, text }, markup.content.pageSize);
-    revealSubject({ type: 'edit_text', annotation: preview });
+    revealSubject(getAnnotationBounds(preview), 'edit_text');
   }
 
   function showAnnotation(annotation: Annotation): void {
