@@ -46,7 +46,7 @@
         contain: layout size;
       }
       /* That bitmap has a fixed size. Without #fixed-bounds, Chromium rebuilds every layer as a stroke grows. */
-      [data-testid='page-viewport'] [role='img'] div[aria-hidden]:last-child > svg > path {
+      [data-testid='page-viewport'] [role='img'] div[aria-hidden]:last-child path {
         marker-start: url(#fixed-bounds);
       }
     </style>
